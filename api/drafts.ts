@@ -1,0 +1,3 @@
+export function useUnsentDraftCount(): number {
+  return 0;
+}

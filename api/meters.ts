@@ -1,0 +1,3 @@
+export function useUnsubmittedMeterCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useOpenRequestCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useActiveVoteCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/app/navigation/types';
+
+export type PartnerModeRoutes = Record<never, never>;
+
+export const partnerModeScreens: ScreenMap<PartnerModeRoutes> = {};

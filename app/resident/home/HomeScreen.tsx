@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUnsubmittedMeterCount } from '@/api/meters';
+import { usePinnedAlerts } from '@/api/news';
+import { useOpenRequestCount } from '@/api/requests';
+import { useActiveVoteCount } from '@/api/votes';
+import { NewsFeed } from '@/app/resident/news/NewsFeed';
+import { AmountDue } from '@/app/resident/payments/AmountDue';
+import { Card } from '@/components/Card';
+import { useFormats } from '@/components/formats';
+import { IconGrid } from '@/components/IconGrid';
+import { Screen } from '@/components/Screen';
+import { SummaryTiles } from '@/components/SummaryTiles';
+import { useComplex, useMembership } from '@/lib/session';
+
+export function HomeScreen(): ReactElement {
+  const { formatAddress } = useFormats();
+  return (
+    <Screen
+      title={formatAddress(useMembership())}
+      subtitle={useComplex().name}
+      band={<HomeSummary />}
+    >
+      <NewsFeed header={<HomeShortcuts />} />
+    </Screen>
+  );
+}
+
+function HomeSummary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const alerts = usePinnedAlerts().data;
+  const unreadAlerts = alerts?.filter((alert) => !alert.isRead);
+  const firstAlert = unreadAlerts?.[0] ?? alerts?.[0];
+  const requestCount = useOpenRequestCount();
+  const voteCount = useActiveVoteCount();
+  return (
+    <>
+      <AmountDue />
+      <SummaryTiles
+        tiles={[
+          {
+            value: unreadAlerts?.length,
+            label: t('home.unreadAlerts', { count: unreadAlerts?.length ?? 0 }),
+            onPress:
+              firstAlert &&
+              (() =>
+                navigation.navigate('PostDetail', {
+                  postId: firstAlert.id,
+                  listedPost: firstAlert,
+                })),
+          },
+          {
+            value: requestCount,
+            label: t('home.openRequests', { count: requestCount ?? 0 }),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Requests' }),
+          },
+          {
+            value: voteCount,
+            label: t('home.activeVotes', { count: voteCount ?? 0 }),
+            onPress: () => navigation.navigate('Votes'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function HomeShortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <IconGrid
+        items={[
+          {
+            icon: 'wrench-outline',
+            label: t('home.newRequest'),
+            onPress: () => navigation.navigate('NewRequest'),
+          },
+          {
+            icon: 'gauge',
+            label: t('home.meters'),
+            badgeCount: useUnsubmittedMeterCount(),
+            onPress: () => navigation.navigate('Meters'),
+          },
+          {
+            icon: 'qrcode',
+            label: t('home.newPass'),
+            onPress: () => navigation.navigate('NewPass'),
+          },
+          {
+            icon: 'vote-outline',
+            label: t('home.votes'),
+            badgeCount: useActiveVoteCount(),
+            onPress: () => navigation.navigate('Votes'),
+          },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { POST_READS, POSTS } from '@/domain/post';
+import { createHousehold } from '@/test/factories/core';
+import { buildPost } from '@/test/factories/news';
+import { buildPhotoContent } from '@/test/factories/photos';
+import { database } from '@/test/support/clientDatabase';
+import { renderApp, serverClock, tapControl, typeText } from '@/test/support/renderApp';
+
+test('opening an alert marks it read', async () => {
+  const { complex, resident } = await createHousehold(database);
+  await database.putRecord(POSTS, buildPost(complex, { title: 'No hot water', isAlert: true }));
+  await renderApp({ user: resident });
+
+  await tapControl('1 Unread alert');
+  await tapControl('Back');
+
+  expect(await screen.findByLabelText('0 Unread alerts')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await database.listRecords(POST_READS, { userId: resident.id })).toHaveLength(1),
+  );
+});
+
+test('an alert past its end date is listed with the news, without the marker', async () => {
+  const { complex, resident } = await createHousehold(database);
+  await database.putRecord(
+    POSTS,
+    buildPost(complex, {
+      title: 'Lift repair',
+      isAlert: true,
+      alertEndsAt: serverClock.getTime() - 1,
+    }),
+  );
+
+  await renderApp({ user: resident });
+
+  expect(await screen.findByText('Lift repair')).toBeOnTheScreen();
+  expect(screen.queryByText('Alert')).toBeNull();
+});
+
+test('staff publish a post with an image', async () => {
+  const { complex, staff } = await createHousehold(database);
+  const { phone } = await renderApp({ user: staff });
+  phone.nextPhotos = [buildPhotoContent()];
+
+  await tapControl('Manage');
+  await tapControl('News');
+  await tapControl('New post');
+  await typeText('Title', 'Snow clearing');
+  await typeText('Text', 'Please move your cars by 8:00.');
+  await tapControl('Add photo');
+  await tapControl('Choose from gallery');
+  await tapControl('Publish');
+
+  expect(await screen.findByText('Snow clearing')).toBeOnTheScreen();
+  expect(await database.listRecords(POSTS, { complexId: complex.id })).toMatchObject([
+    { imageUrl: expect.stringMatching(/^photos\//) },
+  ]);
+});

@@ -1,0 +1,3 @@
+export function AmountDue(): null {
+  return null;
+}

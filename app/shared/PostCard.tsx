@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { useFormats } from '@/components/formats';
+import { JpegImage } from '@/components/JpegImage';
+import { Column, Row } from '@/components/Stack';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import type { Post } from '@/domain/post';
+import { createStyles } from '@/styles/theme';
+import { radius, spacing } from '@/styles/tokens';
+
+interface PostCardProps {
+  post: Post;
+  isPinned: boolean;
+  isUnread?: boolean;
+  onPress(): void;
+}
+
+export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDate, formatDateTime } = useFormats();
+  const dateRow = (
+    <Row gap={6}>
+      {isUnread && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('news.unread')}
+          style={[styles.unreadDot, isPinned && styles.unreadAlertDot]}
+        />
+      )}
+      <Text variant="caption" isSecondary>
+        {isPinned ? formatDateTime(post.publishedAt) : formatDate(post.publishedAt)}
+      </Text>
+    </Row>
+  );
+  return (
+    <Card onPress={onPress} style={isPinned && styles.alertCard}>
+      {isPinned && (
+        <Row isSpread isWrapping>
+          <StatusChip tone="error" icon="alert" label={t('news.alert')} />
+          {dateRow}
+        </Row>
+      )}
+      <Row>
+        <Column isExpanded gap={spacing.tiny}>
+          <Text variant="title">{post.title}</Text>
+          <Text isSecondary numberOfLines={2} style={styles.excerpt}>
+            {post.body}
+          </Text>
+          {!isPinned && dateRow}
+        </Column>
+        {post.thumbnail && <JpegImage base64={post.thumbnail} style={styles.thumbnail} />}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  alertCard: { backgroundColor: palette.alertCard, borderColor: palette.alertBorder },
+  excerpt: { fontSize: 14, lineHeight: 20 },
+  thumbnail: { width: 76, height: 76, borderRadius: radius.card },
+  unreadDot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: palette.primary },
+  unreadAlertDot: { backgroundColor: palette.tones.error.text },
+}));

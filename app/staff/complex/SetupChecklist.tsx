@@ -1,0 +1,3 @@
+export function SetupChecklist(): null {
+  return null;
+}

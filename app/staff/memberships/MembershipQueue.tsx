@@ -1,0 +1,5 @@
+import type { TopTab } from '@/components/TopTabs';
+
+export function useMembershipQueueTab(): TopTab {
+  return { name: 'MembershipQueue', label: 'Membership', content: <></> };
+}

@@ -1,0 +1,5 @@
+import type { TopTab } from '@/components/TopTabs';
+
+export function useReadingQueueTab(): TopTab {
+  return { name: 'ReadingQueue', label: 'Reading', content: <></> };
+}

@@ -1,0 +1,5 @@
+import type { TopTab } from '@/components/TopTabs';
+
+export function usePassQueueTab(): TopTab {
+  return { name: 'PassQueue', label: 'Pass', content: <></> };
+}

@@ -1,0 +1,5 @@
+import type { TopTab } from '@/components/TopTabs';
+
+export function useRequestQueueTab(): TopTab {
+  return { name: 'RequestQueue', label: 'Request', content: <></> };
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import type { Tone } from '@/styles/palette';
+import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={104} isRound />
+      <Text variant="section" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text isSecondary isCentered>
+        {message}
+      </Text>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.large,
+  },
+  title: { marginTop: spacing.small },
+}));

@@ -1,0 +1,28 @@
+import { type ReactElement, useContext } from 'react';
+
+import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { Button, type ButtonProps } from './Button';
+import { BottomInsetContext } from './ScrollContent';
+
+/** The floating "new" button. Give the list below it `hasFab`. */
+export function Fab(props: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useContext(BottomInsetContext);
+  return (
+    <Button icon="plus" style={[styles.fab, { bottom: spacing.page + bottomInset }]} {...props} />
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  fab: {
+    position: 'absolute',
+    right: spacing.page,
+    maxWidth: '88%',
+    minHeight: 56,
+    paddingHorizontal: 20,
+    borderRadius: 16,
+    boxShadow: `0 4px 12px ${palette.shadow}`,
+  },
+}));

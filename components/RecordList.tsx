@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, FlatList } from 'react-native';
+
+import type { RemoteList } from '@/domain/remoteData';
+import { usePalette } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { MissingData, StaleDataNote, useRefreshControl } from './RemoteStates';
+import { useContentStyle } from './ScrollContent';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface RecordListProps<T> {
+  list: RemoteList<T>;
+  renderItem(item: T, index: number): ReactElement;
+  empty: EmptyStateProps;
+  /** Shown above the rows in every state: filters, a summary. */
+  header?: ReactNode;
+  /** A heading is drawn above each row whose title differs from the previous row's. */
+  getSectionTitle?(item: T): string;
+  /** Leaves room below the last row for a floating button. */
+  hasFab?: boolean;
+}
+
+/** A virtualised list with its loading, empty, error and offline states, paging and pull to refresh. */
+export function RecordList<T extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  header,
+  getSectionTitle,
+  hasFab,
+}: RecordListProps<T>): ReactElement {
+  const palette = usePalette();
+  const contentStyle = useContentStyle({ hasFab });
+  const refreshControl = useRefreshControl(list.refresh);
+  const isStale = list.error !== null && list.data !== undefined;
+
+  function renderRow(item: T, index: number): ReactElement {
+    if (!getSectionTitle) return renderItem(item, index);
+    const previousItem = list.data?.[index - 1];
+    const title = getSectionTitle(item);
+    return (
+      <Column>
+        {(!previousItem || getSectionTitle(previousItem) !== title) && (
+          <Text variant="section" style={index > 0 && { marginTop: spacing.tiny }}>
+            {title}
+          </Text>
+        )}
+        {renderItem(item, index)}
+      </Column>
+    );
+  }
+
+  return (
+    <FlatList
+      data={list.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={
+        header || isStale ? (
+          <Column>
+            <StaleDataNote remote={list} />
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <MissingData remote={list} />}
+      ListFooterComponent={
+        list.isLoadingMore ? <ActivityIndicator color={palette.primary} /> : null
+      }
+      onEndReached={() => list.loadMore?.()}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}

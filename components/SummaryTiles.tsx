@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, usePalette } from '@/styles/theme';
+import { radius, spacing } from '@/styles/tokens';
+
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SummaryTile {
+  /** Undefined while it loads. */
+  value: string | number | undefined;
+  label: string;
+  onPress?(): void;
+}
+
+/** Figures in the app bar's band. */
+export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement {
+  const styles = useStyles();
+  const { onBand } = usePalette();
+  return (
+    <Row gap={spacing.small} style={styles.row}>
+      {tiles.map(({ value = '–', label, onPress }, index) => {
+        const content = (
+          <>
+            <Text
+              variant="section"
+              role="none"
+              color={onBand}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {value}
+            </Text>
+            <Text variant="caption" color={onBand} maxFontSizeMultiplier={1.3} style={styles.label}>
+              {label}
+            </Text>
+          </>
+        );
+        return onPress ? (
+          <Touchable key={index} label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={index} accessible style={styles.tile}>
+            {content}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  row: { alignItems: 'stretch' },
+  tile: {
+    flex: 1,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.small,
+    borderRadius: radius.card,
+    backgroundColor: palette.bandTile,
+    overflow: 'hidden',
+  },
+  label: { fontSize: 12, lineHeight: 16 },
+}));

@@ -1,0 +1,90 @@
+import {
+  createMaterialTopTabNavigator,
+  type MaterialTopTabBarProps,
+} from '@react-navigation/material-top-tabs';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { createStyles, usePalette } from '@/styles/theme';
+import { size, spacing } from '@/styles/tokens';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface TopTab {
+  name: string;
+  label: string;
+  count?: number;
+  content: ReactElement;
+}
+
+const Tabs = createMaterialTopTabNavigator();
+
+/** Swipeable tabs that continue the app bar. A tab is mounted when it is first shown. */
+export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={{ lazy: true }}
+      tabBar={(props) => <TopTabBar {...props} />}
+    >
+      {tabs.map(({ name, label, count, content }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title: count ? `${label} ${count}` : label }}
+        >
+          {() => content}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { onBand } = usePalette();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
+      {state.routes.map((route, index) => {
+        const title = descriptors[route.key]?.options.title ?? route.name;
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text variant="label" color={onBand} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  bar: { flexGrow: 0, flexShrink: 0, backgroundColor: palette.band },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: size.touchTarget + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.small,
+    borderBottomWidth: 3,
+    borderBottomColor: palette.band,
+  },
+  selectedTab: { borderBottomColor: palette.onBand },
+}));

@@ -1,0 +1,13 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+
+/** The dev entry runs in Expo Go, in a development build of the root project, or in a browser. */
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  icon: '../assets/icon.png',
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,0 +1,21 @@
+import { defineCollection } from './collection';
+
+export interface ComplexContacts {
+  phone: string | null;
+  emergencyPhone: string | null;
+  email: string | null;
+  address: string;
+  officeHours: string;
+}
+
+export interface Complex extends ComplexContacts {
+  id: string;
+  name: string;
+  /** An IANA timezone name. */
+  timezone: string;
+  requestDueDays: number;
+}
+
+export const COMPLEXES = defineCollection<Complex>('complexes');
+
+export const DEFAULT_REQUEST_DUE_DAYS = 8;

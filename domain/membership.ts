@@ -1,0 +1,29 @@
+import type { Address } from './apartment';
+import { defineCollection } from './collection';
+import type { Instant } from './time';
+
+export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
+
+/** Carries the address and the resident's name, so that a list row needs no second read. */
+export interface Membership extends Address {
+  id: string;
+  userId: string;
+  apartmentId: string;
+  complexId: string;
+  accountNumber: string;
+  userName: string;
+  userContact: string;
+  status: MembershipStatus;
+  rejectionReason: string | null;
+  createdAt: Instant;
+}
+
+export const MEMBERSHIPS = defineCollection<Membership>('memberships');
+
+export function getMembershipId(userId: string, apartmentId: string): string {
+  return `${userId}_${apartmentId}`;
+}
+
+export function isActiveMembership({ status }: Membership): boolean {
+  return status === 'pending' || status === 'approved';
+}

@@ -1,0 +1,15 @@
+import type { Instant } from './time';
+
+/** Server data as a screen sees it. `data` is undefined until the cache or the server supplies it. */
+export interface RemoteData<T> {
+  data: T | undefined;
+  /** Why `data` is missing or may be outdated. Offline, it has the reason `offline`. */
+  error: Error | null;
+  updatedAt: Instant;
+  refresh(): Promise<unknown>;
+}
+
+export interface RemoteList<T> extends RemoteData<T[]> {
+  loadMore?(): void;
+  isLoadingMore?: boolean;
+}

@@ -1,0 +1,3 @@
+import type { Topic } from '@/functions/src/core/operation';
+
+export const paymentsTopic: Topic = { operations: [] };

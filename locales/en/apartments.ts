@@ -1,0 +1,3 @@
+export const apartments = {};
+
+export const apartmentsErrors = {};

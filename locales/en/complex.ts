@@ -1,0 +1,3 @@
+export const complex = {};
+
+export const complexErrors = {};

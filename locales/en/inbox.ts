@@ -1,0 +1,3 @@
+export const inbox = {};
+
+export const inboxErrors = {};

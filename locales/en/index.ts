@@ -1,0 +1,64 @@
+import { accounts, accountsErrors } from './accounts';
+import { apartments, apartmentsErrors } from './apartments';
+import { bills, billsErrors } from './bills';
+import { common, commonErrors } from './common';
+import { complex, complexErrors } from './complex';
+import { drafts, draftsErrors } from './drafts';
+import { reports, reportsErrors } from './reports';
+import { imports, importsErrors } from './imports';
+import { inbox, inboxErrors } from './inbox';
+import { memberships, membershipsErrors } from './memberships';
+import { meters, metersErrors } from './meters';
+import { news, newsErrors } from './news';
+import { passes, passesErrors } from './passes';
+import { payments, paymentsErrors } from './payments';
+import { privacy, privacyErrors } from './privacy';
+import { requests, requestsErrors } from './requests';
+import { shop, shopErrors } from './shop';
+import { team, teamErrors } from './team';
+import { votes, votesErrors } from './votes';
+import { home } from './home';
+
+export const en = {
+  home,
+  accounts,
+  apartments,
+  bills,
+  common,
+  complex,
+  drafts,
+  reports,
+  imports,
+  inbox,
+  memberships,
+  meters,
+  news,
+  passes,
+  payments,
+  privacy,
+  requests,
+  shop,
+  team,
+  votes,
+  errors: {
+    ...accountsErrors,
+    ...apartmentsErrors,
+    ...billsErrors,
+    ...commonErrors,
+    ...complexErrors,
+    ...draftsErrors,
+    ...reportsErrors,
+    ...importsErrors,
+    ...inboxErrors,
+    ...membershipsErrors,
+    ...metersErrors,
+    ...newsErrors,
+    ...passesErrors,
+    ...paymentsErrors,
+    ...privacyErrors,
+    ...requestsErrors,
+    ...shopErrors,
+    ...teamErrors,
+    ...votesErrors,
+  },
+};

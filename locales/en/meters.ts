@@ -1,0 +1,3 @@
+export const meters = {};
+
+export const metersErrors = {};

@@ -1,0 +1,3 @@
+export const passes = {};
+
+export const passesErrors = {};

@@ -1,0 +1,3 @@
+export const votes = {};
+
+export const votesErrors = {};

@@ -1,0 +1,3 @@
+export const memberships = {};
+
+export const membershipsErrors = {};

@@ -1,0 +1,3 @@
+export const shop = {};
+
+export const shopErrors = {};

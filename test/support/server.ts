@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+
+import { recordMessage } from '@/dev/fakes/messages';
+import { createDevServerDependencies } from '@/dev/functions/dependencies';
+import { getPorts } from '@/dev/ports';
+import { TEST_START_TIME } from '@/dev/services/environment';
+import type { Contract } from '@/domain/operations/contract';
+import type { User } from '@/domain/user';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { createRouter } from '@/functions/src/core/router';
+import { operations } from '@/functions/src/topics';
+
+import { createAdminDatabase } from './adminDatabase';
+import type { TestDatabase } from './database';
+
+// Each Jest worker has its own project, in which no emulated trigger fires.
+export const WORKER_PROJECT_ID = `demo-worker-${process.env.JEST_WORKER_ID}`;
+
+const app = initializeApp({ projectId: WORKER_PROJECT_ID }, randomUUID());
+const routeOperation = createRouter(operations);
+
+afterAll(() => deleteApp(app));
+
+export interface TestServer {
+  /** Replace a member, such as a gateway, to inject a fault. */
+  dependencies: ServerDependencies;
+  database: TestDatabase;
+  /** Stands still at TEST_START_TIME until a test assigns `time`. */
+  clock: { time: number; getTime(): number };
+  callOperation<Input, Output>(
+    user: User,
+    contract: Contract<Input, Output>,
+    input: Input,
+    idempotencyKey?: string,
+  ): Promise<Output>;
+}
+
+/** The real router and handlers, in this process, on an emptied database. */
+export async function createTestServer(): Promise<TestServer> {
+  await fetch(
+    `http://127.0.0.1:${getPorts().firestore}/emulator/v1/projects/${WORKER_PROJECT_ID}/databases/(default)/documents`,
+    { method: 'DELETE' },
+  );
+  const clock = { time: TEST_START_TIME, getTime: () => clock.time };
+  const dependencies = createDevServerDependencies(app, clock);
+  dependencies.mailer = {
+    sendEmail: ({ to, subject, text }) =>
+      recordMessage(dependencies.firestore, {
+        channel: 'email',
+        recipient: to,
+        title: subject,
+        body: text,
+        deepLink: null,
+      }),
+  };
+  return {
+    dependencies,
+    clock,
+    database: createAdminDatabase(dependencies.firestore),
+    callOperation: (user, { name }, input, idempotencyKey = randomUUID()) =>
+      routeOperation(
+        dependencies,
+        { uid: user.id, authTime: Math.floor(Date.now() / 1000) },
+        { name, input, idempotencyKey },
+      ),
+  };
+}
