@@ -6,14 +6,25 @@ export interface Address {
   number: string;
 }
 
-export interface Apartment extends Address {
+/** What staff type or import. */
+export interface ApartmentDetails extends Address {
+  accountNumber: string;
+}
+
+export interface Apartment extends ApartmentDetails, ApartmentKeys {
   id: string;
   complexId: string;
-  accountNumber: string;
+}
+
+export interface ApartmentKeys {
   /** `getAddressKey` of the address. Unique within the complex. */
   addressKey: string;
   /** `getAccountKey` of the account number. Unique within the complex. */
   accountKey: string;
+  /** `normalizeAddressPart` of the number, for a search across buildings. */
+  numberKey: string;
+  /** Orders apartments by building, then by number, with 2 before 10. */
+  sortKey: string;
 }
 
 export const APARTMENTS = defineCollection<Apartment>('apartments');
@@ -43,4 +54,26 @@ export function cleanAccountNumber(text: string): string {
 
 export function getAccountKey(accountNumber: string): string {
   return convertToLatinLookalikes(cleanAccountNumber(accountNumber).replace(/\s/g, ''));
+}
+
+const SORT_KEY_DIGIT_COUNT = 6;
+
+function padNumbers(addressPart: string): string {
+  return normalizeAddressPart(addressPart).replace(/\d+/g, (digits) =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
+}
+
+/** The `sortKey` of every apartment of `building` is at least `start` and less than `end`. */
+export function getBuildingKeyRange(building: string): { start: string; end: string } {
+  return { start: `${padNumbers(building)} `, end: `${padNumbers(building)}!` };
+}
+
+export function getApartmentKeys(details: ApartmentDetails): ApartmentKeys {
+  return {
+    addressKey: getAddressKey(details),
+    accountKey: getAccountKey(details.accountNumber),
+    numberKey: normalizeAddressPart(details.number),
+    sortKey: getBuildingKeyRange(details.building).start + padNumbers(details.number),
+  };
 }

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ApartmentMatch, useApartmentSearch } from '@/api/apartments';
+import { EmptyState } from '@/components/EmptyState';
+import { useFormats } from '@/components/formats';
+import { MenuGroup } from '@/components/MenuGroup';
+import { MissingData, StaleDataNote } from '@/components/RemoteStates';
+import { SearchField } from '@/components/SearchField';
+import { Text } from '@/components/Text';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+interface ApartmentSearchProps {
+  onSelect(apartment: ApartmentMatch): void;
+}
+
+/** A search field and its results, for a scrolling screen or a sheet. */
+export function ApartmentSearch({ onSelect }: ApartmentSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  return (
+    <>
+      <SearchField autoFocus label={t('apartments.search.label')} value={text} onChange={setText} />
+      {searchText ? (
+        <SearchResults text={searchText} onSelect={onSelect} />
+      ) : (
+        <Text isSecondary>{t('apartments.search.hint')}</Text>
+      )}
+    </>
+  );
+}
+
+function SearchResults({ text, onSelect }: ApartmentSearchProps & { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAddress } = useFormats();
+  const matches = useApartmentSearch(text);
+  if (!matches.data) return <MissingData remote={matches} />;
+  return (
+    <>
+      <StaleDataNote remote={matches} />
+      {matches.data.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title={t('common.nothingFound')}
+          message={t('common.nothingFoundHint')}
+        />
+      ) : (
+        <MenuGroup
+          items={matches.data.map((match) => ({
+            icon: match.residentName ? 'account-outline' : 'door',
+            title: formatAddress(match),
+            subtitle:
+              match.residentName ?? t('apartments.account', { accountNumber: match.accountNumber }),
+            onPress: () => onSelect(match),
+          }))}
+        />
+      )}
+    </>
+  );
+}
