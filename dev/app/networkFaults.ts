@@ -5,9 +5,15 @@ import type { Backend, Observer } from '@/lib/backend';
 export type NetworkState = 'online' | 'offline' | 'stalled' | 'failing' | 'empty';
 
 /** A backend whose requests meet the current network state, for offline tests and screenshots of each state. */
-export function addNetworkFaults(backend: Backend, getState: () => NetworkState): Backend {
-  function interceptRequest<T>(sendRequest: () => Promise<T>, emptyResult?: T): Promise<T> {
-    const state = getState();
+export function addNetworkFaults(
+  backend: Backend,
+  getState: (collectionName?: string) => NetworkState,
+): Backend {
+  function interceptRequest<T>(
+    state: NetworkState,
+    sendRequest: () => Promise<T>,
+    emptyResult?: T,
+  ): Promise<T> {
     if (state === 'stalled') return new Promise(() => undefined);
     if (state === 'offline')
       return Promise.reject(new AppError('offline', 'The network state is offline.'));
@@ -17,28 +23,29 @@ export function addNetworkFaults(backend: Backend, getState: () => NetworkState)
       ? Promise.resolve(emptyResult)
       : sendRequest();
   }
-  function interceptObserver<T>(observer: Observer<T>): Observer<T> {
+  function interceptObserver<T>(collectionName: string, observer: Observer<T>): Observer<T> {
     return {
       ...observer,
-      onChange: (value) => getState() === 'online' && observer.onChange(value),
+      onChange: (value) => getState(collectionName) === 'online' && observer.onChange(value),
     };
   }
   return {
     auth: backend.auth,
-    getRecord: (source, id) => interceptRequest(() => backend.getRecord(source, id)),
+    getRecord: (source, id) =>
+      interceptRequest(getState(source.name), () => backend.getRecord(source, id)),
     getRecords: (source, constraints) =>
-      interceptRequest(() => backend.getRecords(source, constraints), []),
+      interceptRequest(getState(source.name), () => backend.getRecords(source, constraints), []),
     countRecords: (source, constraints) =>
-      interceptRequest(() => backend.countRecords(source, constraints), 0),
+      interceptRequest(getState(source.name), () => backend.countRecords(source, constraints), 0),
     watchRecord: (source, id, observer) =>
-      backend.watchRecord(source, id, interceptObserver(observer)),
+      backend.watchRecord(source, id, interceptObserver(source.name, observer)),
     watchRecords: (source, constraints, observer) =>
-      backend.watchRecords(source, constraints, interceptObserver(observer)),
+      backend.watchRecords(source, constraints, interceptObserver(source.name, observer)),
     mergeRecord: (target, id, fields) =>
       getState() === 'offline'
         ? new Promise(() => undefined)
         : backend.mergeRecord(target, id, fields),
     callFunction: (name, payload, timeoutMs) =>
-      interceptRequest(() => backend.callFunction(name, payload, timeoutMs)),
+      interceptRequest(getState(), () => backend.callFunction(name, payload, timeoutMs)),
   };
 }

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { createShiftedClock } from '@/dev/clock';
 import { createFunctions } from '@/functions/src/createFunctions';
 
+import { createBaselineFunction } from './baseline';
 import { createDevServerDependencies } from './dependencies';
 import { createPaymentPageFunctions } from './paymentPage';
 
@@ -16,4 +17,5 @@ const dependencies = createDevServerDependencies(
 module.exports = {
   ...createFunctions(() => dependencies),
   ...createPaymentPageFunctions(() => dependencies),
+  runBareTransaction: createBaselineFunction(dependencies),
 };

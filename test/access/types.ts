@@ -47,6 +47,8 @@ export interface CollectionCase {
   createRecord(fixture: AccessFixture): Promise<StoredRecord>;
   /** The fields that a list query must fix for the rule to allow it. Null when nobody may list the collection. */
   listFields: string[] | null;
+  /** Who may run that query, where it differs from `readers`. */
+  listReaders?: readonly Actor[];
 }
 
 /** Who may call an operation. The same case drives the idempotency and malformed-input tests. */

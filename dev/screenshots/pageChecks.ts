@@ -1,0 +1,48 @@
+// These functions run in the page, so each is self-contained.
+
+/** A browser has no system text size, so this scales each text as a phone would, up to its `maxFontSizeMultiplier`. */
+export function scaleTexts(fontScale: number): void {
+  interface Fiber {
+    memoizedProps?: { maxFontSizeMultiplier?: number };
+    return: Fiber | null;
+  }
+  for (const element of document.querySelectorAll<HTMLElement>(
+    'div[dir]:not([data-scaled]), input:not([data-scaled]), textarea:not([data-scaled])',
+  )) {
+    const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
+      Fiber | undefined;
+    const maximumScale = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return]
+      .map((owner) => owner?.memoizedProps?.maxFontSizeMultiplier)
+      .find(Boolean);
+    if (!maximumScale) continue;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = Math.min(fontScale, maximumScale);
+    element.dataset.scaled = '';
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+/** Visible controls that lack a role or a name, or are smaller than 44 points. */
+export function findInaccessibleControls(): string[] {
+  return [...document.querySelectorAll<HTMLElement>('[tabindex="0"], input, textarea')].flatMap(
+    (element) => {
+      const { width, height } = element.getBoundingClientRect();
+      if (width === 0 || element.closest('[aria-hidden="true"]')) return [];
+      const name = element.getAttribute('aria-label') ?? element.innerText.trim();
+      const description = `"${name.slice(0, 40)}" <${element.tagName.toLowerCase()}>`;
+      if (!element.getAttribute('role') && !element.matches('input, textarea, button'))
+        return [`${description} has no role`];
+      if (!name) return [`${description} has no label`];
+      return Math.round(Math.min(width, height)) < 44
+        ? [`${description} is ${Math.round(width)}×${Math.round(height)}`]
+        : [];
+    },
+  );
+}
+
+export function getVisibleRouteNames(): string[] {
+  return [...document.querySelectorAll<HTMLElement>('[data-testid^="screen-"]')]
+    .filter((element) => element.offsetWidth > 0 && !element.closest('[aria-hidden="true"]'))
+    .map((element) => element.dataset.testid?.replace('screen-', '') ?? '');
+}
