@@ -37,6 +37,8 @@ export interface Request {
   complexId: string;
   apartmentId: string;
   address: Address;
+  /** `normalizeAddressPart` of the apartment's number, for a search across buildings. */
+  apartmentNumberKey: string;
   register: RequestRegister;
   /** The author. Null when staff filed the request for a caller without an account. */
   userId: string | null;

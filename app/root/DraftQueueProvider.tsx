@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-export function DraftQueueProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { DraftQueueContext, useRunningDraftQueue } from '@/api/drafts';
+
+export function DraftQueueProvider({ children }: { children: ReactNode }): ReactElement {
+  return <DraftQueueContext value={useRunningDraftQueue()}>{children}</DraftQueueContext>;
 }

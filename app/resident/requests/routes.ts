@@ -1,9 +1,18 @@
 import type { ScreenMap } from '@/app/navigation/types';
+import type { RequestDetailParams } from '@/app/shared/requests/RequestDetailView';
+import type { DraftOfKind } from '@/domain/draft';
 
-import { NewRequestScreen } from './NewRequestScreen';
+import { EditRequestDraftScreen, NewRequestScreen } from './NewRequestScreen';
+import { RequestDetailScreen } from './RequestDetailScreen';
 
-export type ResidentRequestsRoutes = { NewRequest: undefined };
+export type ResidentRequestsRoutes = {
+  NewRequest: undefined;
+  EditRequestDraft: { draft: DraftOfKind<'request'> };
+  RequestDetail: RequestDetailParams;
+};
 
 export const residentRequestsScreens: ScreenMap<ResidentRequestsRoutes> = {
   NewRequest: NewRequestScreen,
+  EditRequestDraft: EditRequestDraftScreen,
+  RequestDetail: RequestDetailScreen,
 };

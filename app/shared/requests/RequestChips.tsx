@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusChip } from '@/components/StatusChip';
+import type { Request } from '@/domain/request';
+
+import { STATUS_TONES } from './appearance';
+
+export function RequestStatusChip({ request: { status } }: { request: Request }): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />;
+}
+
+export function EmergencyChip(): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip tone="error" icon="alert" label={t('requests.emergency')} />;
+}
