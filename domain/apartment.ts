@@ -29,6 +29,9 @@ export interface ApartmentKeys {
 
 export const APARTMENTS = defineCollection<Apartment>('apartments');
 
+export const MAXIMUM_ADDRESS_PART_LENGTH = 40;
+export const MAXIMUM_ACCOUNT_LENGTH = 40;
+
 /** Equal for every spelling of one building or unit: `5 корп. 2` and `5к2`, `12А` and `12a`. */
 export function normalizeAddressPart(text: string): string {
   const abbreviatedText = text
