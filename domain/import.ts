@@ -115,8 +115,8 @@ export interface ImportRun {
   /** The records that this file wrote or will write, and how many of them are stored. */
   recordCount: number;
   storedCount: number;
-  /** The sum of those records, and their newest period. Null unless they are bills. */
-  total: Kopecks | null;
+  /** The sum of those records, and their newest period. Zero and null unless they are bills. */
+  total: Kopecks;
   period: Period | null;
   startedAt: Instant;
 }

@@ -142,6 +142,7 @@ export const imports = {
 
 export const importsErrors = {
   importEmpty: 'The file has no rows to import',
+  importFileTooLarge: 'The file is larger than 10 MB',
   importUnreadable: 'This file cannot be read. Save it as XLSX or CSV (UTF-8).',
   importLegacyExcel:
     'This is an old Excel format (.xls) or a workbook with a password. Save it as XLSX without a password, or as CSV.',

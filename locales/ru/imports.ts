@@ -148,6 +148,7 @@ export const imports = {
 
 export const importsErrors = {
   importEmpty: 'В файле нет строк для загрузки',
+  importFileTooLarge: 'Файл больше 10 МБ',
   importUnreadable: 'Не удалось прочитать файл. Сохраните его как XLSX или CSV (UTF-8).',
   importLegacyExcel:
     'Это старый формат Excel (.xls) или книга с паролем. Сохраните её как XLSX без пароля или как CSV.',

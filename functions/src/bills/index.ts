@@ -1,3 +1,7 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const billsTopic: Topic = { operations: [] };
+import { saveBill } from './saveBill';
+import { withdrawBill } from './withdrawBill';
+import { withdrawImport } from './withdrawImport';
+
+export const billsTopic: Topic = { operations: [saveBill, withdrawBill, withdrawImport] };

@@ -1,3 +1,7 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const importsTopic: Topic = { operations: [] };
+import { getImportTemplate } from './getImportTemplate';
+import { previewImport } from './previewImport';
+import { runImport } from './runImport';
+
+export const importsTopic: Topic = { operations: [previewImport, runImport, getImportTemplate] };
