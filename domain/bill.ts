@@ -1,6 +1,6 @@
 import { defineCollection } from './collection';
 import type { Kopecks } from './money';
-import type { Day, Instant, Period } from './time';
+import { countDaysBetween, type Day, type Instant, type Period } from './time';
 
 export const BILL_CATEGORIES = ['utilities', 'capital_repair', 'other'] as const;
 export type BillCategory = (typeof BILL_CATEGORIES)[number];
@@ -45,4 +45,19 @@ export function getBillId({
 
 export function isPayable({ status, total }: Pick<Bill, 'status' | 'total'>): boolean {
   return (status === 'unpaid' || status === 'failed') && total > 0;
+}
+
+/** The statuses in which a bill with a positive total counts towards the amount due. */
+export const OUTSTANDING_BILL_STATUSES: BillStatus[] = ['unpaid', 'failed', 'processing'];
+
+export function isOutstanding({ status, total }: Pick<Bill, 'status' | 'total'>): boolean {
+  return OUTSTANDING_BILL_STATUSES.includes(status) && total > 0;
+}
+
+/** Zero on the due date itself, and for a bill on which nothing is owed. */
+export function countOverdueDays(
+  bill: Pick<Bill, 'status' | 'total' | 'dueDate'>,
+  today: Day,
+): number {
+  return isOutstanding(bill) ? Math.max(0, countDaysBetween(bill.dueDate, today)) : 0;
 }

@@ -17,6 +17,10 @@ export function formatMoney(amount: Kopecks, language: Language): string {
   return `${amount < 0 ? '−' : ''}${roubles}${decimal}${digits.slice(-2)}${NO_BREAK_SPACE}₽`;
 }
 
+export function sumAmounts(amounts: Kopecks[]): Kopecks {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
 const CURRENCY_PATTERN = /₽|руб(лей|ля|ль)?\.?|р\.?|rub/gi;
 const AMOUNT_PATTERNS = [
   /^(\d+)(?:[.,](\d{1,2}))?$/,

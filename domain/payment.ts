@@ -1,5 +1,5 @@
 import type { Address } from './apartment';
-import type { BillCategory } from './bill';
+import type { Bill, BillCategory } from './bill';
 import { defineCollection } from './collection';
 import type { Kopecks } from './money';
 import { DAY_MS, type Instant, MINUTE_MS, type Period } from './time';
@@ -51,6 +51,9 @@ export interface Payment extends Address {
 
 export const PAYMENTS = defineCollection<Payment>('payments');
 
+/** Where the gateway's page sends the payer when it is finished. */
+export const PAYMENT_RETURN_URL = 'kalitka://payment-return';
+
 /** The gateway contract fails an unpaid attempt after this time. */
 export const ATTEMPT_TIMEOUT_MS = 30 * MINUTE_MS;
 /** An attempt that is still pending at this age is shown to staff. */
@@ -58,3 +61,7 @@ export const STALE_ATTEMPT_AGE_MS = DAY_MS;
 
 /** The statuses in which money is still moving. */
 export const OPEN_PAYMENT_STATUSES: PaymentStatus[] = ['created', 'refunding'];
+
+export function getBillSubject({ period, category }: Bill): PaymentSubject {
+  return { type: 'bill', period, category };
+}

@@ -1,3 +1,68 @@
-export function AmountDue(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOutstandingBills } from '@/api/bills';
+import { Button } from '@/components/Button';
+import { useFormats } from '@/components/formats';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { sumAmounts } from '@/domain/money';
+import { usePalette } from '@/styles/theme';
+
+import { PaymentSheet } from './PaymentSheet';
+import { getBillTarget, type PaymentTarget } from './paymentTarget';
+
+/** The sum of the outstanding bills, for an app bar's band. */
+export function AmountDueFigure(): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormats();
+  const { onBand } = usePalette();
+  const bills = useOutstandingBills().data;
+  return (
+    <Column gap={0}>
+      <Text variant="caption" color={onBand} maxFontSizeMultiplier={1.3}>
+        {t(bills?.length === 0 ? 'payments.nothingToPay' : 'payments.amountDue')}
+      </Text>
+      <Text
+        variant="amount"
+        color={onBand}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {bills ? formatMoney(sumAmounts(bills.map((bill) => bill.total))) : '–'}
+      </Text>
+    </Column>
+  );
+}
+
+/** Home's band: the figure opens the bills, and Pay opens the payment sheet. */
+export function AmountDue(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bills = useOutstandingBills().data ?? [];
+  const [targets, setTargets] = useState<PaymentTarget[] | null>(null);
+  return (
+    <Row isWrapping>
+      <Touchable
+        label={null}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Payments' })}
+        style={{ flexGrow: 1, maxWidth: '100%' }}
+      >
+        <AmountDueFigure />
+      </Touchable>
+      {bills.length > 0 && (
+        <Button
+          label={t('payments.pay')}
+          variant="onBand"
+          isCompact
+          onPress={() => setTargets(bills.map(getBillTarget))}
+          style={{ minWidth: 68 }}
+        />
+      )}
+      {targets && <PaymentSheet targets={targets} onClose={() => setTargets(null)} />}
+    </Row>
+  );
 }

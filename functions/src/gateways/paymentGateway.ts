@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import type { Kopecks } from '@/domain/money';
+import { PAYMENT_RETURN_URL } from '@/domain/payment';
 
 import { type GatewaySettings, postToGateway } from './httpsClient';
 
@@ -42,7 +43,7 @@ export function createHttpsPaymentGateway(settings: GatewaySettings): PaymentGat
       postToGateway(
         settings,
         '/payments/create',
-        { paymentId, amount, currency: 'RUB' },
+        { paymentId, amount, currency: 'RUB', returnUrl: PAYMENT_RETURN_URL },
         createdPaymentSchema,
       ),
     getPaymentStatus: (paymentId) =>

@@ -1,3 +1,12 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const paymentsTopic: Topic = { operations: [] };
+import { checkPayment } from './checkPayment';
+import { reconcilePayments } from './reconcilePayments';
+import { remindOfDueBills } from './remindOfDueBills';
+import { startPayment } from './startPayment';
+
+export const paymentsTopic: Topic = {
+  operations: [startPayment, checkPayment],
+  frequentJobs: [reconcilePayments],
+  hourlyJobs: [remindOfDueBills],
+};
