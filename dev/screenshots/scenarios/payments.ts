@@ -1,0 +1,84 @@
+import { decideOpenPayment, removeRecords, skipPaymentPage } from '@/dev/screenshots/paymentSteps';
+import type { Scenario } from '@/dev/screenshots/types';
+import { BILLS } from '@/domain/bill';
+import { PAYMENTS } from '@/domain/payment';
+import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'payments',
+    user: 'resident',
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      const openBills = (): Promise<void> => tapControl(t('common.tabs.payments'));
+      await captureStates('payments', openBills);
+      await captureStates('payments-history', async () => {
+        await openBills();
+        await tapControl(t('payments.history.title'));
+      });
+      await openBills();
+      await tapControl(t('payments.statuses.unpaid'));
+      await captureScreen('payments-bill');
+      await tapControl(t('common.back'));
+      await tapControl(t('payments.history.title'));
+      await tapControl(t('payments.categories.utilities'));
+      await captureScreen('payments-receipt');
+    },
+  },
+  {
+    name: 'payments-long-text',
+    user: 'neighbour',
+    async runSteps({ t, tapControl, captureScreen, setNetwork }) {
+      await tapControl(t('common.tabs.payments'));
+      await captureScreen('payments-long-text');
+      await tapControl(t('payments.payAmount', { amount: '' }));
+      await setNetwork('offline');
+      await captureScreen('payments-sheet-offline');
+    },
+  },
+  {
+    name: 'payments-sheet',
+    user: 'resident',
+    async runSteps(driver) {
+      const { t, dependencies, tapControl, captureScreen, waitForText } = driver;
+      const startTime = dependencies.clock.getTime();
+      const seededBills = await listRecords(
+        getCollection(dependencies, BILLS).where('status', '==', 'failed'),
+      );
+      try {
+        await skipPaymentPage(driver);
+        await tapControl(t('payments.pay'));
+        await captureScreen('payments-sheet-choice');
+        await tapControl(t('payments.payAmount', { amount: '' }));
+        await waitForText(t('payments.sheet.pendingHint'));
+        await captureScreen('payments-sheet-processing');
+        await decideOpenPayment(driver, 'failed');
+        await waitForText(t('payments.declined'));
+        await captureScreen('payments-sheet-declined');
+        await tapControl(t('payments.sheet.payAgain'));
+        await waitForText(t('payments.sheet.pendingHint'));
+        await decideOpenPayment(driver, 'succeeded');
+        await waitForText(t('payments.receipt.share'));
+        await captureScreen('payments-sheet-paid');
+      } finally {
+        await removeRecords(driver, PAYMENTS, startTime);
+        for (const bill of seededBills) await getReference(dependencies, BILLS, bill.id).set(bill);
+      }
+    },
+  },
+  {
+    name: 'payments-staff',
+    user: 'staff',
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      async function openPayments(): Promise<void> {
+        await tapControl(t('common.tabs.manage'));
+        await tapControl(t('home.manage.payments'));
+      }
+      await captureStates('payments-staff', openPayments);
+      await openPayments();
+      await tapControl(t('payments.staff.filters.refunds'));
+      await captureScreen('payments-staff-refunds');
+      await tapControl(t('payments.paymentStatuses.refunded'));
+      await captureScreen('payments-staff-details');
+    },
+  },
+];
