@@ -44,7 +44,8 @@ export function useBills(): RemoteList<Bill> {
 export function useOutstandingBills(): RemoteData<Bill[]> {
   const remote = useRemoteData(createOutstandingBillsQuery(useMembership().apartmentId));
   const data =
-    remote.data && [...remote.data].sort((left, right) => left.dueDate.localeCompare(right.dueDate));
+    remote.data &&
+    [...remote.data].sort((left, right) => left.dueDate.localeCompare(right.dueDate));
   return { ...remote, data };
 }
 

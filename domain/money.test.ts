@@ -41,10 +41,15 @@ test('a formatted amount is parsed back exactly, in both languages', () => {
 
 test('a comma and a point give the same number of kopecks', () => {
   fc.assert(
-    fc.property(fc.nat(999_999_999), fc.nat(99), fc.constantFrom(',', '.'), (roubles, kopecks, separator) => {
-      const text = `${roubles}${separator}${String(kopecks).padStart(2, '0')}`;
-      expect(parseMoney(text)).toBe(roubles * 100 + kopecks);
-    }),
+    fc.property(
+      fc.nat(999_999_999),
+      fc.nat(99),
+      fc.constantFrom(',', '.'),
+      (roubles, kopecks, separator) => {
+        const text = `${roubles}${separator}${String(kopecks).padStart(2, '0')}`;
+        expect(parseMoney(text)).toBe(roubles * 100 + kopecks);
+      },
+    ),
     PARAMETERS,
   );
 });

@@ -52,7 +52,9 @@ export function PaymentProgress({
           <Notice
             tone="info"
             title={hasReason(error, 'offline') ? t('errors.offline') : undefined}
-            message={t(isOfAnotherResident ? 'errors.paymentInProgress' : 'payments.sheet.noAnswer')}
+            message={t(
+              isOfAnotherResident ? 'errors.paymentInProgress' : 'payments.sheet.noAnswer',
+            )}
           />
         )}
         {isOfAnotherResident && nextButton && <Button variant="tonal" {...nextButton} />}

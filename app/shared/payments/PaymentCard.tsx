@@ -28,7 +28,10 @@ export function PaymentCard({ payment, subtitle, ...card }: PaymentCardProps): R
         title={formatMoney(amount)}
         subtitle={subtitle}
         trailing={
-          <StatusChip tone={PAYMENT_TONES[status]} label={t(`payments.paymentStatuses.${status}`)} />
+          <StatusChip
+            tone={PAYMENT_TONES[status]}
+            label={t(`payments.paymentStatuses.${status}`)}
+          />
         }
       />
       <Text>{describeSubject(subject, t)}</Text>

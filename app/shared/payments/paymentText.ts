@@ -40,7 +40,11 @@ export interface ReceiptField {
 }
 
 /** The rows of a receipt, the same on screen and in the PDF. */
-export function listReceiptFields(payment: Payment, t: TFunction, formats: Formats): ReceiptField[] {
+export function listReceiptFields(
+  payment: Payment,
+  t: TFunction,
+  formats: Formats,
+): ReceiptField[] {
   const { subject, accountNumber, paidAt, createdAt, reference, refundedAt } = payment;
   const fields: ReceiptField[] = [
     { label: t('payments.receipt.subject'), value: describeSubject(subject, t) },

@@ -41,8 +41,11 @@ function buildHistory(
 ): { bills: Bill[]; payments: Payment[] } {
   const { now, complex, users } = context;
   const isNeighbour = apartment.id === context.neighbourApartment.id;
-  const testUser = isNeighbour ? users.neighbour : apartment.id === context.apartment.id && users.resident;
-  const payer = testUser || context.otherResidents.find((other) => other.apartment.id === apartment.id)?.user;
+  const testUser = isNeighbour
+    ? users.neighbour
+    : apartment.id === context.apartment.id && users.resident;
+  const payer =
+    testUser || context.otherResidents.find((other) => other.apartment.id === apartment.id)?.user;
   const bills: Bill[] = [];
   const payments: Payment[] = [];
 
@@ -72,9 +75,10 @@ function buildHistory(
 }
 
 /** A declined payment for the resident, and for staff a refund, a failing refund and an attempt without an answer. */
-function buildExceptions(
-  { apartment, users, now, complex, otherResidents }: SeedContext,
-): { bills: Bill[]; payments: Payment[] } {
+function buildExceptions({ apartment, users, now, complex, otherResidents }: SeedContext): {
+  bills: Bill[];
+  payments: Payment[];
+} {
   const month = getPeriod(now, complex.timezone);
   const fields: Partial<Bill> = {
     period: shiftPeriod(month, -1),
@@ -100,9 +104,15 @@ function buildExceptions(
       createdAt: now - 2 * DAY_MS - index * HOUR_MS,
       ...paymentFields,
     });
-    return { bill: { ...bill, paymentId: bill.status === 'processing' ? payment.id : null }, payment };
+    return {
+      bill: { ...bill, paymentId: bill.status === 'processing' ? payment.id : null },
+      payment,
+    };
   });
-  return { bills: records.map(({ bill }) => bill), payments: records.map(({ payment }) => payment) };
+  return {
+    bills: records.map(({ bill }) => bill),
+    payments: records.map(({ payment }) => payment),
+  };
 }
 
 export async function seedFeature(context: SeedContext): Promise<void> {
