@@ -1,0 +1,45 @@
+import type { Scenario } from '@/dev/screenshots/types';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'votes',
+    user: 'resident',
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      const openVotes = (): Promise<void> => tapControl(new RegExp(`^${t('home.votes')}`));
+      await captureStates('votes', openVotes);
+      await openVotes();
+      await tapControl(t('votes.closedTab'));
+      await captureScreen('votes-closed');
+      await tapControl(t('votes.activeTab'));
+      await tapControl('шлагбаум');
+      await tapControl('Мне всё равно');
+      await captureScreen('votes-ballot');
+      await tapControl(t('votes.submit'));
+      await captureScreen('votes-confirmation');
+    },
+  },
+  {
+    name: 'votes-results',
+    user: 'neighbour',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(new RegExp(`^${t('home.votes')}`));
+      await tapControl('шлагбаум');
+      await captureScreen('votes-results');
+    },
+  },
+  {
+    name: 'votes-staff',
+    user: 'staff',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(t('common.tabs.manage'));
+      await tapControl(t('home.manage.votes'));
+      await captureScreen('votes-staff');
+      await tapControl('шлагбаум');
+      await captureScreen('votes-staff-turnout');
+      await tapControl(t('common.back'));
+      await tapControl(t('votes.form.createTitle'));
+      await tapControl(t('votes.form.addOption'));
+      await captureScreen('votes-form');
+    },
+  },
+];
