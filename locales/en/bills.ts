@@ -5,6 +5,8 @@ export const bills = {
   imports: 'Imported files',
   empty: 'No bills imported yet',
   emptyHint: 'Import the month’s charges from your accounting software. Residents are notified.',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
   run: {
     statuses: { running: 'Not finished', finished: 'Issued', withdrawn: 'Withdrawn' },
     unfinished: 'Stored so far: {{storedCount}}. If it has stopped, import the same file again to finish it.',
@@ -14,10 +16,7 @@ export const bills = {
     withdrawn: 'Withdrawn: {{withdrawnCount}}. Paid or being paid: {{keptCount}}',
   },
   detail: {
-    due: 'Due {{day}}',
     total: 'Total',
-    overdue: 'Overdue',
-    nothingToPay: 'Nothing to pay',
     correct: 'Correct',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this bill',

@@ -22,8 +22,6 @@ export const imports = {
   columns: {
     hint: 'Check what each column holds. Your corrections are remembered for next time.',
     unnamed: 'Column {{letter}}',
-    sample: 'For example: {{sample}}',
-    otherFile: 'Choose another file',
   },
   roles: {
     building: 'Building',
@@ -75,18 +73,23 @@ export const imports = {
     cell: 'Row {{rowNumber}}, column “{{column}}”',
     showMore: 'Show more',
     skipErrors: 'Leave out the rows with errors',
-    skipErrorsHint: 'Or correct the file and choose it again',
+    errorsHint: 'Correct the file and choose it again, or leave these rows out.',
+    otherFile: 'Choose another file',
+    change: 'Row {{rowNumber}}, account {{accountNumber}}: {{storedText}} → {{fileText}}',
+    keptRecord: 'Row {{rowNumber}}, account {{accountNumber}}: stays {{storedText}}, the file has {{fileText}}',
     defaultDueDate: 'The 15th of the next month',
     nothingToDo: 'This file changes nothing.',
     interrupted: 'An earlier import of this file was interrupted. Confirm to finish it.',
     confirm: 'Import',
   },
   progress: {
+    sending: 'Sending the file',
     title: 'Importing',
     count: '{{storedCount}} of {{recordCount}}',
     hint: 'If the connection drops, import the same file again: nothing is duplicated.',
   },
   result: {
+    hints: { apartments: 'Residents can now link these apartments.', meters: 'Residents can now submit readings.', bills: 'Residents are notified of their new bills.' },
     title: 'Import finished',
     outcomes: {
       created: 'Created',

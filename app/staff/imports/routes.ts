@@ -1,5 +1,8 @@
 import type { ScreenMap } from '@/app/navigation/types';
+import type { ImportKind } from '@/domain/import';
 
-export type StaffImportsRoutes = Record<never, never>;
+import { ImportScreen } from './ImportScreen';
 
-export const staffImportsScreens: ScreenMap<StaffImportsRoutes> = {};
+export type StaffImportsRoutes = { Import: { kind: ImportKind } };
+
+export const staffImportsScreens: ScreenMap<StaffImportsRoutes> = { Import: ImportScreen };

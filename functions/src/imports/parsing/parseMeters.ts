@@ -13,7 +13,7 @@ import {
   type RowReader,
   type Table,
 } from './rows';
-import { findMeterKind } from './values';
+import { findMeterKind, parseGroupedReading } from './values';
 
 export interface ParsedMeter {
   accountNumber: string;
@@ -36,7 +36,7 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
   const accountNumber = reader.readAccountNumber();
   const kind = reader.readValue('kind', findMeterKind, 'unknownMeterKind');
   const serial = reader.readIdentifier('serial', MAXIMUM_SERIAL_LENGTH);
-  const valueThousandths = reader.readValue('reading', parseReading, 'invalidReading');
+  const valueThousandths = reader.readValue('reading', parseGroupedReading, 'invalidReading');
 
   const tariffCount = Number(reader.getText('tariffCount'));
   const extraIndex = columns.findIndex(
@@ -52,7 +52,7 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
   const hasNightReading = tariffCount === 2 || isNewTwoTariffMeter || !isBlankOrZero(nightText);
   if (hasNightReading && kind !== 'electricity_day') reader.reportError('nightReading', 'secondTariffNotElectric');
   const nightThousandths = hasNightReading
-    ? reader.readValue('nightReading', parseReading, 'invalidReading')
+    ? reader.readValue('nightReading', parseGroupedReading, 'invalidReading')
     : null;
 
   if (reader.error || !accountNumber || !kind || !serial || valueThousandths === null) return [];

@@ -1,6 +1,5 @@
 import { AppError } from '@/domain/errors';
 import { type ColumnRole, type ImportKind, MAXIMUM_ROW_COUNT, MONEY_ROLES } from '@/domain/import';
-import { parseReading } from '@/domain/reading';
 
 import { type Cell, FIRST_ROW_COUNT, getCellText, getColumnLetter, type Sheet } from './cells';
 import { listPossiblePeriods } from './dates';
@@ -9,7 +8,7 @@ import { findHeaderField, getHeaderRole } from './headerNames';
 import { assertRowCount } from './limits';
 import { readSheets } from './readSheets';
 import type { Row, Table } from './rows';
-import { parseAmountCell } from './values';
+import { parseAmountCell, parseGroupedReading } from './values';
 
 const SAMPLE_LENGTH = 60;
 
@@ -85,7 +84,7 @@ function scoreSheetWithoutHeader({ firstRows }: Sheet, roles: ColumnRole[]): num
     const role = roles[index] ?? 'ignored';
     if (MONEY_ROLES.includes(role)) return parseAmountCell(cell) !== null;
     if (role === 'period') return listPossiblePeriods(getCellText(cell)).length > 0;
-    return role === 'reading' && parseReading(getCellText(cell)) !== null;
+    return role === 'reading' && parseGroupedReading(getCellText(cell)) !== null;
   };
   return firstRows
     .filter((cells) => cells.length > 1 && !isComment(getCellText(cells[0])))
@@ -111,6 +110,10 @@ function isColumnNumbering(texts: string[]): boolean {
   );
 }
 
+function isUnitName(text: string): boolean {
+  return /^[([]?(в )?(руб|₽|rub|[мm][23²³]|кв\.? ?м|куб\.? ?м|квт.?ч|гкал)\.?[)\]]?$/i.test(text);
+}
+
 function selectDataRows(allRows: Cell[][], header: Header | undefined): Row[] {
   const firstIndex = header ? header.rowIndex + 1 : 0;
   return allRows.flatMap((cells, index) => {
@@ -121,6 +124,7 @@ function selectDataRows(allRows: Cell[][], header: Header | undefined): Row[] {
       filledTexts.length === 0 ||
       isComment(texts[0] ?? '') ||
       isHeading(filledTexts) ||
+      filledTexts.every(isUnitName) ||
       header?.texts.every((text, columnIndex) => text === texts[columnIndex]) ||
       (header && index === firstIndex && isColumnNumbering(filledTexts));
     return isSkipped ? [] : [{ rowNumber: index + 1, cells }];

@@ -94,8 +94,7 @@ export class RowReader {
   isTotalsRow(): boolean {
     const accountText = this.getText('accountNumber');
     if (isTotalLabel(accountText)) return true;
-    const [firstText = ''] = this.row.cells.map(getCellText).filter(Boolean);
-    return !accountText && isTotalLabel(firstText);
+    return !accountText && this.row.cells.some((cell) => isTotalLabel(getCellText(cell)));
   }
 }
 
@@ -103,8 +102,11 @@ export function isTotalLabel(text: string): boolean {
   return TOTAL_LABEL.test(normalizeLabel(text));
 }
 
+/** Leaves out a row that has nothing to import, such as one with only a row number. */
 export function createRowReaders({ columns, rows }: Table): RowReader[] {
-  return rows.map((row) => new RowReader(columns, row));
+  const hasValue = (cell: Cell, index: number): boolean =>
+    columns[index]?.role !== 'ignored' && getCellText(cell) !== '';
+  return rows.filter(({ cells }) => cells.some(hasValue)).map((row) => new RowReader(columns, row));
 }
 
 export interface ReadRow<T> {

@@ -1,6 +1,7 @@
 import type { BillCategory } from '@/domain/bill';
 import type { MeterKind } from '@/domain/meter';
 import { type Kopecks, parseMoney } from '@/domain/money';
+import { parseReading, type Thousandths } from '@/domain/reading';
 
 import { type Cell, createSynonymLookup, getCellText, isNumberCell } from './cells';
 
@@ -15,6 +16,12 @@ export function parseAmountCell(cell: Cell): Kopecks | null {
   }
   // Accountants write a negative amount in brackets, and some software puts the minus last.
   return parseMoney(text.replace(/^\((.+)\)$/, '-$1').replace(/^(.*\d)-$/, '-$1'));
+}
+
+/** Also reads `1,870.5` and `1.870,5`: with both marks present, the first one groups digits. */
+export function parseGroupedReading(text: string): Thousandths | null {
+  const [, integerPart, groupMark = '', decimalPart] = /^(\d{1,3}([.,])\d{3}(?:\2\d{3})?)((?!\2)[.,]\d+)$/.exec(text) ?? [];
+  return parseReading(integerPart ? integerPart.replaceAll(groupMark, '') + decimalPart : text);
 }
 
 export const findBillCategory = createSynonymLookup<BillCategory>({

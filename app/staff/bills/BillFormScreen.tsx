@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveBill } from '@/api/staffBills';
+import type { RouteProps } from '@/app/navigation/types';
+import { ApartmentPicker } from '@/app/staff/apartments/ApartmentPicker';
+import { useDialogs } from '@/components/Dialogs';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PickerBox } from '@/components/form/PickerBox';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useSubmission } from '@/components/form/useSubmission';
+import { useFormats } from '@/components/formats';
+import { BILL_CATEGORIES } from '@/domain/bill';
+import { getDefaultDueDate } from '@/domain/billIssuing';
+import { type Period, shiftPeriod } from '@/domain/time';
+import { useComplex } from '@/lib/session';
+
+import { type BillFormOutput, billFormSchema, type BillFormValues, getNewBillValues, getStoredBillValues } from './billForm';
+import { BillLinesField } from './BillLinesField';
+import { DueDatePicker } from './DueDatePicker';
+import { PeriodPicker, useCurrentPeriod } from './PeriodPicker';
+
+export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement {
+  const { bill } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useDialogs();
+  const { language, formatAddress, formatPeriod } = useFormats();
+  const complex = useComplex();
+  const saveBill = useSaveBill();
+  const [apartment, setApartment] = useState(route.params.apartment);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const lastPeriod = shiftPeriod(useCurrentPeriod(), -1);
+  const form = useSchemaForm<BillFormValues, BillFormOutput>(
+    billFormSchema,
+    bill ? getStoredBillValues(bill, language, t) : getNewBillValues(apartment?.id ?? '', lastPeriod),
+  );
+  const [period, dueDate] = useWatch({ control: form.control, name: ['period', 'dueDate'] });
+  const apartmentError = form.formState.errors.apartmentId?.message;
+  const submission = useSubmission(form, async (values) => {
+    await saveBill.mutateAsync({ ...values, complexId: complex.id, isCorrection: Boolean(bill) });
+    showToast(t(bill ? 'common.saved' : 'bills.form.issued'));
+    navigation.goBack();
+  });
+
+  function changePeriod(nextPeriod: Period): void {
+    if (dueDate === getDefaultDueDate(period)) form.setValue('dueDate', getDefaultDueDate(nextPeriod));
+    form.setValue('period', nextPeriod, { shouldDirty: true });
+  }
+
+  return (
+    <FormScreen
+      title={t(bill ? 'bills.form.editTitle' : 'bills.form.createTitle')}
+      subtitle={bill && apartment ? `${formatAddress(apartment)} · ${formatPeriod(period)}` : complex.name}
+      submission={submission}
+      submitLabel={t(bill ? 'common.save' : 'bills.form.issue')}
+    >
+      {!bill && (
+        <>
+          <FieldFrame label={t('bills.form.apartment')} error={apartmentError}>
+            <PickerBox
+              label={t('bills.form.apartment')}
+              icon="door"
+              text={apartment ? formatAddress(apartment) : null}
+              placeholder={t('apartments.search.pick')}
+              hasError={Boolean(apartmentError)}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </FieldFrame>
+          <ChoiceField
+            control={form.control}
+            name="category"
+            label={t('bills.form.category')}
+            choices={BILL_CATEGORIES.map((value) => ({ value, label: t(`payments.categories.${value}`) }))}
+          />
+          <PeriodPicker value={period} onChange={changePeriod} />
+        </>
+      )}
+      <DueDatePicker value={dueDate} onChange={(day) => form.setValue('dueDate', day, { shouldDirty: true })} />
+      <BillLinesField control={form.control} />
+      {isPickerOpen && (
+        <ApartmentPicker
+          onClose={() => setIsPickerOpen(false)}
+          onSelect={(match) => {
+            setApartment(match);
+            form.setValue('apartmentId', match.id, { shouldValidate: true });
+          }}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { PickerBox } from '@/components/form/PickerBox';
+import { useFormats } from '@/components/formats';
+import { type Day, getDay, getDayStart } from '@/domain/time';
+import { useDependencies } from '@/lib/dependencies';
+
+interface DueDatePickerProps {
+  value: Day;
+  /** Shown instead of `value`, when that is only where the calendar opens. */
+  text?: string;
+  onChange(day: Day): void;
+}
+
+export function DueDatePicker({ value, text, onChange }: DueDatePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useDependencies();
+  const { timezone, formatDay } = useFormats();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('bills.form.dueDate');
+  return (
+    <FieldFrame label={label}>
+      <PickerBox label={label} icon="calendar-clock-outline" text={text ?? formatDay(value)} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          value={getDayStart(value, timezone)}
+          timezone={timezone}
+          onCancel={() => setIsOpen(false)}
+          onConfirm={(instant) => {
+            setIsOpen(false);
+            onChange(getDay(instant, timezone));
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+}

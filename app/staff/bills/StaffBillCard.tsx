@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApartmentMatch } from '@/api/apartments';
+import { useWithdrawBill } from '@/api/staffBills';
+import { BillHeading, BillLines } from '@/app/resident/payments/BillParts';
+import { ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { useDialogs } from '@/components/Dialogs';
+import { useFormats } from '@/components/formats';
+import type { Bill } from '@/domain/bill';
+import { isOpenBill } from '@/domain/billIssuing';
+
+import { WithdrawalSheet } from './WithdrawalSheet';
+
+/** A tap shows the lines. An open bill can be corrected or withdrawn. */
+export function StaffBillCard({ bill, apartment }: { bill: Bill; apartment: ApartmentMatch }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { showToast } = useDialogs();
+  const { formatMoney } = useFormats();
+  const withdrawBill = useWithdrawBill();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  return (
+    <>
+      <Card
+        onPress={bill.lines.length > 0 ? () => setIsExpanded(!isExpanded) : undefined}
+        actions={
+          isOpenBill(bill) && (
+            <ButtonRow
+              buttons={[
+                { label: t('bills.detail.withdraw'), variant: 'tonal', onPress: () => setIsWithdrawing(true) },
+                { label: t('bills.detail.correct'), variant: 'tonal', onPress: () => navigate('BillForm', { apartment, bill }) },
+              ]}
+            />
+          )
+        }
+      >
+        <BillHeading bill={bill} />
+        {isExpanded && <BillLines lines={bill.lines} />}
+        <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(bill.total)} />
+      </Card>
+      {isWithdrawing && (
+        <WithdrawalSheet
+          title={t('bills.detail.withdrawTitle')}
+          hint={t('bills.detail.withdrawHint')}
+          onClose={() => setIsWithdrawing(false)}
+          onSubmit={async (reason) => {
+            await withdrawBill.mutateAsync({ complexId: bill.complexId, billId: bill.id, reason });
+            showToast(t('bills.detail.withdrawn'));
+          }}
+        />
+      )}
+    </>
+  );
+}
