@@ -6,7 +6,7 @@ const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 /** The top-level directories that each directory may import from, besides itself. */
 const ALLOWED_IMPORTS = {
-  app: ['api', 'lib', 'domain', 'components', 'styles', 'locales'],
+  app: ['assets', 'api', 'lib', 'domain', 'components', 'styles', 'locales'],
   api: ['lib', 'domain'],
   lib: ['domain', 'locales'],
   components: ['styles', 'domain', 'locales'],

@@ -21,7 +21,8 @@ service cloud.firestore {
       return isUser() && getUser().role == 'staff' && complexId in getUser().roleComplexIds;
     }
     function isPartner(partnerId) {
-      return isUser() && getUser().role == 'partner' && getUser().partnerId == partnerId;
+      return partnerId != null
+        && isUser() && getUser().role == 'partner' && getUser().partnerId == partnerId;
     }
     function isMember(apartmentId) {
       return isUser()
@@ -98,6 +99,10 @@ service cloud.firestore {
     }
 
     match /feedback/{feedbackId} {
+      // A retry after a lost reply repeats the same message.
+      allow update: if isOwner(resource.data.userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['at'])
+        && request.resource.data.at is int;
       allow create: if isOwner(request.resource.data.userId)
         && request.resource.data.keys().hasOnly(['id', 'userId', 'text', 'appVersion', 'device', 'at'])
         && request.resource.data.id == feedbackId

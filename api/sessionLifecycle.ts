@@ -4,19 +4,44 @@ import { useEffect } from 'react';
 
 import { hasReason } from '@/domain/errors';
 import { isActiveMembership } from '@/domain/membership';
+import { removePushTokenContract } from '@/domain/operations/notifications';
 import type { RemoteData } from '@/domain/remoteData';
 import { useAccountStorage } from '@/lib/accountStorage';
-import { useDependencies } from '@/lib/dependencies';
+import type { Backend } from '@/lib/backend';
+import { type AppDependencies, useDependencies } from '@/lib/dependencies';
 import type { Account } from '@/lib/session';
 
-/** Erases the account's cache and drafts from the phone, then ends the session. */
+import { callOperation } from './core/operations';
+
+/** When the server cannot be told, the token is made dead instead, and the next push removes it. */
+async function stopPushes({
+  backend,
+  createId,
+  pushNotifications,
+}: AppDependencies): Promise<void> {
+  const token =
+    (await pushNotifications.getPermission()) === 'granted' && (await pushNotifications.getToken());
+  if (token)
+    await callOperation(backend, removePushTokenContract, { token }, createId()).catch(
+      pushNotifications.invalidateToken,
+    );
+}
+
+/** Stops this phone's pushes, erases the account's cache and drafts, and ends the session. */
 export function useSignOut(): () => Promise<void> {
-  const { backend } = useDependencies();
+  const dependencies = useDependencies();
   const storage = useAccountStorage();
   return async () => {
+    await stopPushes(dependencies).catch(dependencies.reportError);
     await storage.erase();
-    await signOut(backend.auth);
+    await signOut(dependencies.backend.auth);
   };
+}
+
+async function signOutIfOutdated({ auth }: Backend, sessionsValidAfter: number): Promise<void> {
+  // Without a connection the token may not refresh; the check runs again at the next start.
+  const token = await auth.currentUser?.getIdTokenResult().catch(() => undefined);
+  if (token && Number(token.claims.auth_time) < sessionsValidAfter) await signOut(auth);
 }
 
 /** Ends a session that the server no longer accepts, and drops the cache of apartments that the user has left. */
@@ -25,9 +50,12 @@ export function useSessionUpkeep({ data: account, error }: RemoteData<Account>):
   const queryClient = useQueryClient();
 
   const isRefused = hasReason(error, 'permissionDenied', 'notFound');
+  const sessionsValidAfter = account?.user.sessionsValidAfter ?? 0;
   useEffect(() => {
-    if (isRefused) signOut(backend.auth).catch(reportError);
-  }, [backend, isRefused, reportError]);
+    (isRefused ? signOut(backend.auth) : signOutIfOutdated(backend, sessionsValidAfter)).catch(
+      reportError,
+    );
+  }, [backend, isRefused, reportError, sessionsValidAfter]);
 
   const memberships = account?.memberships;
   useEffect(() => {
@@ -35,9 +63,12 @@ export function useSessionUpkeep({ data: account, error }: RemoteData<Account>):
       memberships
         ?.filter((membership) => !isActiveMembership(membership))
         .map(({ apartmentId }) => apartmentId) ?? [];
+    if (formerApartmentIds.length === 0) return;
+    // A record's own query, such as one request's, has the apartment in its data but not in its key.
     queryClient.removeQueries({
       type: 'inactive',
-      predicate: ({ queryKey }) => formerApartmentIds.some((id) => queryKey.includes(id)),
+      predicate: ({ queryKey, state }) =>
+        formerApartmentIds.some((id) => JSON.stringify([queryKey, state.data]).includes(`"${id}"`)),
     });
   }, [memberships, queryClient]);
 }

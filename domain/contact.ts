@@ -3,7 +3,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import { createParsedSchema } from './schemas';
 
-const emailSchema = Joi.string().email({ tlds: false });
+const emailSyntax = Joi.string().email({ tlds: false });
 
 /** A lower-case e-mail address, an E.164 number (default country RU), or null. */
 export function normalizeContact(text: string): string | null {
@@ -11,7 +11,7 @@ export function normalizeContact(text: string): string | null {
   const visibleText = text.replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g, '').trim();
   if (isEmail(visibleText)) {
     const email = visibleText.toLowerCase();
-    return emailSchema.validate(email).error ? null : email;
+    return emailSyntax.validate(email).error ? null : email;
   }
   const phone = parsePhoneNumberFromString(visibleText.replace(/\s/g, ' '), {
     defaultCountry: 'RU',
@@ -30,3 +30,11 @@ export function formatContact(contact: string): string {
 }
 
 export const contactSchema = createParsedSchema(normalizeContact, 'invalidContact');
+export const emailSchema = createParsedSchema(
+  (text) => (isEmail(text) ? normalizeContact(text) : null),
+  'invalidEmail',
+);
+export const phoneSchema = createParsedSchema(
+  (text) => (isEmail(text) ? null : normalizeContact(text)),
+  'invalidPhone',
+);

@@ -1,6 +1,8 @@
 import type { Address } from './apartment';
 import { defineCollection } from './collection';
+import { getNameKeys } from './nameSearch';
 import type { Instant } from './time';
+import type { User } from './user';
 
 export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
 
@@ -12,6 +14,8 @@ export interface Membership extends Address {
   complexId: string;
   accountNumber: string;
   userName: string;
+  /** `getNameKeys(userName)`, for the staff's search. */
+  userNameKeys: string[];
   userContact: string;
   status: MembershipStatus;
   rejectionReason: string | null;
@@ -26,4 +30,13 @@ export function getMembershipId(userId: string, apartmentId: string): string {
 
 export function isActiveMembership({ status }: Membership): boolean {
   return status === 'pending' || status === 'approved';
+}
+
+/** The fields that a membership copies from its user's profile. */
+export function getResidentFields({
+  name,
+  phone,
+  email,
+}: User): Pick<Membership, 'userName' | 'userNameKeys' | 'userContact'> {
+  return { userName: name, userNameKeys: getNameKeys(name), userContact: phone ?? email ?? '' };
 }

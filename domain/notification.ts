@@ -76,3 +76,14 @@ export interface Broadcast {
 
 export const NOTIFICATIONS = defineCollection<Notification>('notifications');
 export const BROADCASTS = defineCollection<Broadcast>('broadcasts');
+
+const DEEP_LINK_PREFIX = 'kalitka://notifications/';
+
+/** A push carries only this link. The app reads the rest, which the rules allow to the recipient alone. */
+export function getDeepLink(notificationId: string): string {
+  return DEEP_LINK_PREFIX + notificationId;
+}
+
+export function getNotificationId(deepLink: string): string {
+  return deepLink.slice(DEEP_LINK_PREFIX.length);
+}

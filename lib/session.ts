@@ -2,7 +2,8 @@ import { createContext } from 'react';
 
 import type { Complex } from '@/domain/complex';
 import { isActiveMembership, type Membership } from '@/domain/membership';
-import type { Role, User } from '@/domain/user';
+import type { NotificationMessage } from '@/domain/notification';
+import { hasRoleIn, type Role, type User } from '@/domain/user';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -53,6 +54,23 @@ export function resolveWorkspace(
     activeMemberships[0] ??
     null;
   return { mode: 'resident', membership, complex: findComplex(membership?.complexId) };
+}
+
+/** The mode, complex and apartment that a notification is about. Null when the user no longer has that role. */
+export function findLinkSelection(
+  { user, memberships, membership: currentMembership }: Session,
+  { link, complexId }: NotificationMessage,
+): Selection | null {
+  if (link.mode !== 'resident')
+    return hasRoleIn(user, link.mode, complexId) ? { mode: link.mode, complexId } : null;
+  const candidates = memberships.filter(
+    (membership) => membership.complexId === complexId && isActiveMembership(membership),
+  );
+  const membership =
+    candidates.find(
+      ({ apartmentId }) => apartmentId === (link.apartmentId ?? currentMembership?.apartmentId),
+    ) ?? candidates[0];
+  return { mode: 'resident', apartmentId: (membership ?? currentMembership)?.apartmentId };
 }
 
 export const SessionContext = createContext<Session | null>(null);

@@ -1,23 +1,29 @@
-import type { ReactElement } from 'react';
+import { CommonActions, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 
-import { type Session, useSession } from '@/lib/session';
+import { useNotificationTaps, usePushRegistration } from '@/api/notifications';
+import { OpenMessageContext } from '@/app/account/inbox/openMessage';
+import type { NotificationLink, NotificationMessage } from '@/domain/notification';
+import { findLinkSelection, type Session, useSession } from '@/lib/session';
 
 import type { Navigator } from './createNavigator';
-import { GuardNavigator } from './GuardNavigator';
+import { GuardNavigator, GuardTabs } from './GuardNavigator';
 import { NavigationRoot } from './NavigationRoot';
 import { OnboardingNavigator, PendingNavigator } from './OnboardingNavigators';
-import { PartnerNavigator } from './PartnerNavigator';
-import { ResidentNavigator } from './ResidentNavigator';
-import { StaffNavigator } from './StaffNavigator';
+import { PartnerNavigator, PartnerTabs } from './PartnerNavigator';
+import { ResidentNavigator, ResidentTabs } from './ResidentNavigator';
+import { StaffNavigator, StaffTabs } from './StaffNavigator';
+
+type Destination = Pick<NotificationLink, 'screen' | 'params'>;
 
 const NAVIGATORS = {
-  onboarding: OnboardingNavigator,
-  pending: PendingNavigator,
-  resident: ResidentNavigator,
-  staff: StaffNavigator,
-  guard: GuardNavigator,
-  partner: PartnerNavigator,
-} satisfies Record<string, Navigator>;
+  onboarding: { Stack: OnboardingNavigator, tabNames: [] },
+  pending: { Stack: PendingNavigator, tabNames: [] },
+  resident: { Stack: ResidentNavigator, tabNames: ResidentTabs.routeNames },
+  staff: { Stack: StaffNavigator, tabNames: StaffTabs.routeNames },
+  guard: { Stack: GuardNavigator, tabNames: GuardTabs.routeNames },
+  partner: { Stack: PartnerNavigator, tabNames: PartnerTabs.routeNames },
+} satisfies Record<string, { Stack: Navigator; tabNames: string[] }>;
 
 function getNavigatorName({ mode, membership }: Session): keyof typeof NAVIGATORS {
   if (mode !== 'resident') return mode;
@@ -29,10 +35,66 @@ function getNavigatorName({ mode, membership }: Session): keyof typeof NAVIGATOR
 export function WorkspaceNavigator(): ReactElement {
   const session = useSession();
   const navigatorName = getNavigatorName(session);
-  const CurrentNavigator = NAVIGATORS[navigatorName];
+  const { Stack } = NAVIGATORS[navigatorName];
+  const [destination, setDestination] = useState<Destination | null>(null);
+  usePushRegistration();
+
+  function openMessage(message: NotificationMessage | null): void {
+    const selection = message && findLinkSelection(session, message);
+    if (selection) session.changeSelection(selection);
+    setDestination(selection ? { ...message.link } : { screen: 'Inbox' });
+  }
+  useNotificationTaps(openMessage);
+
   return (
-    <NavigationRoot key={`${navigatorName}/${session.complex?.id}/${session.membership?.id}`}>
-      <CurrentNavigator />
+    <OpenMessageContext value={openMessage}>
+      <WorkspaceRoot
+        key={`${navigatorName}/${session.complex?.id}/${session.membership?.id}`}
+        navigatorName={navigatorName}
+        destination={destination}
+        onArrive={setDestination}
+      >
+        <Stack />
+      </WorkspaceRoot>
+    </OpenMessageContext>
+  );
+}
+
+interface WorkspaceRootProps {
+  navigatorName: keyof typeof NAVIGATORS;
+  destination: Destination | null;
+  onArrive(destination: null): void;
+  children: ReactElement;
+}
+
+/** Opens `destination` once its navigator is ready, which after a switch or a cold start takes a moment. */
+function WorkspaceRoot({
+  navigatorName,
+  destination,
+  onArrive,
+  children,
+}: WorkspaceRootProps): ReactElement {
+  const navigationRef = useNavigationContainerRef<ReactNavigation.RootParamList>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !destination) return;
+    const { Stack, tabNames } = NAVIGATORS[navigatorName];
+    const { screen, params } = destination;
+    if ((tabNames as string[]).includes(screen))
+      navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params }));
+    else if (Stack.routeNames.includes(screen))
+      navigationRef.dispatch(
+        screen === Stack.routeNames[0]
+          ? StackActions.popTo(screen)
+          : CommonActions.navigate(screen, params),
+      );
+    onArrive(null);
+  }, [destination, isReady, navigationRef, navigatorName, onArrive]);
+
+  return (
+    <NavigationRoot ref={navigationRef} onReady={() => setIsReady(true)}>
+      {children}
     </NavigationRoot>
   );
 }

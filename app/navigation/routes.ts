@@ -1,12 +1,18 @@
 import type { AuthRoutes } from './AuthNavigator';
 import type { GuardRoutes, GuardTab } from './GuardNavigator';
+import type { OnboardingRoutes } from './OnboardingNavigators';
 import type { PartnerRoutes, PartnerTab } from './PartnerNavigator';
 import type { ResidentRoutes, ResidentTab } from './ResidentNavigator';
 import type { StaffRoutes, StaffTab } from './StaffNavigator';
 
 export type TabName = ResidentTab | StaffTab | GuardTab | PartnerTab;
 
-type AppRoutes = AuthRoutes & ResidentRoutes & StaffRoutes & GuardRoutes & PartnerRoutes;
+type AppRoutes = AuthRoutes &
+  OnboardingRoutes &
+  ResidentRoutes &
+  StaffRoutes &
+  GuardRoutes &
+  PartnerRoutes;
 
 declare global {
   namespace ReactNavigation {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { AppBarProps } from '@/components/AppBar';
-import { Button } from '@/components/Button';
+import { Button, type ButtonVariant } from '@/components/Button';
 import { useDialogs } from '@/components/Dialogs';
 import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -16,6 +16,7 @@ import type { Submission } from './useSubmission';
 interface FormScreenProps extends AppBarProps {
   submission: Submission;
   submitLabel: string;
+  submitVariant?: ButtonVariant;
   isSubmitDisabled?: boolean;
   /** False for a form that keeps its own draft, or whose input is not worth a question. */
   confirmsDiscard?: boolean;
@@ -26,6 +27,7 @@ interface FormScreenProps extends AppBarProps {
 export function FormScreen({
   submission,
   submitLabel,
+  submitVariant,
   isSubmitDisabled,
   confirmsDiscard = true,
   children,
@@ -56,6 +58,7 @@ export function FormScreen({
           <ErrorNotice error={submission.error} />
           <Button
             label={submitLabel}
+            variant={submitVariant}
             isLoading={submission.isSubmitting}
             isDisabled={isSubmitDisabled}
             onPress={submission.submitForm}

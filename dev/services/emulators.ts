@@ -151,3 +151,10 @@ export async function clearFirestore(projectId = PROJECT_ID): Promise<void> {
     { method: 'DELETE' },
   );
 }
+
+export async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
+  await fetch(
+    `http://127.0.0.1:${getPorts().hub}/functions/${isEnabled ? 'enable' : 'disable'}BackgroundTriggers`,
+    { method: 'PUT' },
+  );
+}

@@ -1,3 +1,110 @@
-export const accounts = {};
+export const accounts = {
+  tagline: 'Bills, requests and passes for your home',
+  contact: 'E-mail or phone',
+  password: 'Password',
+  newPassword: 'New password',
+  currentPassword: 'Current password',
+  repeatedPassword: 'Repeat password',
+  passwordHint: 'At least {{length}} characters',
+  name: 'Name',
+  nameHint: 'As the management company knows you',
+  signIn: 'Sign in',
+  register: 'Register',
+  forgotPassword: 'Forgot password',
+  getCode: 'Get a code',
+  contactHint: 'We will send a code to confirm it',
+  resetIntro:
+    'Enter the e-mail address or phone number that you sign in with, and we will send you a code.',
+  code: {
+    title: 'Enter the code',
+    label: 'Code',
+    sentTo: 'We sent a 6-digit code to {{contact}}. It is valid for 10 minutes.',
+    confirm: 'Confirm',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'A new code is on its way',
+    setPassword: 'Set the new password',
+  },
+  passwordChanged: 'Password changed',
+  more: {
+    profile: 'Profile',
+    apartments: 'My apartments',
+    notifications: 'Notification settings',
+    language: 'Language',
+    contacts: 'Management company',
+    feedback: 'Contact developers',
+    mode: 'Mode',
+    version: 'Kalitka {{version}}',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'The data saved on this phone will be erased.',
+    signOutDrafts_one: '{{count}} draft has not been sent. It will be lost if you sign out.',
+    signOutDrafts_other: '{{count}} drafts have not been sent. They will be lost if you sign out.',
+  },
+  profile: {
+    email: 'E-mail',
+    phone: 'Phone',
+    changeName: 'Change name',
+    changePassword: 'Change password',
+    changeContact: { email: 'New e-mail address', phone: 'New phone number' },
+    contactSaved: 'Contact saved',
+  },
+  contacts: {
+    emergency: 'Emergency line',
+    office: 'Office',
+    address: 'Address',
+    officeHours: 'Office hours',
+    empty: 'No contacts yet',
+    emptyHint: 'The management company has not added its contacts.',
+  },
+  feedback: {
+    intro:
+      'Tell us what does not work or what is missing. For anything about the building, create a request instead.',
+    text: 'Message',
+    attached: 'Attached: version {{version}}, {{device}}',
+    sent: 'Thank you. Your message is sent.',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: 'This cannot be undone',
+    removed:
+      'Your name, contacts, apartments, passes, photos, comments and notifications will be erased.',
+    retained:
+      'Payments, meter readings, votes and the record of requests stay with the management company, without your name.',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage: 'To use Kalitka again you will have to register anew.',
+  },
+  messages: {
+    code: {
+      title: 'Your Kalitka code',
+      register: '{{code}} is your code to register with Kalitka. Do not share it.',
+      signIn: '{{code}} is your code to sign in to Kalitka. Do not share it.',
+      resetPassword: '{{code}} is your code to reset your Kalitka password. Do not share it.',
+      changeContact: '{{code}} is your code to confirm this contact in Kalitka. Do not share it.',
+    },
+    passwordChanged: {
+      title: 'Your Kalitka password was changed',
+      body: 'Your Kalitka password was changed. If this was not you, reset it and tell your management company.',
+    },
+    contactChanged: {
+      title: 'Your Kalitka contacts were changed',
+      body: 'A contact of your Kalitka account was changed. If this was not you, tell your management company.',
+    },
+  },
+};
 
-export const accountsErrors = {};
+export const accountsErrors = {
+  loginLocked: 'Too many failed tries. Sign-in is locked for {{minutes}} min.',
+  wrongPassword: 'Incorrect password',
+  passwordsDiffer: 'The passwords do not match',
+  incompleteCode: 'Enter the 6 digits',
+  wrongCode: 'Incorrect code',
+  codeExpired: 'This code has expired. Request a new one.',
+  codeNotSent: 'We could not send the code. Try again in a minute.',
+  contactTaken: 'This contact already has an account. Sign in with it or reset its password.',
+  accountNotFound: 'There is no account with this contact. Go back and register.',
+  invalidEmail: 'Enter an e-mail address',
+  invalidPhone: 'Enter a phone number',
+  deletionHasOpenPayment:
+    'A payment, an order or a refund is still in progress. You can delete the account when it is finished.',
+  deletionByLastStaff: 'You are the only staff member of a complex. Invite another one first.',
+};

@@ -1,10 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { TEST_START_TIME } from '@/dev/services/environment';
-import { type Apartment, APARTMENTS, getAccountKey, getAddressKey } from '@/domain/apartment';
+import { type Apartment, APARTMENTS, getApartmentKeys } from '@/domain/apartment';
 import { type Complex, COMPLEXES, DEFAULT_REQUEST_DUE_DAYS } from '@/domain/complex';
 import {
   getMembershipId,
+  getResidentFields,
   isActiveMembership,
   type Membership,
   MEMBERSHIPS,
@@ -49,8 +50,7 @@ export function buildApartment(complex: Complex, fields: Partial<Apartment> = {}
   };
   return {
     ...apartment,
-    addressKey: getAddressKey(apartment),
-    accountKey: getAccountKey(apartment.accountNumber),
+    ...getApartmentKeys(apartment),
   };
 }
 
@@ -88,8 +88,7 @@ export function buildMembership(
     building,
     number,
     accountNumber,
-    userName: user.name,
-    userContact: user.phone ?? user.email ?? '',
+    ...getResidentFields(user),
     status: 'approved',
     rejectionReason: null,
     createdAt: TEST_START_TIME,

@@ -6,25 +6,20 @@ import { useUnsubmittedMeterCount } from '@/api/meters';
 import { usePinnedAlerts } from '@/api/news';
 import { useOpenRequestCount } from '@/api/requests';
 import { useActiveVoteCount } from '@/api/votes';
+import { useInboxAction } from '@/app/account/inbox/useInboxAction';
 import { NewsFeed } from '@/app/resident/news/NewsFeed';
 import { AmountDue } from '@/app/resident/payments/AmountDue';
 import { Card } from '@/components/Card';
-import { useFormats } from '@/components/formats';
 import { IconGrid } from '@/components/IconGrid';
-import { Screen } from '@/components/Screen';
 import { SummaryTiles } from '@/components/SummaryTiles';
-import { useComplex, useMembership } from '@/lib/session';
+
+import { ApartmentScreen } from './ApartmentScreen';
 
 export function HomeScreen(): ReactElement {
-  const { formatAddress } = useFormats();
   return (
-    <Screen
-      title={formatAddress(useMembership())}
-      subtitle={useComplex().name}
-      band={<HomeSummary />}
-    >
+    <ApartmentScreen actions={[useInboxAction()]} band={<HomeSummary />}>
       <NewsFeed header={<HomeShortcuts />} />
-    </Screen>
+    </ApartmentScreen>
   );
 }
 

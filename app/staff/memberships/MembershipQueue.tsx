@@ -1,5 +1,130 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useApproveMemberships,
+  usePendingMemberships,
+  useRejectMembership,
+} from '@/api/memberships';
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useDialogs } from '@/components/Dialogs';
+import { useFormats } from '@/components/formats';
+import { ListRow } from '@/components/ListRow';
+import { ReasonSheet } from '@/components/ReasonSheet';
+import { RecordList } from '@/components/RecordList';
+import { Text } from '@/components/Text';
 import type { TopTab } from '@/components/TopTabs';
+import { formatContact } from '@/domain/contact';
+import type { Membership } from '@/domain/membership';
+import { MAXIMUM_APPROVAL_COUNT } from '@/domain/operations/memberships';
+import type { RemoteList } from '@/domain/remoteData';
+import { useComplex } from '@/lib/session';
+
+const PRESET_REASONS = ['notListed', 'wrongApartment', 'documents'] as const;
 
 export function useMembershipQueueTab(): TopTab {
-  return { name: 'MembershipQueue', label: 'Membership', content: <></> };
+  const { t } = useTranslation();
+  const list = usePendingMemberships();
+  return {
+    name: 'MembershipQueue',
+    label: t('memberships.queue.tab'),
+    count: list.data?.length,
+    content: <MembershipQueue list={list} />,
+  };
+}
+
+function MembershipQueue({ list }: { list: RemoteList<Membership> }): ReactElement {
+  const { t } = useTranslation();
+  const complexId = useComplex().id;
+  const { formatAddress, formatDateTime } = useFormats();
+  const { askConfirmation, showError, showToast } = useDialogs();
+  const approval = useApproveMemberships();
+  const rejection = useRejectMembership();
+  const [rejectedId, setRejectedId] = useState<string | null>(null);
+  const listedIds = list.data?.slice(0, MAXIMUM_APPROVAL_COUNT).map(({ id }) => id) ?? [];
+  const approvingIds = approval.isPending ? approval.variables.membershipIds : [];
+
+  function approveMemberships(membershipIds: string[]): void {
+    approval
+      .mutateAsync({ complexId, membershipIds })
+      .then(
+        ({ approvedCount }) => showToast(t('memberships.queue.approved', { count: approvedCount })),
+        showError,
+      );
+  }
+
+  async function confirmApprovingAll(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('memberships.queue.approveAllTitle'),
+      message: t('memberships.queue.approveAllMessage'),
+      confirmLabel: t('common.approve'),
+    });
+    if (isConfirmed) approveMemberships(listedIds);
+  }
+
+  return (
+    <>
+      <RecordList
+        list={list}
+        header={
+          listedIds.length > 1 && (
+            <Button
+              variant="tonal"
+              isCompact
+              icon="check-all"
+              label={t('memberships.queue.approveAll', { count: listedIds.length })}
+              isLoading={approvingIds.length > 1}
+              onPress={confirmApprovingAll}
+            />
+          )
+        }
+        renderItem={(membership) => (
+          <Card
+            actions={
+              <ButtonRow
+                buttons={[
+                  {
+                    label: t('common.reject'),
+                    variant: 'tonal',
+                    onPress: () => setRejectedId(membership.id),
+                  },
+                  {
+                    label: t('common.approve'),
+                    isLoading: approvingIds.includes(membership.id),
+                    onPress: () => approveMemberships([membership.id]),
+                  },
+                ]}
+              />
+            }
+          >
+            <ListRow
+              icon="account-outline"
+              title={membership.userName}
+              subtitle={`${formatContact(membership.userContact)} · ${formatDateTime(membership.createdAt)}`}
+            />
+            <Text>{`${formatAddress(membership)} · ${t('memberships.account', { accountNumber: membership.accountNumber })}`}</Text>
+          </Card>
+        )}
+        empty={{
+          icon: 'account-check-outline',
+          title: t('memberships.queue.empty'),
+          message: t('memberships.queue.emptyHint'),
+        }}
+      />
+      {rejectedId !== null && (
+        <ReasonSheet
+          title={t('memberships.queue.rejectTitle')}
+          presetReasons={PRESET_REASONS.map((key) => t(`memberships.queue.reasons.${key}`))}
+          submitLabel={t('common.reject')}
+          onSubmit={(reason) =>
+            rejection
+              .mutateAsync({ complexId, membershipId: rejectedId, reason })
+              .then(() => showToast(t('memberships.queue.rejected')))
+          }
+          onClose={() => setRejectedId(null)}
+        />
+      )}
+    </>
+  );
 }

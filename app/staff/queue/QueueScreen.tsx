@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useInboxAction } from '@/app/account/inbox/useInboxAction';
 import { useMembershipQueueTab } from '@/app/staff/memberships/MembershipQueue';
 import { useReadingQueueTab } from '@/app/staff/meters/ReadingQueue';
 import { usePassQueueTab } from '@/app/staff/passes/PassQueue';
 import { useRequestQueueTab } from '@/app/staff/requests/RequestQueue';
-import { useNavigation } from '@react-navigation/native';
 import { Screen } from '@/components/Screen';
 import { TopTabs } from '@/components/TopTabs';
 import { useComplex } from '@/lib/session';
@@ -29,6 +30,7 @@ export function QueueScreen(): ReactElement {
           label: t('common.search'),
           onPress: () => navigation.navigate('RequestSearch'),
         },
+        useInboxAction(),
       ]}
     >
       <TopTabs tabs={tabs} />

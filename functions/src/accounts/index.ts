@@ -1,3 +1,10 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const accountsTopic: Topic = { operations: [] };
+import { changeName } from './changeName';
+import { changePassword } from './changePassword';
+import { confirmContact } from './confirmContact';
+import { finishSignIn } from './finishSignIn';
+
+export const accountsTopic: Topic = {
+  operations: [finishSignIn, changeName, changePassword, confirmContact],
+};

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteAccount } from '@/api/accounts';
+import { useSignOut } from '@/api/sessionLifecycle';
+import { useDialogs } from '@/components/Dialogs';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PasswordField } from '@/components/form/TextField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { useSubmission } from '@/components/form/useSubmission';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { deleteAccountContract } from '@/domain/operations/accounts';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { askConfirmation } = useDialogs();
+  const deleteAccount = useDeleteAccount();
+  const signOut = useSignOut();
+  const form = useSchemaForm(deleteAccountContract.schema, { password: '' });
+  const submission = useSubmission(
+    form,
+    async (input) => {
+      const isConfirmed = await askConfirmation({
+        title: t('accounts.deletion.confirmTitle'),
+        message: t('accounts.deletion.confirmMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteAccount.mutateAsync(input);
+      await signOut();
+    },
+    { wrongPassword: 'password' },
+  );
+  return (
+    <FormScreen
+      title={t('accounts.deletion.title')}
+      submission={submission}
+      submitLabel={t('accounts.deletion.title')}
+      submitVariant="danger"
+      confirmsDiscard={false}
+    >
+      <Notice
+        tone="warning"
+        title={t('accounts.deletion.warning')}
+        message={t('accounts.deletion.removed')}
+      />
+      <Text isSecondary>{t('accounts.deletion.retained')}</Text>
+      <PasswordField control={form.control} name="password" label={t('accounts.currentPassword')} />
+    </FormScreen>
+  );
+}

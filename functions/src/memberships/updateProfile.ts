@@ -1,0 +1,33 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { getResidentFields, type Membership, MEMBERSHIPS } from '@/domain/membership';
+import { type User, USERS } from '@/domain/user';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+
+export function listUserMemberships(
+  dependencies: ServerDependencies,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership[]> {
+  return listRecords(
+    getCollection(dependencies, MEMBERSHIPS).where('userId', '==', userId),
+    transaction,
+  );
+}
+
+/** Changes a name or contact, and its copies on the memberships. It reads, then writes. */
+export async function updateProfile(
+  transaction: Transaction,
+  dependencies: ServerDependencies,
+  user: User,
+  fields: Partial<Pick<User, 'name' | 'email' | 'phone'>>,
+): Promise<void> {
+  for (const { id } of await listUserMemberships(dependencies, user.id, transaction)) {
+    transaction.update(
+      getReference(dependencies, MEMBERSHIPS, id),
+      getResidentFields({ ...user, ...fields }),
+    );
+  }
+  transaction.update(getReference(dependencies, USERS, user.id), fields);
+}
