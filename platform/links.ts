@@ -1,10 +1,8 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
+import { PAYMENT_RETURN_URL } from '@/domain/payment';
 import type { Links } from '@/lib/dependencies';
-
-/** Where the payment gateway sends the payer back. */
-const PAYMENT_RETURN_URL = 'kalitka://payment-return';
 
 export const links: Links = {
   async openPaymentPage(url) {

@@ -64,3 +64,18 @@ export interface AccessCases {
   collections: CollectionCase[];
   operations: OperationCase[];
 }
+
+/** A collection that no client reads, not even the user whom a document names. */
+export function createServerOnlyCase(collection: Collection<StoredRecord>): CollectionCase {
+  return {
+    collection,
+    readers: [],
+    createRecord: ({ server, complex, users }) =>
+      server.database.putRecord(collection, {
+        id: users.approved.id,
+        userId: users.approved.id,
+        complexId: complex.id,
+      }),
+    listFields: ['userId', 'complexId'],
+  };
+}

@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { getFirestore, terminate } from 'firebase/firestore';
@@ -13,7 +13,9 @@ import { createShiftedClock } from '@/dev/clock';
 import { readClockOffset } from '@/dev/services/environment';
 import type { Clock } from '@/domain/time';
 import type { User } from '@/domain/user';
+import { createAccountStorage } from '@/lib/accountStorage';
 import type { Backend } from '@/lib/backend';
+import { QUERY_CACHE_KEY } from '@/lib/queryCache';
 import { createPersistentAuth } from '@/platform/firebase';
 
 /** The emulated functions' clock: it started at TEST_START_TIME and keeps running. */
@@ -98,7 +100,8 @@ export async function tapControl(
 ): Promise<void> {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   tapCount += 1;
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // The handler's promise is not awaited: it may be waiting for the next tap, as a confirmation does.
+  await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
 /** The taps since the app was rendered, for the tap budgets. */
@@ -109,4 +112,19 @@ export function getTapCount(): number {
 export async function typeText(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+/** The decrypted cache that `phone` has stored for `user`. */
+export function readCache(phone: FakePhone, user: User): Promise<string | null> {
+  return createAccountStorage(createStandIns(phone), user.id).values.getItem(QUERY_CACHE_KEY);
+}
+
+/** The cache is written at most once a second. */
+export async function waitUntilCached(
+  phone: FakePhone,
+  user: User,
+  recordIds: string[],
+): Promise<void> {
+  for (const id of recordIds)
+    await waitFor(async () => expect(await readCache(phone, user)).toContain(id));
 }

@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/errors';
+import { createExcerpt } from '@/domain/excerpt';
 import type { NotificationMessage } from '@/domain/notification';
 import { savePostContract } from '@/domain/operations/news';
 import { getPinnedUntil, getPostImage, type Post, POSTS } from '@/domain/post';
@@ -8,8 +9,6 @@ import { defineOperation } from '@/functions/src/core/operation';
 import { getComplexRecord, getReference } from '@/functions/src/core/records';
 import { enqueueBroadcast } from '@/functions/src/notifications/enqueue';
 import { replacePhoto } from '@/functions/src/photos/attachments';
-
-const EXCERPT_LENGTH = 180;
 
 export const savePost = defineOperation(savePostContract, {
   access: requireStaff,
@@ -55,14 +54,11 @@ export const savePost = defineOperation(savePostContract, {
 });
 
 function createAlertMessage({ id, complexId, title, body }: Post): NotificationMessage {
-  const characters = [...body];
-  const excerpt =
-    characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('')}…` : body;
   return {
     complexId,
     kind: 'alerts',
     template: 'news.notifications.alert',
-    params: { title, excerpt },
+    params: { title, excerpt: createExcerpt(body) },
     link: { mode: 'resident', screen: 'PostDetail', params: { postId: id } },
   };
 }

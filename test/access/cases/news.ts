@@ -1,5 +1,5 @@
 import { deletePostContract, savePostContract } from '@/domain/operations/news';
-import { POSTS } from '@/domain/post';
+import { POST_READS, POSTS } from '@/domain/post';
 import { type AccessCases, APPROVED_RESIDENTS } from '@/test/access/types';
 import { buildPost } from '@/test/factories/news';
 
@@ -14,6 +14,17 @@ export const cases: AccessCases = {
       readers: ['pending', ...APPROVED_RESIDENTS, 'staff'],
       createRecord: createPost,
       listFields: ['complexId'],
+    },
+    {
+      collection: POST_READS,
+      readers: ['approved'],
+      createRecord: ({ server, complex, users }) =>
+        server.database.putRecord(POST_READS, {
+          id: 'mark',
+          userId: users.approved.id,
+          complexId: complex.id,
+        }),
+      listFields: ['userId', 'complexId'],
     },
   ],
   operations: [
