@@ -1,5 +1,6 @@
 import type { Address } from './apartment';
 import { defineCollection } from './collection';
+import type { OrderSummary } from './order';
 import type { PhotoReference } from './photo';
 import type { Instant } from './time';
 
@@ -54,6 +55,7 @@ export interface Request {
   closingReason: string | null;
   rating: number | null;
   orderId: string | null;
+  orderSummary: OrderSummary | null;
   partnerId: string | null;
   /** False only for an order that was never paid, which does not reach its assignee. */
   isPaid: boolean;

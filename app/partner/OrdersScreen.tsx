@@ -1,7 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { type OrderStage, usePartnerOrders } from '@/api/orders';
+import { useOwnPartner } from '@/api/partners';
+import { useInboxAction } from '@/app/account/inbox/useInboxAction';
+import { STATUS_TONES } from '@/app/shared/requests/appearance';
+import { OrderComment, OrderLines, OrderPaymentChip } from '@/app/shared/shop/OrderParts';
+import { Card } from '@/components/Card';
+import { useFormats } from '@/components/formats';
+import { ListRow } from '@/components/ListRow';
+import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { TopTabs } from '@/components/TopTabs';
+import type { Order } from '@/domain/order';
+import { isOpenRequest } from '@/domain/request';
+import { spacing } from '@/styles/tokens';
+
+import { OrderActions } from './OrderActions';
 
 export function OrdersScreen(): ReactElement {
-  return <Screen title="">{null}</Screen>;
+  const { t } = useTranslation();
+  const counts = {
+    new: usePartnerOrders('new').data?.length,
+    inProgress: usePartnerOrders('inProgress').data?.length,
+    closed: undefined,
+  };
+  return (
+    <Screen
+      title={t('common.tabs.orders')}
+      subtitle={useOwnPartner().data?.name}
+      actions={[useInboxAction()]}
+    >
+      <TopTabs
+        tabs={(['new', 'inProgress', 'closed'] as const).map((stage) => ({
+          name: `Orders-${stage}`,
+          label: t(`shop.orders.stages.${stage}`),
+          count: counts[stage],
+          content: <OrderList stage={stage} />,
+        }))}
+      />
+    </Screen>
+  );
+}
+
+function OrderList({ stage }: { stage: OrderStage }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RecordList
+      list={usePartnerOrders(stage)}
+      renderItem={(order) => <PartnerOrderCard order={order} />}
+      empty={{
+        icon: 'package-variant-closed',
+        title: t(`shop.orders.empty.${stage}`),
+        message: t(`shop.orders.emptyHints.${stage}`),
+      }}
+    />
+  );
+}
+
+function PartnerOrderCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAddress, formatDateTime } = useFormats();
+  const { status, paymentStatus, preferredTime } = order;
+  const isOpen = isOpenRequest(order);
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('PartnerOrder', { requestId: order.requestId, listedOrder: order })
+      }
+      actions={isOpen && <OrderActions order={order} />}
+    >
+      <ListRow
+        icon="package-variant-closed"
+        title={t('shop.order.title', { number: order.number })}
+        subtitle={formatAddress(order.address)}
+        trailing={<OrderPaymentChip status={paymentStatus} />}
+      />
+      <OrderLines items={order.items} />
+      {isOpen && <OrderComment order={order} />}
+      <Row isWrapping gap={spacing.small}>
+        {status !== 'new' && (
+          <StatusChip tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />
+        )}
+        {isOpen && preferredTime !== null ? (
+          <StatusChip tone="info" icon="clock-outline" label={formatDateTime(preferredTime)} />
+        ) : (
+          <Text variant="caption" isSecondary>
+            {formatDateTime(order.createdAt)}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
 }

@@ -1,5 +1,14 @@
 import type { ScreenMap } from '@/app/navigation/types';
+import { type SellerRoutes, sellerScreens } from '@/app/shared/shop/routes';
+import type { Order } from '@/domain/order';
 
-export type PartnerModeRoutes = Record<never, never>;
+import { PartnerOrderScreen } from './PartnerOrderScreen';
 
-export const partnerModeScreens: ScreenMap<PartnerModeRoutes> = {};
+export type PartnerModeRoutes = SellerRoutes & {
+  PartnerOrder: { requestId: string; listedOrder?: Order };
+};
+
+export const partnerModeScreens: ScreenMap<PartnerModeRoutes> = {
+  ...sellerScreens,
+  PartnerOrder: PartnerOrderScreen,
+};

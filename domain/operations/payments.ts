@@ -20,7 +20,11 @@ export interface StartedPayment {
 /** Starts an attempt, or continues the caller's pending one. */
 export const startPaymentContract = defineMutation<StartPaymentInput, StartedPayment>(
   'startPayment',
-  Joi.object({ apartmentId: idSchema, subjectType: Joi.valid('bill'), subjectId: idSchema }),
+  Joi.object({
+    apartmentId: idSchema,
+    subjectType: Joi.valid('bill', 'order'),
+    subjectId: idSchema,
+  }),
 );
 
 /** Asks the gateway about a payment and returns it settled. Repeating it is harmless, so it takes no key. */

@@ -1,3 +1,140 @@
-export const shop = {};
+export const shop = {
+  title: 'Shop',
+  myHome: 'My home',
+  passes: 'Passes',
+  paidServices: 'Paid services',
+  goods: 'Goods',
+  service: 'Service',
+  paymentStatuses: {
+    unpaid: 'Not paid',
+    processing: 'Payment in progress',
+    failed: 'Payment declined',
+    paid: 'Paid',
+    refunding: 'Refund on its way',
+    refunded: 'Refunded',
+  },
+  reasons: {
+    outOfStock: 'Out of stock',
+    noTime: 'Not possible at that time',
+    unreachable: 'Could not reach the customer',
+  },
+  catalog: {
+    empty: 'Nothing here yet',
+    emptyHint: 'Goods and services will appear soon. Please look again later.',
+  },
+  cart: {
+    title: 'Cart',
+    add: 'Add to cart',
+    open: 'Cart · {{amount, money}}',
+    increase: 'One more: {{title}}',
+    decrease: 'One less: {{title}}',
+    unitPrice: '{{price, money}} each',
+    empty: 'Your cart is empty',
+    emptyHint: 'Choose something from a partner or from the paid services.',
+    full: 'The cart is full. Place this order first.',
+    replaceTitle: 'Start a new cart?',
+    replaceMessage: 'Your cart has items from “{{seller}}”. They will be removed.',
+    replace: 'Start a new one',
+    changedTitle: 'Something has changed',
+    repriced: '{{title}}: was {{price, money}}, now {{currentPrice, money}}',
+    withdrawn: '{{title}}: no longer available',
+    acceptChanges: 'Update the cart',
+  },
+  checkout: {
+    title: 'Checkout',
+    noPhone: 'No phone number: the seller will write in the order’s comments',
+    preferredTime: 'Preferred time',
+    anyTime: 'As soon as possible',
+    comment: 'Comment (optional)',
+    commentPlaceholder: 'Entrance, floor, door code',
+    note: 'The seller sees your name, phone and address. Until the order is accepted, you can cancel it for a full refund.',
+    submit: 'Order and pay {{amount, money}}',
+  },
+  order: {
+    title: 'Order № {{number}}',
+    items: 'Items',
+    unpaidHint: 'This order is not paid yet. Work on it starts after payment.',
+    repriced:
+      'The prices have just changed: the total was {{price, money}} and is now {{currentPrice, money}}. Pay the new total or cancel the order.',
+    repeat: 'Order again',
+    cancel: 'Cancel order',
+    cancelTitle: 'Cancel this order?',
+    cancelMessage: 'Anything that you have paid for it will be refunded in full.',
+    cancelled: 'Order cancelled',
+  },
+  refund: {
+    open: 'Cannot fulfil: refund',
+    title: 'Why can it not be fulfilled?',
+    submit: 'Refund {{amount, money}}',
+    done: 'The order is closed and will be refunded',
+  },
+  orders: {
+    stages: { new: 'New', inProgress: 'In progress', closed: 'Closed' },
+    empty: {
+      new: 'No new orders',
+      inProgress: 'No orders in progress',
+      closed: 'No closed orders',
+    },
+    emptyHints: {
+      new: 'An order appears here as soon as it is paid, and you get a notification.',
+      inProgress: 'Accepted orders stay here until they are done.',
+      closed: 'Done, cancelled and rejected orders are kept here.',
+    },
+  },
+  sales: {
+    month_one: 'This month, {{count}} order',
+    month_other: 'This month, {{count}} orders',
+    rating: 'Average rating',
+  },
+  editor: {
+    createTitle: 'New item',
+    editTitle: 'Edit item',
+    emptyHint: 'Add goods or a service, and residents can order it at once.',
+    hidden: 'Hidden',
+    title: 'Name',
+    price: 'Price, ₽',
+    kind: 'Type',
+    description: 'Description (optional)',
+    photo: 'Photo',
+    active: 'Show to residents',
+    activeHint: 'A hidden item cannot be ordered. Existing orders stay.',
+  },
+  partners: {
+    empty: 'No partners yet',
+    emptyHint: 'Local businesses will appear here when the management company adds them.',
+    staffEmptyHint: 'Add a local business, and residents can order from it in the app.',
+    createTitle: 'New partner',
+    editTitle: 'Name and logo',
+    name: 'Name',
+    description: 'What is on offer',
+    descriptionHint: 'A few words under the name, such as “Drinking water”',
+    logo: 'Logo',
+    inviteHint:
+      'After saving, invite the partner’s employee in Team. They fill the catalogue and take the orders.',
+    active: 'Takes orders',
+    switchOffTitle: 'Switch off “{{name}}”?',
+    switchOffMessage:
+      'Residents will no longer see this partner. Its open orders can still be finished.',
+    switchOff: 'Switch off',
+    inactiveNote:
+      'The management company has switched off new orders. You can still finish the open ones.',
+  },
+  notifications: {
+    paid: {
+      title: 'New order № {{number}}',
+      body: '{{address, address}} · {{amount, money}}, paid',
+    },
+    cancelled: {
+      title: 'Order № {{number}} cancelled',
+      body: 'The resident cancelled it and gets a refund.',
+    },
+    unfulfilled: { title: 'Order № {{number}} will be refunded', body: '{{reason}}' },
+  },
+};
 
-export const shopErrors = {};
+export const shopErrors = {
+  partnerInactive: 'This partner is not taking orders now',
+  orderItemUnavailable: 'An item in your cart is no longer available',
+  orderNotRefundable: 'Only a paid order that is accepted or in progress can be refunded',
+  priceInvalid: 'Enter a price from 1 to 1,000,000 roubles, such as 390 or 390.50',
+};

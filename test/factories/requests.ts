@@ -45,6 +45,7 @@ export function buildRequest(
     closingReason: null,
     rating: null,
     orderId: null,
+    orderSummary: null,
     partnerId: null,
     isPaid: true,
     createdAt,

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBills } from '@/api/bills';
+import { BillHeading, BillLines, PayBillButton } from '@/app/shared/payments/BillParts';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -13,7 +14,6 @@ import { type Bill, type BillLine, isOutstanding } from '@/domain/bill';
 import { sumAmounts } from '@/domain/money';
 
 import { AmountDueFigure } from './AmountDue';
-import { BillHeading, BillLines, PayBillButton } from './BillParts';
 import { PaymentSheet } from './PaymentSheet';
 import { getBillTarget, type PaymentTarget } from './paymentTarget';
 

@@ -1,5 +1,6 @@
 import type { Bill } from '@/domain/bill';
 import type { Kopecks } from '@/domain/money';
+import { getOrderSubject, type Order } from '@/domain/order';
 import { getBillSubject, type PaymentSubject } from '@/domain/payment';
 
 /** A bill or an order, as the payment sheet offers it. */
@@ -17,5 +18,14 @@ export function getBillTarget(bill: Bill): PaymentTarget {
     subject: getBillSubject(bill),
     total: bill.total,
     pendingPaymentId: bill.status === 'processing' ? bill.paymentId : null,
+  };
+}
+
+export function getOrderTarget(order: Order): PaymentTarget {
+  return {
+    id: order.id,
+    subject: getOrderSubject(order),
+    total: order.total,
+    pendingPaymentId: order.paymentStatus === 'processing' ? order.paymentId : null,
   };
 }

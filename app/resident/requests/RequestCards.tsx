@@ -6,6 +6,7 @@ import { DraftActions } from '@/app/resident/drafts/DraftActions';
 import { CATEGORY_ICONS } from '@/app/shared/requests/appearance';
 import { RatingStars } from '@/app/shared/requests/RatingStars';
 import { RequestStatusChip } from '@/app/shared/requests/RequestChips';
+import { OrderSummaryRow } from '@/app/shared/shop/OrderParts';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
@@ -21,7 +22,7 @@ export function RequestCard({ request }: { request: Request }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormats();
-  const { id: requestId, number, category, description, rating } = request;
+  const { id: requestId, number, category, description, rating, orderSummary } = request;
   return (
     <Card
       onPress={() => navigation.navigate('RequestDetail', { requestId, listedRequest: request })}
@@ -29,11 +30,12 @@ export function RequestCard({ request }: { request: Request }): ReactElement {
     >
       <ListRow
         icon={CATEGORY_ICONS[category]}
-        title={t(`requests.categories.${category}`)}
+        title={orderSummary?.sellerName ?? t(`requests.categories.${category}`)}
         subtitle={`${t('requests.number', { number })} · ${formatDate(request.createdAt)}`}
         trailing={<RequestStatusChip request={request} />}
       />
       {description ? <Text numberOfLines={2}>{description}</Text> : null}
+      {orderSummary && <OrderSummaryRow summary={orderSummary} />}
       {rating !== null && <RatingStars rating={rating} />}
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeRequestStatus } from '@/api/requests';
 import type { RouteProps } from '@/app/navigation/types';
+import { OwnOrder } from '@/app/resident/services/OwnOrder';
 import { RequestDetailView } from '@/app/shared/requests/RequestDetailView';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,11 +14,17 @@ import { EmergencyAdvice } from './EmergencyAdvice';
 import { RatingPrompt } from './RatingPrompt';
 
 export function RequestDetailScreen({ route }: RouteProps<'RequestDetail'>): ReactElement {
+  const { checkoutTotal, ...params } = route.params;
   return (
     <RequestDetailView
-      {...route.params}
+      {...params}
       party="author"
-      renderActions={(request) => <AuthorActions request={request} />}
+      renderActions={(request) => (
+        <>
+          {request.orderId && <OwnOrder request={request} checkoutTotal={checkoutTotal} />}
+          <AuthorActions request={request} />
+        </>
+      )}
     />
   );
 }
@@ -37,33 +44,34 @@ function AuthorActions({ request }: { request: Request }): ReactElement {
 }
 
 function CancelButton({
-  request: { id: requestId, status: fromStatus },
+  request: { id: requestId, status: fromStatus, orderId },
 }: {
   request: Request;
 }): ReactElement {
   const { t } = useTranslation();
   const { askConfirmation, showError, showToast } = useDialogs();
   const changeStatus = useChangeRequestStatus();
+  const textPrefix = orderId ? 'shop.order' : 'requests.detail';
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t('requests.detail.cancelTitle'),
-      message: t('requests.detail.cancelMessage'),
-      confirmLabel: t('requests.detail.cancel'),
+      title: t(`${textPrefix}.cancelTitle`),
+      message: t(`${textPrefix}.cancelMessage`),
+      confirmLabel: t(`${textPrefix}.cancel`),
       cancelLabel: t('requests.detail.keep'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await changeStatus
       .mutateAsync({ requestId, party: 'author', fromStatus, toStatus: 'cancelled', reason: null })
-      .then(() => showToast(t('requests.detail.cancelled')), showError);
+      .then(() => showToast(t(`${textPrefix}.cancelled`)), showError);
   }
 
   return (
     <Button
       isCompact
       variant="danger"
-      label={t('requests.detail.cancel')}
+      label={t(`${textPrefix}.cancel`)}
       isLoading={changeStatus.isPending}
       onPress={confirmCancellation}
     />

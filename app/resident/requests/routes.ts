@@ -1,6 +1,7 @@
 import type { ScreenMap } from '@/app/navigation/types';
 import type { RequestDetailParams } from '@/app/shared/requests/RequestDetailView';
 import type { DraftOfKind } from '@/domain/draft';
+import type { Kopecks } from '@/domain/money';
 
 import { EditRequestDraftScreen, NewRequestScreen } from './NewRequestScreen';
 import { RequestDetailScreen } from './RequestDetailScreen';
@@ -8,7 +9,7 @@ import { RequestDetailScreen } from './RequestDetailScreen';
 export type ResidentRequestsRoutes = {
   NewRequest: undefined;
   EditRequestDraft: { draft: DraftOfKind<'request'> };
-  RequestDetail: RequestDetailParams;
+  RequestDetail: RequestDetailParams & { checkoutTotal?: Kopecks };
 };
 
 export const residentRequestsScreens: ScreenMap<ResidentRequestsRoutes> = {

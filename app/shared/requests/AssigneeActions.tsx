@@ -10,7 +10,7 @@ import { canChangeStatus, type Request, type RequestStatus } from '@/domain/requ
 const FORWARD_STATUSES = ['accepted', 'in_progress', 'done'] as const;
 
 interface AssigneeActionsProps {
-  request: Request;
+  request: Pick<Request, 'id' | 'number' | 'status'>;
   rejectionReasons: string[];
 }
 

@@ -47,7 +47,9 @@ export function RequestDetailView({
     <Screen
       title={
         request
-          ? t('requests.detail.numberedTitle', { number: request.number })
+          ? t(request.orderId ? 'shop.order.title' : 'requests.detail.numberedTitle', {
+              number: request.number,
+            })
           : t('requests.detail.title')
       }
       subtitle={request ? `${complexName} · ${formatAddress(request.address)}` : complexName}
@@ -83,7 +85,7 @@ function RequestBody({
       <Card>
         <ListRow
           icon={CATEGORY_ICONS[category]}
-          title={t(`requests.categories.${category}`)}
+          title={request.orderSummary?.sellerName ?? t(`requests.categories.${category}`)}
           subtitle={formatDateTime(request.createdAt)}
           trailing={<RequestStatusChip request={request} />}
         />
@@ -97,7 +99,7 @@ function RequestBody({
         {preferredTime !== null && (
           <DetailRow label={t('requests.detail.visit')} value={formatDateTime(preferredTime)} />
         )}
-        {isOpenRequest(request) && (
+        {isOpenRequest(request) && request.register === 'management' && (
           <DetailRow label={t('requests.detail.dueDate')} value={formatDate(request.dueAt)} />
         )}
         {rating !== null && <RatingStars rating={rating} />}

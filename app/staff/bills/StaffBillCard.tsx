@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApartmentMatch } from '@/api/apartments';
 import { useWithdrawBill } from '@/api/staffBills';
-import { BillHeading, BillLines } from '@/app/resident/payments/BillParts';
+import { BillHeading, BillLines } from '@/app/shared/payments/BillParts';
 import { ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -16,7 +16,13 @@ import { isOpenBill } from '@/domain/billIssuing';
 import { WithdrawalSheet } from './WithdrawalSheet';
 
 /** A tap shows the lines. An open bill can be corrected or withdrawn. */
-export function StaffBillCard({ bill, apartment }: { bill: Bill; apartment: ApartmentMatch }): ReactElement {
+export function StaffBillCard({
+  bill,
+  apartment,
+}: {
+  bill: Bill;
+  apartment: ApartmentMatch;
+}): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { showToast } = useDialogs();
@@ -32,8 +38,16 @@ export function StaffBillCard({ bill, apartment }: { bill: Bill; apartment: Apar
           isOpenBill(bill) && (
             <ButtonRow
               buttons={[
-                { label: t('bills.detail.withdraw'), variant: 'tonal', onPress: () => setIsWithdrawing(true) },
-                { label: t('bills.detail.correct'), variant: 'tonal', onPress: () => navigate('BillForm', { apartment, bill }) },
+                {
+                  label: t('bills.detail.withdraw'),
+                  variant: 'tonal',
+                  onPress: () => setIsWithdrawing(true),
+                },
+                {
+                  label: t('bills.detail.correct'),
+                  variant: 'tonal',
+                  onPress: () => navigate('BillForm', { apartment, bill }),
+                },
               ]}
             />
           )

@@ -11,19 +11,18 @@ import {
 } from '@/api/payments';
 import type { RouteProps } from '@/app/navigation/types';
 import { PaymentCard } from '@/app/shared/payments/PaymentCard';
-import { Receipt, ShareReceiptButton } from '@/app/shared/payments/Receipt';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
-import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { Notice } from '@/components/Notice';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { Sheet } from '@/components/Sheet';
 import { SummaryTiles } from '@/components/SummaryTiles';
 import { OPEN_PAYMENT_STATUSES, type Payment } from '@/domain/payment';
 import { useComplex } from '@/lib/session';
+
+import { PaymentDetails } from './PaymentDetails';
 
 export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): ReactElement {
   const { t } = useTranslation();
@@ -127,22 +126,5 @@ function CheckActions({ payment }: { payment: Payment }): ReactElement {
         onPress={requestCheck}
       />
     </>
-  );
-}
-
-function PaymentDetails({ payment, onClose }: { payment: Payment; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { formatAddress } = useFormats();
-  return (
-    <Sheet onClose={onClose}>
-      <Receipt payment={payment} />
-      <DetailRow label={t('payments.receipt.address')} value={formatAddress(payment)} />
-      <DetailRow
-        label={t('payments.receipt.providerRef')}
-        value={payment.providerRef ?? payment.id}
-      />
-      {payment.paidAt !== null && <ShareReceiptButton payment={payment} />}
-      <Button label={t('common.done')} onPress={onClose} />
-    </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { CATEGORY_ICONS } from '@/app/shared/requests/appearance';
 import { AssigneeActions } from '@/app/shared/requests/AssigneeActions';
 import { RatingStars } from '@/app/shared/requests/RatingStars';
 import { EmergencyChip, RequestStatusChip } from '@/app/shared/requests/RequestChips';
+import { OrderSummaryRow } from '@/app/shared/shop/OrderParts';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
@@ -44,6 +45,7 @@ export function StaffRequestCard({ request }: { request: Request }): ReactElemen
         trailing={<RequestStatusChip request={request} />}
       />
       {description ? <Text numberOfLines={3}>{description}</Text> : null}
+      {request.orderSummary && <OrderSummaryRow summary={request.orderSummary} />}
       <Row isWrapping gap={spacing.small}>
         {request.isEmergency && <EmergencyChip />}
         {isOverdueRequest(request, clock.getTime()) && (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { RouteProps } from '@/app/navigation/types';
 import { ContactCard } from '@/app/shared/requests/ContactCard';
 import { RequestDetailView } from '@/app/shared/requests/RequestDetailView';
+import { OrderCard, RefundOrderButton } from '@/app/shared/shop/OrderParts';
 
 import { StaffRequestActions } from './StaffRequestCard';
 
@@ -15,8 +16,10 @@ export function StaffRequestDetailScreen({
       party="assignee"
       renderActions={(request) => (
         <>
+          {request.orderId && <OrderCard request={request} />}
           <ContactCard request={request} />
           <StaffRequestActions request={request} />
+          <RefundOrderButton request={request} />
         </>
       )}
     />

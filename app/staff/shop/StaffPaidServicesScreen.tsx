@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { CatalogEditor } from '@/app/shared/shop/CatalogEditor';
 import { Screen } from '@/components/Screen';
+import { useComplex } from '@/lib/session';
 
 export function StaffPaidServicesScreen(): ReactElement {
-  return <Screen title="">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('shop.paidServices')} subtitle={useComplex().name}>
+      <CatalogEditor partnerId={null} />
+    </Screen>
+  );
 }

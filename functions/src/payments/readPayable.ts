@@ -2,10 +2,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Payment, PaymentSubject } from '@/domain/payment';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { readOrderPayable } from '@/functions/src/shop/orderPayable';
 
 import { type Payable, readBillPayable } from './payable';
 
-const READERS = { bill: readBillPayable, order: readBillPayable };
+const READERS = { bill: readBillPayable, order: readOrderPayable };
 
 export function readPayable(
   transaction: Transaction,

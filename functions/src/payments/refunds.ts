@@ -1,7 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { type Payment, PAYMENTS, type RefundReason } from '@/domain/payment';
-import type { Instant } from '@/domain/time';
+import { type Payment, PAYMENTS } from '@/domain/payment';
 import { logFailure } from '@/functions/src/core/callable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getRecord, getReference } from '@/functions/src/core/records';
@@ -9,14 +8,6 @@ import { enqueueBroadcast, enqueueNotification } from '@/functions/src/notificat
 
 import type { Payable } from './payable';
 import { readPayableOfPayment } from './readPayable';
-
-/** Commit these with the change that causes the refund. Reconciliation then repeats `sendRefund` until it succeeds. */
-export function getRefundRequestFields(
-  refundReason: RefundReason,
-  now: Instant,
-): Pick<Payment, 'status' | 'refundReason' | 'nextCheckAt'> {
-  return { status: 'refunding', refundReason, nextCheckAt: now };
-}
 
 /** Asks the gateway to refund a `refunding` payment. A gateway failure is counted on the payment, not thrown. */
 export async function sendRefund(

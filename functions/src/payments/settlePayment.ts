@@ -9,7 +9,8 @@ import type { GatewayPaymentStatus } from '@/functions/src/gateways/paymentGatew
 
 import type { Payable } from './payable';
 import { readPayableOfPayment } from './readPayable';
-import { getRefundRequestFields, recordRefund, sendRefund } from './refunds';
+import { getRefundRequestFields } from './refundRequest';
+import { recordRefund, sendRefund } from './refunds';
 
 /** A failed attempt is checked once more after this time, in case it succeeded late and its webhook was lost. */
 const LATE_SUCCESS_CHECK_DELAY_MS = DAY_MS;

@@ -1,24 +1,32 @@
 import { AppError } from '@/domain/errors';
 import { changeRequestStatusContract } from '@/domain/operations/requests';
+import { ORDERS } from '@/domain/order';
 import { canChangeStatus, REQUESTS } from '@/domain/request';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getRecord } from '@/functions/src/core/records';
+import { sendRefund } from '@/functions/src/payments/refunds';
+import { applyOrderStatus } from '@/functions/src/shop/orderRecords';
 
 import { requireParty } from './access';
 import { applyStatusChange } from './events';
+import { notifyAssignee } from './notify';
 
 export const changeRequestStatus = defineOperation(changeRequestStatusContract, {
   access: requireParty,
-  handle: (dependencies, caller, { requestId, party, fromStatus, toStatus, reason }) =>
-    commitTransaction(dependencies, caller, async (transaction) => {
+  async handle(dependencies, caller, { requestId, party, fromStatus, toStatus, reason }) {
+    const refundPaymentId = await commitTransaction(dependencies, caller, async (transaction) => {
       if (toStatus === 'new' || !canChangeStatus(fromStatus, toStatus, party)) {
         throw new AppError(
           'requestTransitionRefused',
           `The ${party} cannot change status ${fromStatus} to ${toStatus}.`,
         );
       }
-      const request = await getRecord(dependencies, REQUESTS, requestId, transaction);
+      const { orderId } = caller.request;
+      const [request, order] = await Promise.all([
+        getRecord(dependencies, REQUESTS, requestId, transaction),
+        orderId ? getRecord(dependencies, ORDERS, orderId, transaction) : null,
+      ]);
       if (request.status !== fromStatus) {
         throw new AppError(
           'requestAlreadyChanged',
@@ -31,6 +39,18 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
         status: toStatus,
         reason,
       });
-      return null;
-    }),
+      if (!order) return null;
+
+      if (toStatus === 'cancelled') {
+        notifyAssignee(transaction, dependencies, request, 'shop.notifications.cancelled', {});
+      }
+      const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
+      return applyOrderStatus(transaction, dependencies, order, {
+        status: toStatus,
+        refundReason: isAborted ? 'order_cancelled' : null,
+      });
+    });
+    if (refundPaymentId) await sendRefund(dependencies, refundPaymentId);
+    return null;
+  },
 });

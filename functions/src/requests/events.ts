@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { NotificationTemplate } from '@/domain/notification';
 import {
   isOpenRequest,
   type Request,
@@ -29,6 +30,8 @@ export interface StatusChange {
   party: RequestParty;
   status: Exclude<RequestStatus, 'new'>;
   reason: string | null;
+  /** Replaces the status's usual notification. */
+  template?: NotificationTemplate;
 }
 
 /** Writes a status, its event and the author's notification. The caller has checked that the change is allowed. */
@@ -36,7 +39,7 @@ export function applyStatusChange(
   transaction: Transaction,
   dependencies: ServerDependencies,
   request: Request,
-  { actorId, party, status, reason }: StatusChange,
+  { actorId, party, status, reason, template }: StatusChange,
 ): void {
   const now = dependencies.clock.getTime();
   transaction.update(getReference(dependencies, REQUESTS, request.id), {
@@ -54,7 +57,7 @@ export function applyStatusChange(
     newStatus: status,
     photos: [],
   });
-  notifyAuthor(transaction, dependencies, request, `requests.notifications.${status}`, {
+  notifyAuthor(transaction, dependencies, request, template ?? `requests.notifications.${status}`, {
     reason: reason ?? '',
   });
 }

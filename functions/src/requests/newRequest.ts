@@ -28,7 +28,7 @@ type RequestDetails = Pick<
   | 'preferredTime'
   | 'isEmergency'
 > &
-  Partial<Pick<Request, 'register' | 'orderId' | 'partnerId' | 'isPaid'>>;
+  Partial<Pick<Request, 'register' | 'partnerId' | 'isPaid'>>;
 
 /** The read step of a new request: it takes a number and a due date. Only an order passes the optional fields. */
 export async function prepareRequest(
@@ -50,6 +50,7 @@ export async function prepareRequest(
   return {
     register: 'management',
     orderId: null,
+    orderSummary: null,
     partnerId: null,
     isPaid: true,
     ...details,

@@ -5,9 +5,11 @@ import type { Writer } from '@/functions/src/core/records';
 import { enqueueBroadcast, enqueueNotification } from '@/functions/src/notifications/enqueue';
 
 type Params = NotificationMessage['params'];
+/** The fields that a request and its order share. */
+type Subject = Pick<Request, 'id' | 'number' | 'complexId' | 'address' | 'partnerId' | 'isPaid'>;
 
 function createMessage(
-  { complexId, number, address }: Request,
+  { complexId, number, address }: Subject,
   template: NotificationTemplate,
   params: Params,
 ): Omit<NotificationMessage, 'link'> {
@@ -34,7 +36,7 @@ export function notifyAuthor(
 export function notifyAssignee(
   writer: Writer,
   dependencies: ServerDependencies,
-  request: Request,
+  request: Subject,
   template: NotificationTemplate,
   params: Params,
 ): void {

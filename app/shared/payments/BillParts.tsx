@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { getSubjectIcon } from '@/app/shared/payments/paymentText';
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
@@ -13,6 +12,8 @@ import { getBillSubject } from '@/domain/payment';
 import { getDay } from '@/domain/time';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import type { Tone } from '@/styles/palette';
+
+import { getSubjectIcon } from './paymentText';
 
 const STATUS_TONES: Record<BillStatus, Tone> = {
   unpaid: 'warning',
@@ -61,7 +62,7 @@ export function BillLines({ lines }: { lines: BillLine[] }): ReactElement {
   const { formatMoney } = useFormats();
   return (
     <>
-      <Divider />
+      {lines.length > 0 && <Divider />}
       {lines.map(({ service, amount }, index) => (
         <DetailRow key={index} label={service} value={formatMoney(amount)} />
       ))}

@@ -1,0 +1,92 @@
+import type { Scenario } from '@/dev/screenshots/types';
+import { CATALOG_ITEMS } from '@/domain/partner';
+import { getReference } from '@/functions/src/core/records';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'shop',
+    user: 'resident',
+    async runSteps({ t, dependencies, tapControl, captureScreen, captureStates, waitForText }) {
+      await captureStates('shop-services', () => tapControl(t('common.tabs.services')));
+      await tapControl(t('common.tabs.services'));
+      await tapControl(t('shop.cart.title'));
+      await captureScreen('shop-cart-empty');
+      await tapControl(t('common.back'));
+      await tapControl(t('shop.paidServices'));
+      await captureScreen('shop-paid-services');
+      await tapControl(t('common.back'));
+      await tapControl('Родник');
+      await tapControl(t('shop.cart.add'));
+      await captureScreen('shop-catalog');
+      await tapControl('Артезианская');
+      await captureScreen('shop-item');
+      await tapControl(t('common.back'));
+      await tapControl(t('shop.cart.add'));
+      await tapControl(`${t('shop.cart.title')} ·`);
+      await captureScreen('shop-cart');
+
+      const pump = getReference(dependencies, CATALOG_ITEMS, 'pump');
+      try {
+        await pump.update({ active: false });
+        await waitForText(t('shop.cart.changedTitle'));
+        await captureScreen('shop-cart-changed');
+      } finally {
+        await pump.update({ active: true });
+      }
+      await tapControl(t('shop.checkout.title'));
+      await captureScreen('shop-checkout');
+    },
+  },
+  {
+    name: 'shop-orders',
+    user: 'resident',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(t('common.tabs.requests'));
+      await tapControl(t('requests.registers.shop'));
+      await captureScreen('shop-orders');
+      await tapControl('Пекарня на углу');
+      await captureScreen('shop-order-unpaid');
+      await tapControl(t('common.back'));
+      await tapControl(t('shop.paymentStatuses.refunded'));
+      await captureScreen('shop-order-refunded');
+    },
+  },
+  {
+    name: 'shop-partner',
+    user: 'partner',
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      await captureStates('shop-partner-orders', () => Promise.resolve());
+      await tapControl(t('shop.orders.stages.closed'));
+      await captureScreen('shop-partner-closed');
+      await tapControl(t('shop.orders.stages.inProgress'));
+      await tapControl(t('requests.statuses.accepted'));
+      await captureScreen('shop-partner-order');
+      await tapControl(t('shop.refund.open'));
+      await captureScreen('shop-partner-refund');
+    },
+  },
+  {
+    name: 'shop-partner-catalog',
+    user: 'partner',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(t('common.tabs.catalog'));
+      await captureScreen('shop-partner-catalog');
+      await tapControl('Кулер');
+      await captureScreen('shop-item-form');
+    },
+  },
+  {
+    name: 'shop-staff',
+    user: 'staff',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(t('common.tabs.manage'));
+      await tapControl(t('home.manage.paidServices'));
+      await captureScreen('shop-staff-services');
+      await tapControl(t('common.back'));
+      await tapControl(t('home.manage.partners'));
+      await captureScreen('shop-staff-partners');
+      await tapControl(t('shop.partners.createTitle'));
+      await captureScreen('shop-partner-form');
+    },
+  },
+];

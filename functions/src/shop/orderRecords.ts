@@ -1,0 +1,54 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { type Order, ORDERS, type OrderSummary } from '@/domain/order';
+import { PAYMENTS, type RefundReason } from '@/domain/payment';
+import { REQUESTS, type RequestStatus } from '@/domain/request';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { getReference } from '@/functions/src/core/records';
+import { getRefundRequestFields } from '@/functions/src/payments/refundRequest';
+
+export function getOrderSummary({ sellerName, total, paymentStatus }: Order): OrderSummary {
+  return { sellerName, total, paymentStatus };
+}
+
+/** The only way to change an order: it also updates the fields that its request repeats. */
+export function updateOrder(
+  transaction: Transaction,
+  dependencies: ServerDependencies,
+  order: Order,
+  fields: Partial<Pick<Order, 'status' | 'paymentStatus' | 'isPaid' | 'paymentId'>>,
+): void {
+  const nextOrder = { ...order, ...fields };
+  transaction.update(getReference(dependencies, ORDERS, order.id), fields);
+  transaction.update(getReference(dependencies, REQUESTS, order.requestId), {
+    isPaid: nextOrder.isPaid,
+    orderSummary: getOrderSummary(nextOrder),
+  });
+}
+
+/**
+ * Gives `order` its request's new status. With a `refundReason`, a paid order's payment becomes
+ * `refunding` and its id is returned, for `sendRefund` after the commit.
+ */
+export function applyOrderStatus(
+  transaction: Transaction,
+  dependencies: ServerDependencies,
+  order: Order,
+  { status, refundReason }: { status: RequestStatus; refundReason: RefundReason | null },
+): string | null {
+  const { paymentId, paymentStatus, isPaid } = order;
+  if (refundReason && paymentId && paymentStatus === 'paid') {
+    transaction.update(
+      getReference(dependencies, PAYMENTS, paymentId),
+      getRefundRequestFields(refundReason, dependencies.clock.getTime()),
+    );
+    updateOrder(transaction, dependencies, order, { status, paymentStatus: 'refunding' });
+    return paymentId;
+  }
+  // A pending attempt no longer locks a cancelled order. If it succeeds, `settlePayment` refunds it.
+  updateOrder(transaction, dependencies, order, {
+    status,
+    paymentStatus: isPaid ? paymentStatus : 'unpaid',
+  });
+  return null;
+}
