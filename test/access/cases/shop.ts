@@ -48,7 +48,7 @@ export const cases: AccessCases = {
     {
       collection: PARTNERS,
       readers: [...APPROVED_RESIDENTS, 'staff', 'partner'],
-      listers: [...APPROVED_RESIDENTS, 'staff'],
+      listReaders: [...APPROVED_RESIDENTS, 'staff'],
       createRecord: createPartner,
       listFields: ['complexId'],
     },
