@@ -23,6 +23,7 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_COLOR },
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

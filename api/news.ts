@@ -50,7 +50,7 @@ function createPostList(complexId: string): ListDefinition<Post> {
 
 /**
  * Reads the newest `markLimit` read marks while the posts load, which saves a round trip. Only
- * posts older than the last mark of a full result need a second query.
+ * unmarked posts that are no newer than the last mark of a full result need a second query.
  */
 async function joinReadMarks(
   backend: Backend,
@@ -71,7 +71,12 @@ async function joinReadMarks(
   ]);
   const oldestMark = marks[markLimit - 1];
   const uncheckedIds = posts
-    .filter((post) => oldestMark && post.publishedAt < oldestMark.publishedAt)
+    .filter(
+      (post) =>
+        oldestMark &&
+        post.publishedAt <= oldestMark.publishedAt &&
+        !marks.some((mark) => mark.postId === post.id),
+    )
     .map((post) => post.id);
   if (uncheckedIds.length > 0)
     marks.push(

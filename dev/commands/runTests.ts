@@ -1,15 +1,27 @@
+import { checkIndexes, updateIndexes } from '@/dev/release/indexes';
 import { provideEmulators } from '@/dev/services/emulators';
 import { runCommand, startProcess, waitForExit } from '@/dev/services/runCommand';
 
+const UPDATE_FLAG = '--update-indexes';
+
+// Usage: npm test -- [Jest arguments] [--update-indexes]
 runCommand(async () => {
   await provideEmulators();
+  const jestArguments = process.argv.slice(2).filter((argument) => argument !== UPDATE_FLAG);
   const jest = startProcess(
     process.execPath,
-    [require.resolve('jest/bin/jest'), ...process.argv.slice(2)],
+    [require.resolve('jest/bin/jest'), ...jestArguments],
     {
       stdio: 'inherit',
       env: { ...process.env, EXPO_PUBLIC_USE_RN_FETCH: '1' },
     },
   );
-  return waitForExit(jest);
+  const exitCode = await waitForExit(jest);
+  if (process.argv.includes(UPDATE_FLAG)) await updateIndexes();
+  if (jestArguments.length > 0) return exitCode;
+
+  // The emulator ignores indexes, but reports those that the suite's queries would need.
+  const problems = await checkIndexes();
+  console.log(problems.length === 0 ? 'Every query has its index.' : problems.join('\n'));
+  return problems.length === 0 ? exitCode : 1;
 });

@@ -9,6 +9,7 @@ import { startEmulators } from '@/dev/services/emulators';
 import { readClockOffset } from '@/dev/services/environment';
 import { assertPortsFree, SetupError } from '@/dev/services/prerequisites';
 import { addCleanup, runCommand, startProcess, waitForExit } from '@/dev/services/runCommand';
+import { EXPO_CLI_PATH } from '@/dev/services/runExpo';
 import { isValidDay, MINUTE_MS } from '@/domain/time';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getCollection } from '@/functions/src/core/records';
@@ -70,7 +71,7 @@ runCommand(async () => {
   const expo = startProcess(
     process.execPath,
     [
-      require.resolve('expo/bin/cli'),
+      EXPO_CLI_PATH,
       'start',
       'dev',
       '--go',

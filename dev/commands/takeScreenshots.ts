@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -16,6 +16,7 @@ import { clearFirestore, provideEmulators } from '@/dev/services/emulators';
 import { loadModules } from '@/dev/services/loadModules';
 import { SetupError } from '@/dev/services/prerequisites';
 import { addCleanup, runCommand } from '@/dev/services/runCommand';
+import { runExpo } from '@/dev/services/runExpo';
 
 const PREVIEW_DIRECTORY = 'build/preview';
 
@@ -28,27 +29,6 @@ function findChromium(): string {
   if (!executablePath)
     throw new SetupError('Chromium is missing: put it on PATH or set CHROMIUM_PATH.');
   return executablePath;
-}
-
-function exportPreview(): void {
-  console.log('Exporting the browser preview…');
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '--platform',
-      'web',
-      '--no-minify',
-      '--output-dir',
-      `../${PREVIEW_DIRECTORY}`,
-    ],
-    {
-      cwd: 'dev',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      encoding: 'utf8',
-    },
-  );
 }
 
 async function servePreview(): Promise<string> {
@@ -78,7 +58,15 @@ runCommand(async () => {
   ).flatMap((module) => module.scenarios);
 
   const executablePath = findChromium();
-  exportPreview();
+  console.log('Exporting the browser preview…');
+  runExpo('dev', [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--output-dir',
+    `../${PREVIEW_DIRECTORY}`,
+  ]);
   const dependencies = await provideEmulators();
   const browser = await chromium.launch({
     executablePath,

@@ -1,9 +1,8 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Collection, StoredRecord } from '@/domain/collection';
 import { findRecord, getCollection, getReference, listRecords } from '@/functions/src/core/records';
 
-import type { TestDatabase } from './database';
+import { createRecordLister, type TestDatabase } from './database';
 
 export function createAdminDatabase(firestore: Firestore): TestDatabase {
   return {
@@ -12,10 +11,9 @@ export function createAdminDatabase(firestore: Firestore): TestDatabase {
       return record;
     },
     findRecord: (collection, id) => findRecord({ firestore }, collection, id),
-    listRecords<T extends StoredRecord>(collection: Collection<T>, filter: Partial<T> = {}) {
-      let query: Query<T> = getCollection({ firestore }, collection);
-      for (const [field, value] of Object.entries(filter)) query = query.where(field, '==', value);
-      return listRecords(query);
-    },
+    listRecords: createRecordLister((collection, condition) => {
+      const reference = getCollection({ firestore }, collection);
+      return listRecords(condition ? reference.where(condition[0], '==', condition[1]) : reference);
+    }),
   };
 }

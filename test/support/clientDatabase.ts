@@ -15,7 +15,7 @@ import {
 import { FIREBASE_OPTIONS } from '@/dev/app/emulatorBackend';
 import { getPorts } from '@/dev/ports';
 
-import type { TestDatabase } from './database';
+import { createRecordLister, type TestDatabase } from './database';
 
 // The Admin SDK does not load in the React Native environment. The emulator lets the token "owner" past the rules.
 const app = initializeApp(FIREBASE_OPTIONS, 'owner');
@@ -35,9 +35,9 @@ export const database: TestDatabase = {
   },
   findRecord: async ({ name }, id) =>
     (await getDocFromServer(doc(firestore, name, id))).data() ?? null,
-  async listRecords({ name }, filter = {}) {
-    const filters = Object.entries(filter).map(([field, value]) => where(field, '==', value));
+  listRecords: createRecordLister(async ({ name }, condition) => {
+    const filters = condition ? [where(condition[0], '==', condition[1])] : [];
     const snapshot = await getDocsFromServer(query(collection(firestore, name), ...filters));
     return snapshot.docs.map((document) => document.data());
-  },
+  }),
 };

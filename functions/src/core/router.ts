@@ -7,7 +7,7 @@ import { type User, USERS } from '@/domain/user';
 
 import { replayOnFailure } from './commit';
 import type { ServerDependencies } from './dependencies';
-import type { RoutedOperation } from './operation';
+import type { Caller, RoutedOperation } from './operation';
 import { consumeRateLimit } from './rateLimit';
 import { findRecord } from './records';
 import { validateInput } from './validateInput';
@@ -62,19 +62,18 @@ export function createRouter(operations: RoutedOperation[]): Router {
 
     const input = validateInput(operation.contract.schema, rawInput);
     const resultId = isMutation ? `${identity.uid}_${name}_${idempotencyKey}` : null;
-    const [user] = await Promise.all([
-      authenticateUser(dependencies, identity),
-      operation.rateLimit &&
-        consumeRateLimit(dependencies, `${name}_${identity.uid}`, operation.rateLimit),
-    ]);
-
-    let grant: object;
+    let caller: Caller;
     try {
-      grant = await operation.access(dependencies, user, input);
+      const [user] = await Promise.all([
+        authenticateUser(dependencies, identity),
+        operation.rateLimit &&
+          consumeRateLimit(dependencies, `${name}_${identity.uid}`, operation.rateLimit),
+      ]);
+      caller = { ...(await operation.access(dependencies, user, input)), user, resultId };
     } catch (error) {
-      // A mutation may end its caller's own access, as leaving an apartment does. Its retry still succeeds.
+      // A mutation may end its caller's own access, as deleting the account does. Its retry still succeeds.
       return replayOnFailure(dependencies, { resultId }, () => Promise.reject(error));
     }
-    return operation.handle(dependencies, { ...grant, user, resultId }, input);
+    return operation.handle(dependencies, caller, input);
   };
 }
