@@ -15,7 +15,7 @@ import { useComplex, useMembership } from '@/lib/session';
 
 import { BILLS_KEY } from './bills';
 import { createPagedQuery, type ListDefinition, usePagedList } from './core/lists';
-import { callOperation, type Mutation, useIdempotentMutation } from './core/operations';
+import { callOperation, type Mutation } from './core/operations';
 import { createRecordQuery, type QueryDefinition, useRemoteData } from './core/queries';
 
 export const PAYMENTS_KEY = 'payments';
@@ -70,17 +70,21 @@ export function useCheckedPayment(paymentId: string): RemoteData<Payment> {
   });
 }
 
-/** Starts or continues an attempt and shows the gateway's page. It resolves when the payer is back in the app. */
+/**
+ * Starts or continues an attempt and shows the gateway's page. It resolves when the payer is back in
+ * the app. Each call has a new key: the lock makes a repeat harmless, and an old key would return an expired attempt.
+ */
 export function usePayOnGatewayPage(): Mutation<StartPaymentInput, StartedPayment> {
-  const { backend, links } = useDependencies();
-  return useIdempotentMutation(
-    async (input: StartPaymentInput, idempotencyKey) => {
-      const started = await callOperation(backend, startPaymentContract, input, idempotencyKey);
+  const { backend, createId, links } = useDependencies();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(input) {
+      const started = await callOperation(backend, startPaymentContract, input, createId());
       await links.openPaymentPage(started.confirmationUrl);
       return started;
     },
-    [[PAYMENTS_KEY]],
-  );
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY] }),
+  });
 }
 
 export const STAFF_PAYMENT_FILTERS = ['paid', 'refunds', 'failedRefunds', 'stale'] as const;

@@ -26,7 +26,7 @@ export async function reconcilePayments(dependencies: ServerDependencies): Promi
   }
 }
 
-export async function reconcilePayment(
+async function reconcilePayment(
   dependencies: ServerDependencies,
   duePayment: Payment,
 ): Promise<void> {
