@@ -76,7 +76,7 @@ test('every string is used', () => {
     .flatMap((directory) =>
       readdirSync(directory, { recursive: true }).map((path) => `${directory}/${path}`),
     )
-    .concat('locales/formats.ts')
+    .concat(readdirSync('locales').map((path) => `locales/${path}`))
     .filter((path) => /\.tsx?$/.test(path) && !path.includes('.test.'))
     .map((path) => readFileSync(path, 'utf8'))
     .concat(Object.values(englishStrings))
@@ -89,8 +89,8 @@ test('every string is used', () => {
     const hasBuiltPrefix = segments.some(
       (_, index) =>
         index > 0 &&
-        ['${', '{{'].some((opener) =>
-          source.includes(`${segments.slice(0, index).join('.')}.${opener}`),
+        ['.${', '.{{', "', { returnObjects"].some((opener) =>
+          source.includes(segments.slice(0, index).join('.') + opener),
         ),
     );
     return (

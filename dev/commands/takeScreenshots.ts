@@ -12,7 +12,8 @@ import { runScenario, type ScreenshotRun } from '@/dev/screenshots/createDriver'
 import type { Scenario } from '@/dev/screenshots/types';
 import { ALL_VARIANT_NAMES, parseVariant } from '@/dev/screenshots/variants';
 import { seedDatabase } from '@/dev/seed/seedDatabase';
-import { clearFirestore, provideEmulators } from '@/dev/services/emulators';
+import { clearFirestore } from '@/dev/services/clearFirestore';
+import { provideEmulators } from '@/dev/services/emulators';
 import { loadModules } from '@/dev/services/loadModules';
 import { SetupError } from '@/dev/services/prerequisites';
 import { addCleanup, runCommand } from '@/dev/services/runCommand';

@@ -145,13 +145,6 @@ export function provideEmulators(
   return isReusing ? Promise.resolve(connectToEmulators()) : startEmulators();
 }
 
-export async function clearFirestore(projectId = PROJECT_ID): Promise<void> {
-  await fetch(
-    `http://127.0.0.1:${getPorts().firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-}
-
 export async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
   await fetch(
     `http://127.0.0.1:${getPorts().hub}/functions/${isEnabled ? 'enable' : 'disable'}BackgroundTriggers`,

@@ -25,7 +25,7 @@ export const memberships = {
     'The management company is checking your details. You can read the news now; bills, requests and passes open once it approves.',
   rejectedTitle: '{{address, address}}: not approved',
   rejectionReason: 'Reason: {{reason}}',
-  account: 'Account {{accountNumber}}',
+  account: 'Account\u00A0{{accountNumber}}',
   current: 'Current',
   switchTo: 'Switch',
   add: 'Add an apartment',

@@ -4,7 +4,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 
 import { recordMessage } from '@/dev/fakes/messages';
 import { createDevServerDependencies } from '@/dev/functions/dependencies';
-import { getPorts } from '@/dev/ports';
+import { clearFirestore } from '@/dev/services/clearFirestore';
 import { TEST_START_TIME } from '@/dev/services/environment';
 import type { Contract } from '@/domain/operations/contract';
 import type { User } from '@/domain/user';
@@ -43,10 +43,7 @@ export interface TestServer {
 
 /** The real router and handlers, in this process, on an emptied database. */
 export async function createTestServer(): Promise<TestServer> {
-  await fetch(
-    `http://127.0.0.1:${getPorts().firestore}/emulator/v1/projects/${WORKER_PROJECT_ID}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
+  await clearFirestore(WORKER_PROJECT_ID);
   const clock = { time: TEST_START_TIME, getTime: () => clock.time };
   const dependencies = createDevServerDependencies(app, clock);
   dependencies.mailer = {
