@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { Draft, DraftOfKind } from '@/domain/draft';
+import { submitReadingsContract } from '@/domain/operations/meters';
 import { createRequestContract } from '@/domain/operations/requests';
 import type { PhotoContent } from '@/domain/photo';
 import { useAccountStorage } from '@/lib/accountStorage';
@@ -30,7 +31,18 @@ export async function sendDraft(
       { ...draft.request, apartmentId, photoUrls },
       id,
     );
+    return;
   }
+  const readings = draft.readings.map(({ photoIndex, ...reading }) => ({
+    ...reading,
+    photoUrl: photoIndex === null ? null : (photoUrls[photoIndex] ?? null),
+  }));
+  await callOperation(
+    backend,
+    submitReadingsContract,
+    { apartmentId, period: draft.period, readings },
+    id,
+  );
 }
 
 export const DraftQueueContext = createContext<DraftQueue | null>(null);

@@ -25,6 +25,8 @@ export const METER_UNITS: Record<MeterKind, MeterUnit> = {
   heat: 'gcal',
 };
 
+/** Of one apartment. */
+export const MAXIMUM_METER_COUNT = 40;
 export const MAXIMUM_SERIAL_LENGTH = 40;
 
 /** A monthly reading as the rules need it, with its adjustment applied. */
@@ -125,6 +127,7 @@ export function buildReading(
     thumbnail: null,
     flagged: false,
     needsReview: false,
+    earlierConsumptions: [],
     isRollover: false,
     adjustment: null,
     ...fields,

@@ -1,7 +1,8 @@
 import type { Address } from './apartment';
 import { defineCollection } from './collection';
 import type { Language } from './language';
-import type { MeterKind } from './meter';
+import type { MeterKind, ReadingSummary } from './meter';
+import type { PhotoReference } from './photo';
 import type { Instant, Period } from './time';
 
 /** An integer number of thousandths of a meter's unit. */
@@ -37,6 +38,8 @@ export interface Reading {
   flagged: boolean;
   /** True from the flag until staff accept or adjust the reading. */
   needsReview: boolean;
+  /** For a flagged reading, the months that it was compared with, newest first. */
+  earlierConsumptions: Pick<ReadingSummary, 'period' | 'consumptionThousandths'>[];
   /** The counter passed its highest value and restarted from zero. */
   isRollover: boolean;
   adjustment: Adjustment | null;
@@ -48,6 +51,10 @@ export const MAXIMUM_READING: Thousandths = 999_999_999_999;
 
 export function getEffectiveValue({ adjustment, valueThousandths }: Reading): Thousandths {
   return adjustment?.valueThousandths ?? valueThousandths;
+}
+
+export function getReadingPhotos({ photoUrl, thumbnail }: Reading): PhotoReference[] {
+  return photoUrl && thumbnail ? [{ url: photoUrl, thumbnail }] : [];
 }
 
 const READING_PATTERN = /^(\d{1,9}|\d{1,3}(?: \d{3}){1,2})(?:[.,](\d{1,3}))?$/;

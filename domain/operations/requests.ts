@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { isEmail, normalizeContact } from '@/domain/contact';
+import { phoneSchema } from '@/domain/contact';
 import {
   MAXIMUM_RATING,
   MAXIMUM_REQUEST_PHOTO_COUNT,
@@ -10,13 +10,7 @@ import {
   type RequestParty,
   type RequestStatus,
 } from '@/domain/request';
-import {
-  createParsedSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-  reasonSchema,
-} from '@/domain/schemas';
+import { createTextSchema, idSchema, instantSchema, reasonSchema } from '@/domain/schemas';
 
 import { defineMutation } from './contract';
 import { photoUrlSchema } from './photos';
@@ -62,18 +56,10 @@ export const createRequestContract = defineMutation<
 export type CallerRequest = RequestContent &
   Pick<Request, 'userId' | 'contactName' | 'contactPhone'>;
 
-function normalizePhone(text: string): string | null {
-  return isEmail(text) ? null : normalizeContact(text);
-}
-
 export const callerRequestSchema = requestContentSchema.keys({
   userId: idSchema.allow(null),
   contactName: createTextSchema(100),
-  contactPhone: createParsedSchema(normalizePhone, 'requestPhoneInvalid')
-    .allow(null)
-    .empty('')
-    .optional()
-    .default(null),
+  contactPhone: phoneSchema.allow(null).empty('').optional().default(null),
 });
 
 export const fileRequestContract = defineMutation<

@@ -128,6 +128,5 @@ export const requestsErrors = {
   requestNotRatable: 'A request can be rated once, when it is done',
   requestPhotoLimit: 'You can attach up to 5 photos',
   requestCategoryMissing: 'Choose a category',
-  requestPhoneInvalid: 'Enter a phone number, such as +7 916 123-45-67',
   requestCallerNotResident: 'This person no longer lives in the apartment',
 };

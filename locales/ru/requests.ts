@@ -122,6 +122,5 @@ export const requestsErrors = {
   requestNotRatable: 'Оценить можно только выполненную заявку и только один раз',
   requestPhotoLimit: 'Можно прикрепить не больше 5 фото',
   requestCategoryMissing: 'Выберите категорию',
-  requestPhoneInvalid: 'Введите номер телефона, например +7 916 123-45-67',
   requestCallerNotResident: 'Этот человек больше не живёт в квартире',
 };

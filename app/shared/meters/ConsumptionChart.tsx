@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { Card } from '@/components/Card';
+import { useFormats } from '@/components/formats';
+import { Text } from '@/components/Text';
+import { sumConsumptionByPeriod } from '@/domain/consumption';
+import type { MeterKind } from '@/domain/meter';
+import type { Reading, Thousandths } from '@/domain/reading';
+import { createStyles, usePalette } from '@/styles/theme';
+import { spacing, typography } from '@/styles/tokens';
+
+import { useMeterFormats } from './appearance';
+
+const BAR_COUNT = 6;
+const CHART_HEIGHT = 150;
+/** Leaves room for the label above the highest bar. */
+const SCALE_FACTOR = 1.2;
+
+/** Draws nothing until the meter has a monthly reading. */
+export function ConsumptionChart({
+  kind,
+  readings,
+}: {
+  kind: MeterKind;
+  readings: Reading[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { formatPeriod, formatShortMonth } = useFormats();
+  const { unit, formatAmount, formatValue } = useMeterFormats(kind);
+  const [width, setWidth] = useState(0);
+  const months = sumConsumptionByPeriod(readings).slice(-BAR_COUNT);
+  if (months.length === 0) return null;
+
+  /** One decimal below 100, and none above. */
+  function formatBarLabel(consumption: Thousandths): string {
+    return consumption < 100_000
+      ? formatValue(Math.round(consumption / 100) * 100).slice(0, -2)
+      : String(Math.round(consumption / 1000));
+  }
+
+  return (
+    <Card>
+      <Text variant="title">{t('meters.history.chart', { unit })}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={months
+          .map(({ period, consumption }) => `${formatPeriod(period)}: ${formatAmount(consumption)}`)
+          .join('; ')}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.chart}
+      >
+        {width > 0 && (
+          <BarChart
+            data={months.map(({ period, consumption }, index) => ({
+              value: consumption,
+              label: formatShortMonth(period),
+              frontColor: index === months.length - 1 ? palette.primary : `${palette.primary}55`,
+              topLabelComponent: () => (
+                <Text
+                  variant="caption"
+                  isSecondary
+                  isCentered
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1}
+                >
+                  {formatBarLabel(consumption)}
+                </Text>
+              ),
+            }))}
+            width={width}
+            height={CHART_HEIGHT}
+            maxValue={Math.max(1, ...months.map(({ consumption }) => consumption)) * SCALE_FACTOR}
+            minHeight={3}
+            barWidth={width / BAR_COUNT - spacing.small}
+            spacing={spacing.small}
+            initialSpacing={spacing.tiny}
+            endSpacing={0}
+            barBorderRadius={spacing.small}
+            xAxisLabelTextStyle={styles.monthLabel}
+            xAxisThickness={0}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            hideYAxisText
+            hideRules
+            disablePress
+            disableScroll
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  chart: { minHeight: CHART_HEIGHT + 36, overflow: 'hidden', pointerEvents: 'none' },
+  monthLabel: { ...typography.caption, color: palette.secondaryText },
+}));

@@ -1,0 +1,95 @@
+import type { Driver, Scenario } from '@/dev/screenshots/types';
+import { readPicture } from '@/dev/seed/pictures';
+
+function getFieldLabel(
+  { t }: Driver,
+  key: 'reading' | 'addPhoto',
+  kind: 'cold_water' | 'hot_water',
+): string {
+  const serial = kind === 'cold_water' ? '200171' : '200172';
+  return t(`meters.form.${key}`, {
+    meter: `${t(`meters.kinds.${kind}`)} ${t('meters.serial', { serial })}`,
+  });
+}
+
+async function openStaffMeters({ t, tapControl }: Driver): Promise<void> {
+  await tapControl(t('common.tabs.manage'));
+  await tapControl(t('home.manage.meters'));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'meters',
+    user: 'resident',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('meters', () => tapControl(t('home.meters'))),
+  },
+  {
+    name: 'meters-form',
+    user: 'resident',
+    async runSteps(driver) {
+      const { t, tapControl, typeText, setPhone, setNetwork, captureScreen } = driver;
+      await tapControl(t('home.meters'));
+      await tapControl(t('meters.form.openHistory', { meter: t('meters.kinds.cold_water') }));
+      await captureScreen('meters-history');
+      await tapControl(t('common.back'));
+      await typeText(getFieldLabel(driver, 'reading', 'cold_water'), '122,31');
+      await setPhone({ nextPhotos: [readPicture('meter')] });
+      await tapControl(getFieldLabel(driver, 'addPhoto', 'cold_water'));
+      await tapControl(t('common.photos.takePhoto'));
+      await typeText(getFieldLabel(driver, 'reading', 'hot_water'), '58,9');
+      await tapControl(t('meters.form.submit'));
+      await captureScreen('meters-form');
+      await typeText(getFieldLabel(driver, 'reading', 'hot_water'), '859');
+      await setNetwork('offline');
+      await tapControl(t('meters.form.submit'));
+      await captureScreen('meters-unusual');
+      await tapControl(t('meters.form.unusualConfirm'));
+      await captureScreen('meters-draft');
+    },
+  },
+  {
+    name: 'meters-long-values',
+    user: 'neighbour',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl(t('home.meters'));
+      await tapControl(t('meters.form.openHistory', { meter: t('meters.kinds.electricity_day') }));
+      await captureScreen('meters-history-long-values');
+    },
+  },
+  {
+    name: 'meters-queue',
+    user: 'staff',
+    async runSteps({ t, tapControl, typeText, captureScreen }) {
+      await tapControl(t('meters.staff.queueTab'));
+      await captureScreen('meters-queue');
+      await tapControl(t('meters.staff.adjust'));
+      await typeText(t('meters.staff.value', { unit: t('meters.units.m3') }), '41,9');
+      await captureScreen('meters-adjust');
+    },
+  },
+  {
+    name: 'meters-staff',
+    user: 'staff',
+    runSteps: (driver) => driver.captureStates('meters-staff', () => openStaffMeters(driver)),
+  },
+  {
+    name: 'meters-apartment',
+    user: 'staff',
+    async runSteps(driver) {
+      const { t, tapControl, typeText, captureScreen } = driver;
+      await openStaffMeters(driver);
+      await tapControl(t('meters.staff.findApartment'));
+      await typeText(t('apartments.search.label'), '0020017');
+      await tapControl('0020017');
+      await captureScreen('meters-apartment');
+      await tapControl(t('meters.staff.add'));
+      await captureScreen('meters-add');
+      await tapControl(t('common.back'));
+      await tapControl(t('meters.kinds.hot_water'));
+      await captureScreen('meters-staff-meter');
+      await tapControl(t('meters.staff.replace'));
+      await captureScreen('meters-replace');
+    },
+  },
+];
