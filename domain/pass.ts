@@ -24,6 +24,8 @@ export interface Pass extends Guest {
   apartmentId: string;
   userId: string;
   code: string;
+  /** `getGuestSearchKeys` of the guest. */
+  searchKeys: string[];
   validFrom: Instant;
   validTo: Instant;
   multiUse: boolean;

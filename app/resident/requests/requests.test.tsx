@@ -141,7 +141,7 @@ describe('a stored request', () => {
     await tapControl('Cancel request');
     await tapControl('Cancel request');
 
-    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Cancelled, Today/)).toBeOnTheScreen();
   });
 
   test('is rated from the list of done requests', async () => {

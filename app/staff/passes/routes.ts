@@ -1,9 +1,6 @@
+import { CheckPassScreen } from '@/app/guard/CheckPassScreen';
 import type { ScreenMap } from '@/app/navigation/types';
-
-import { StaffCheckPassScreen } from './StaffCheckPassScreen';
 
 export type StaffPassesRoutes = { StaffCheckPass: undefined };
 
-export const staffPassesScreens: ScreenMap<StaffPassesRoutes> = {
-  StaffCheckPass: StaffCheckPassScreen,
-};
+export const staffPassesScreens: ScreenMap<StaffPassesRoutes> = { StaffCheckPass: CheckPassScreen };

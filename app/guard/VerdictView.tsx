@@ -1,0 +1,151 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
+
+import type { PassChecker } from '@/api/gate';
+import { PlateBadge } from '@/app/shared/passes/PlateBadge';
+import { Button } from '@/components/Button';
+import { describeError } from '@/components/describeError';
+import { DetailRow } from '@/components/DetailRow';
+import { useFormats } from '@/components/formats';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { PassCheck } from '@/domain/operations/passes';
+import type { GuardPass, Verdict } from '@/domain/passRules';
+import { useDependencies } from '@/lib/dependencies';
+import { createStyles, usePalette } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+interface Appearance {
+  /** Also the kind of haptic feedback, where neutral is a warning. */
+  tone: 'success' | 'warning' | 'error' | 'neutral';
+  icon: IconName;
+}
+
+const APPEARANCES: Record<Verdict, Appearance> = {
+  valid: { tone: 'success', icon: 'check-circle' },
+  used: { tone: 'error', icon: 'repeat-off' },
+  expired: { tone: 'error', icon: 'clock-remove' },
+  revoked: { tone: 'error', icon: 'cancel' },
+  unknown: { tone: 'error', icon: 'help-circle' },
+  notYetValid: { tone: 'warning', icon: 'clock-start' },
+  pending: { tone: 'warning', icon: 'timer-sand' },
+};
+
+/** The state of an active check: its progress, its failure or its verdict. */
+export function VerdictView({
+  checker: { result, error, retryCheck },
+}: {
+  checker: PassChecker;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  if (result) return <CheckResult {...result} />;
+  if (error) {
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          title={t('passes.check.failed')}
+          message={describeError(error, t)}
+        >
+          <Button variant="onBand" icon="refresh" label={t('common.retry')} onPress={retryCheck} />
+        </Banner>
+      </ScrollView>
+    );
+  }
+  return (
+    <Column style={styles.banner}>
+      <ActivityIndicator size="large" aria-label={t('common.loading')} color={palette.primary} />
+      <Text isSecondary>{t('passes.check.checking')}</Text>
+    </Column>
+  );
+}
+
+function CheckResult({ verdict, pass }: PassCheck): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDateTime } = useFormats();
+
+  function explainVerdict(): string {
+    if (verdict === 'valid')
+      return t(pass?.multiUse ? 'passes.check.entryRecorded' : 'passes.check.markedUsed');
+    const instant = verdict === 'notYetValid' ? pass?.validFrom : (pass?.usedAt ?? pass?.validTo);
+    return t(`passes.check.explanations.${verdict}`, { time: instant && formatDateTime(instant) });
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Banner
+        {...APPEARANCES[verdict]}
+        title={t(`passes.check.verdicts.${verdict}`)}
+        message={explainVerdict()}
+      />
+      {pass && <GuestDetails pass={pass} />}
+    </ScrollView>
+  );
+}
+
+function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  children,
+}: Appearance & { title: string; message: string; children?: ReactElement }): ReactElement {
+  const styles = useStyles();
+  const { solidTones, white } = usePalette();
+  const { playHaptic } = useDependencies();
+  useEffect(() => {
+    playHaptic(tone === 'neutral' ? 'warning' : tone);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [playHaptic, title, tone]);
+  return (
+    <Column style={[styles.banner, { backgroundColor: solidTones[tone] }]}>
+      <Icon name={icon} size={104} color={white} />
+      <Text
+        variant="amount"
+        role="heading"
+        isCentered
+        color={white}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Text isCentered color={white} style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function GuestDetails({ pass }: { pass: GuardPass }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatAddress, formatDateTime } = useFormats();
+  return (
+    <View style={styles.details}>
+      {pass.plate && (
+        <Row>
+          <PlateBadge isLarge plate={pass.plate} />
+        </Row>
+      )}
+      <DetailRow label={t('passes.check.guest')} value={pass.guestName} />
+      <DetailRow label={t('passes.check.destination')} value={formatAddress(pass.address)} />
+      <DetailRow label={t('passes.until')} value={formatDateTime(pass.validTo)} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  content: { flexGrow: 1 },
+  banner: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.page },
+  title: { fontSize: 34, lineHeight: 42 },
+  message: { fontSize: 17, lineHeight: 23 },
+  details: { gap: 10, padding: spacing.page, backgroundColor: palette.card },
+}));

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { AppError } from '@/domain/errors';
+import { PASS_ENTRIES, PASSES } from '@/domain/pass';
+import { createHousehold, createRoleHolder } from '@/test/factories/core';
+import { buildPass } from '@/test/factories/passes';
+import { database } from '@/test/support/clientDatabase';
+import { createPhone, renderApp, tapControl, typeText } from '@/test/support/renderApp';
+import { scanCode } from '@/test/support/scanner';
+
+async function openGate(passFields = {}, options = {}) {
+  const { complex, apartment, resident } = await createHousehold(database);
+  const pass = await database.putRecord(PASSES, buildPass(apartment, resident, passFields));
+  const app = await renderApp({
+    user: await createRoleHolder(database, complex, 'guard'),
+    ...options,
+  });
+  return { ...app, pass };
+}
+
+test('a QR code held before the camera is checked once', async () => {
+  const { phone, pass } = await openGate({ multiUse: true });
+
+  await scanCode(phone, pass.code, 5);
+
+  await screen.findByText('Valid');
+  expect(await database.listRecords(PASS_ENTRIES, { passId: pass.id })).toHaveLength(1);
+});
+
+test('a QR code that is no pass is unknown, with an error haptic', async () => {
+  const { phone } = await openGate();
+
+  await scanCode(phone, 'https://menu.example');
+
+  await screen.findByText('Unknown');
+  expect(phone.haptics).toEqual(['error']);
+});
+
+test('with no connection the check says so and gives no verdict', async () => {
+  const { phone, pass, setOnline } = await openGate();
+  await screen.findByText('Point the camera at the QR code');
+  setOnline(false);
+
+  await scanCode(phone, pass.code);
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.queryByText('Valid')).toBeNull();
+});
+
+test('a retry after a lost reply shows valid, not used', async () => {
+  let isReplyLost = true;
+  const wrapBackend = (backend) => ({
+    ...backend,
+    async callFunction(name, call) {
+      const output = await backend.callFunction(name, call);
+      if (call.name === 'checkPass' && isReplyLost)
+        throw new AppError('unavailable', 'The reply was lost.');
+      return output;
+    },
+  });
+  const { phone, pass } = await openGate({}, { wrapBackend });
+  await scanCode(phone, pass.code);
+  await screen.findByText('Not checked');
+  isReplyLost = false;
+
+  await tapControl('Retry');
+
+  expect(await screen.findByText('Valid')).toBeOnTheScreen();
+});
+
+test('with the camera refused, the code is typed', async () => {
+  const phone = Object.assign(createPhone(), { cameraPermission: 'denied' });
+  await openGate({ code: '48271905' }, { phone });
+
+  await typeText('Pass code', '4827 1905');
+  await tapControl('Check');
+
+  expect(await screen.findByText('Valid')).toBeOnTheScreen();
+});
+
+test('a taxi is found by part of its plate, let in and logged', async () => {
+  await openGate({ guestName: 'Taxi', plate: 'A123BC777' });
+  await tapControl('Expected');
+
+  await typeText('Name or part of a plate', '123');
+  await tapControl('Let in');
+  await screen.findByText('Valid');
+  await tapControl('Log');
+
+  expect(await screen.findByText('A 123 BC 777 · Building 2, apt 48')).toBeOnTheScreen();
+});

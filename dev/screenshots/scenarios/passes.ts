@@ -1,0 +1,84 @@
+import type { Driver, Scenario } from '@/dev/screenshots/types';
+import { SEED_PASS_CODES } from '@/dev/seed/features/passes';
+
+async function openPasses({ t, tapControl }: Driver): Promise<void> {
+  await tapControl(new RegExp(`^${t('home.newPass')}$`));
+  await tapControl(t('passes.title'));
+}
+
+async function checkCode({ t, tapControl, typeText }: Driver, code: string): Promise<void> {
+  await tapControl(t('passes.check.enterCode'));
+  await typeText(t('passes.check.code'), code);
+  await tapControl(new RegExp(`^${t('passes.check.submit')}$`));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'passes',
+    user: 'resident',
+    runSteps: (driver) => driver.captureStates('passes', () => openPasses(driver)),
+  },
+  {
+    name: 'passes-detail',
+    user: 'resident',
+    async runSteps(driver) {
+      const { t, tapControl, captureScreen } = driver;
+      await openPasses(driver);
+      for (const status of ['active', 'pending', 'used'] as const) {
+        await tapControl(t(`passes.statuses.${status}`));
+        await captureScreen(`passes-detail-${status}`);
+        await tapControl(t('common.back'));
+      }
+    },
+  },
+  {
+    name: 'passes-form',
+    user: 'resident',
+    async runSteps({ t, tapControl, typeText, captureScreen }) {
+      await tapControl(new RegExp(`^${t('home.newPass')}$`));
+      await captureScreen('passes-form');
+      await tapControl(t('passes.types.vehicle'));
+      await typeText(t('passes.form.plate'), 'А12');
+      await tapControl(t('passes.form.submit'));
+      await captureScreen('passes-form-errors');
+    },
+  },
+  {
+    name: 'passes-staff',
+    user: 'staff',
+    async runSteps({ t, tapControl, setPhone, captureScreen }) {
+      await tapControl(t('passes.title'));
+      await captureScreen('passes-queue');
+      await setPhone({ cameraPermission: 'denied' });
+      await tapControl(t('common.tabs.manage'));
+      await tapControl(t('home.manage.checkPass'));
+      await captureScreen('passes-staff-camera-refused');
+    },
+  },
+  {
+    name: 'guard-check',
+    user: 'guard',
+    async runSteps(driver) {
+      await driver.captureScreen('guard-scanner');
+      for (const [verdict, code] of Object.entries({ ...SEED_PASS_CODES, unknown: '00000000' })) {
+        await checkCode(driver, code);
+        await driver.captureScreen(`guard-verdict-${verdict}`);
+      }
+      await driver.setNetwork('offline');
+      await checkCode(driver, SEED_PASS_CODES.valid);
+      await driver.captureScreen('guard-verdict-offline');
+    },
+  },
+  {
+    name: 'guard-expected',
+    user: 'guard',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('guard-expected', () => tapControl(t('common.tabs.expected'))),
+  },
+  {
+    name: 'guard-log',
+    user: 'guard',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('guard-log', () => tapControl(t('common.tabs.log'))),
+  },
+];
