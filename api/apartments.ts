@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { limit, orderBy, type QueryConstraint, where } from 'firebase/firestore';
 
 import {
+  type Apartment,
   type ApartmentDetails,
   APARTMENTS,
   getAccountKey,
@@ -10,12 +11,15 @@ import {
 } from '@/domain/apartment';
 import { MEMBERSHIPS } from '@/domain/membership';
 import { getNameKeys, getNameWords } from '@/domain/nameSearch';
+import { saveApartmentContract, type SaveApartmentInput } from '@/domain/operations/apartments';
 import type { RemoteData } from '@/domain/remoteData';
 import type { Backend } from '@/lib/backend';
 import { useComplex } from '@/lib/session';
 
+import { COMPLEX_KEY } from './complex';
 import { PAGE_SIZE } from './core/lists';
-import { type QueryDefinition, useRemoteData } from './core/queries';
+import { type Mutation, useOperation } from './core/operations';
+import { createRecordQuery, type QueryDefinition, useRemoteData } from './core/queries';
 
 export const APARTMENTS_KEY = 'apartments';
 
@@ -98,4 +102,12 @@ export function createApartmentSearchQuery(
 
 export function useApartmentSearch(text: string): RemoteData<ApartmentMatch[]> {
   return useRemoteData(createApartmentSearchQuery(useComplex().id, text.trim()));
+}
+
+export function useApartment(apartmentId: string): RemoteData<Apartment> {
+  return useRemoteData(createRecordQuery([APARTMENTS_KEY, apartmentId], APARTMENTS, apartmentId));
+}
+
+export function useSaveApartment(): Mutation<SaveApartmentInput, { apartmentId: string }> {
+  return useOperation(saveApartmentContract, [[APARTMENTS_KEY], [COMPLEX_KEY]]);
 }

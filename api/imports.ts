@@ -30,7 +30,10 @@ export function createBillImportList(complexId: string): ListDefinition<ImportRu
 }
 
 /** A query, not a document read: the rules refuse a document that does not exist yet. */
-export function createImportProgressQuery(complexId: string, importId: string): QueryDefinition<ImportRun[]> {
+export function createImportProgressQuery(
+  complexId: string,
+  importId: string,
+): QueryDefinition<ImportRun[]> {
   return {
     ...createLiveQuery({
       queryKey: [IMPORTS_KEY, complexId, 'progress', importId],
@@ -61,6 +64,9 @@ export function useRunImport(): Mutation<RunImportInput, ImportResult> {
   return useOperation(runImportContract, [[]]);
 }
 
-export function useImportTemplate(): Mutation<{ complexId: string; kind: ImportKind }, EncodedFile> {
+export function useImportTemplate(): Mutation<
+  { complexId: string; kind: ImportKind },
+  EncodedFile
+> {
   return useOperation(getImportTemplateContract);
 }

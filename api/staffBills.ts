@@ -14,10 +14,14 @@ import type { RemoteList } from '@/domain/remoteData';
 import { useComplex } from '@/lib/session';
 
 import { APARTMENTS_KEY } from './apartments';
+import { COMPLEX_KEY } from './complex';
 import { type ListDefinition, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
 
-export function createApartmentBillList(complexId: string, apartmentId: string): ListDefinition<Bill> {
+export function createApartmentBillList(
+  complexId: string,
+  apartmentId: string,
+): ListDefinition<Bill> {
   return {
     queryKey: [APARTMENTS_KEY, apartmentId, 'bills'],
     collection: BILLS,
@@ -31,7 +35,7 @@ export function useApartmentBills(apartmentId: string): RemoteList<Bill> {
 }
 
 export function useSaveBill(): Mutation<SaveBillInput, { billId: string }> {
-  return useOperation(saveBillContract, [[APARTMENTS_KEY]]);
+  return useOperation(saveBillContract, [[APARTMENTS_KEY], [COMPLEX_KEY]]);
 }
 
 export function useWithdrawBill(): Mutation<WithdrawBillInput> {

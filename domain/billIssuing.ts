@@ -1,5 +1,5 @@
 import type { Bill, BillLine } from './bill';
-import type { Kopecks } from './money';
+import { type Kopecks, sumAmounts } from './money';
 import { type Day, type Period, shiftPeriod } from './time';
 
 export const MAXIMUM_LINE_COUNT = 50;
@@ -9,7 +9,7 @@ export const MAXIMUM_SERVICE_LENGTH = 120;
 export type BillContent = Pick<Bill, 'period' | 'category' | 'lines' | 'total' | 'dueDate'>;
 
 export function sumLines(lines: BillLine[]): Kopecks {
-  return lines.reduce((sum, line) => sum + line.amount, 0);
+  return sumAmounts(lines.map((line) => line.amount));
 }
 
 export function getDefaultDueDate(period: Period): Day {

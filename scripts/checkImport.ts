@@ -10,7 +10,8 @@ function parseRoles(kind: ImportKind, names: string): ColumnRole[] {
   const fields = IMPORT_FIELDS[kind];
   return names.split(',').map((name) => {
     const role = name.trim() === '-' ? 'ignored' : fields.find((field) => field === name.trim());
-    if (!role) throw new Error(`--columns has "${name}"; expected - or one of ${fields.join(', ')}.`);
+    if (!role)
+      throw new Error(`--columns has "${name}"; expected - or one of ${fields.join(', ')}.`);
     return role;
   });
 }

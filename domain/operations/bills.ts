@@ -17,7 +17,9 @@ export function createBillSchema(amountSchema: Joi.Schema): Joi.ObjectSchema {
     category: Joi.valid(...BILL_CATEGORIES),
     dueDate: daySchema,
     lines: Joi.array()
-      .items(Joi.object({ service: createTextSchema(MAXIMUM_SERVICE_LENGTH), amount: amountSchema }))
+      .items(
+        Joi.object({ service: createTextSchema(MAXIMUM_SERVICE_LENGTH), amount: amountSchema }),
+      )
       .min(1)
       .max(MAXIMUM_LINE_COUNT),
   });

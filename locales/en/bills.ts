@@ -9,10 +9,12 @@ export const bills = {
   nextYear: 'Next year',
   run: {
     statuses: { running: 'Not finished', finished: 'Issued', withdrawn: 'Withdrawn' },
-    unfinished: 'Stored so far: {{storedCount}}. If it has stopped, import the same file again to finish it.',
+    unfinished:
+      'Stored so far: {{storedCount}}. If it has stopped, import the same file again to finish it.',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this import',
-    withdrawHint: 'Unpaid bills from “{{fileName}}” are withdrawn; paid ones stay. Residents see the reason.',
+    withdrawHint:
+      'Unpaid bills from “{{fileName}}” are withdrawn; paid ones stay. Residents see the reason.',
     withdrawn: 'Withdrawn: {{withdrawnCount}}. Paid or being paid: {{keptCount}}',
   },
   detail: {
@@ -46,14 +48,17 @@ export const bills = {
       'Corrected the bill for {{period, period}}: {{address, address}}, from {{previousTotal, money}} to {{total, money}}',
     withdrawn:
       'Withdrew the bill for {{period, period}}: {{address, address}}, {{total, money}}. $t(payments.withdrawalReasons.{{reason}})',
-    importWithdrawn: 'Withdrew the unpaid bills from “{{fileName}}”. $t(payments.withdrawalReasons.{{reason}})',
+    importWithdrawn:
+      'Withdrew the unpaid bills from “{{fileName}}”. $t(payments.withdrawalReasons.{{reason}})',
   },
 };
 
 export const billsErrors = {
-  billExists: 'This apartment already has a bill of this type for this month. Correct it on the apartment’s page.',
+  billExists:
+    'This apartment already has a bill of this type for this month. Correct it on the apartment’s page.',
   billLocked: 'This bill is paid or being paid, so it cannot be changed',
-  billSettled: 'This month’s bill was withdrawn as paid or carried forward, so it cannot be issued again',
+  billSettled:
+    'This month’s bill was withdrawn as paid or carried forward, so it cannot be issued again',
   billAlreadyWithdrawn: 'This bill is already withdrawn',
   invalidBillAmount: 'Enter an amount, such as 1250.50',
 };

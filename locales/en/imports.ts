@@ -13,7 +13,8 @@ export const imports = {
       meters: 'One row per meter: personal account, type, serial number and reading.',
       bills: 'A personal account and its charges, with a column or a row per service.',
     },
-    formats: 'CSV or XLSX from your accounting software, up to 10 MB. Nothing is saved until you confirm.',
+    formats:
+      'CSV or XLSX from your accounting software, up to 10 MB. Nothing is saved until you confirm.',
     pick: 'Choose a file',
     templateTitle: 'No file to hand?',
     templateHint: 'The template has the right columns and your apartments filled in.',
@@ -76,7 +77,8 @@ export const imports = {
     errorsHint: 'Correct the file and choose it again, or leave these rows out.',
     otherFile: 'Choose another file',
     change: 'Row {{rowNumber}}, account {{accountNumber}}: {{storedText}} → {{fileText}}',
-    keptRecord: 'Row {{rowNumber}}, account {{accountNumber}}: stays {{storedText}}, the file has {{fileText}}',
+    keptRecord:
+      'Row {{rowNumber}}, account {{accountNumber}}: stays {{storedText}}, the file has {{fileText}}',
     defaultDueDate: 'The 15th of the next month',
     nothingToDo: 'This file changes nothing.',
     interrupted: 'An earlier import of this file was interrupted. Confirm to finish it.',
@@ -89,7 +91,11 @@ export const imports = {
     hint: 'If the connection drops, import the same file again: nothing is duplicated.',
   },
   result: {
-    hints: { apartments: 'Residents can now link these apartments.', meters: 'Residents can now submit readings.', bills: 'Residents are notified of their new bills.' },
+    hints: {
+      apartments: 'Residents can now link these apartments.',
+      meters: 'Residents can now submit readings.',
+      bills: 'Residents are notified of their new bills.',
+    },
     title: 'Import finished',
     outcomes: {
       created: 'Created',
@@ -114,12 +120,14 @@ export const imports = {
     ambiguousAmount: '“{{value}}” could be read in two ways. Write it with two decimals',
     invalidPeriod: '“{{value}}” is not a month. Write it as 12.2026',
     invalidDate: '“{{value}}” is not a date. Write it as 15.01.2027',
-    ambiguousDate: 'In “{{value}}” the day and month could be either way round. Write it as 15.01.2027',
+    ambiguousDate:
+      'In “{{value}}” the day and month could be either way round. Write it as 15.01.2027',
     unknownCategory: '“{{value}}” is not a bill type. Use Utilities, Capital repair or Other',
     noAmount: 'The row has no amount',
     tooManyLines: 'The bill has more than {{limit}} services',
     totalMismatch: 'The services add up to {{sum, money}}, but the total is {{total, money}}',
-    totalsRowMismatch: 'The rows add up to {{sum, money}}, but the totals row says {{total, money}}',
+    totalsRowMismatch:
+      'The rows add up to {{sum, money}}, but the totals row says {{total, money}}',
     repeatedBill: 'Row {{otherRowNumber}} has the same account, period and bill type',
     repeatedLine: 'Row {{otherRowNumber}} has the same service and amount',
     conflictingDueDates: 'Row {{otherRowNumber}} gives the same bill another due date',
@@ -127,19 +135,24 @@ export const imports = {
     repeatedAccount: 'Row {{otherRowNumber}} gives this account to another apartment',
     repeatedAddress: 'Row {{otherRowNumber}} gives this apartment another account',
     repeatedMeter: 'Row {{otherRowNumber}} lists the same meter with another reading',
-    unknownMeterKind: '“{{value}}” is not a meter type. Use Cold water, Hot water, Electricity, Gas or Heat',
+    unknownMeterKind:
+      '“{{value}}” is not a meter type. Use Cold water, Hot water, Electricity, Gas or Heat',
     invalidReading: '“{{value}}” is not a reading: a number with up to three decimals',
     tooManyTariffs: 'Meters with three or more tariffs are not supported',
     secondTariffNotElectric: 'Only an electricity meter can have a second tariff',
     unknownAccount: 'No apartment has account {{value}}',
-    accountZerosDiffer: 'No apartment has account {{value}}. It differs from {{knownAccount}} only by leading zeros',
+    accountZerosDiffer:
+      'No apartment has account {{value}}. It differs from {{knownAccount}} only by leading zeros',
     accountOfOtherApartment: 'Account {{value}} belongs to another apartment',
     apartmentInOtherRow: 'Row {{otherRowNumber}} changes the same apartment',
-    meterHasReadings: 'This meter exists and has later readings, so its opening reading cannot change',
+    meterHasReadings:
+      'This meter exists and has later readings, so its opening reading cannot change',
   },
   activity: {
-    billsImported: 'Imported bills from “{{fileName}}”: {{createdCount}} new, {{changedCount}} changed',
-    metersImported: 'Imported meters from “{{fileName}}”: {{createdCount}} new, {{changedCount}} changed',
+    billsImported:
+      'Imported bills from “{{fileName}}”: {{createdCount}} new, {{changedCount}} changed',
+    metersImported:
+      'Imported meters from “{{fileName}}”: {{createdCount}} new, {{changedCount}} changed',
   },
 };
 
@@ -152,7 +165,8 @@ export const importsErrors = {
   importPdf: 'A PDF cannot be imported. Export the same data as XLSX or CSV.',
   importTooManyRows: 'The file has more than {{limit, number}} rows. Split it into several files.',
   importTooManyColumns: 'The file has more than {{limit}} columns',
-  importUnpackedTooLarge: 'The workbook is larger than {{megabytes}} MB unpacked. Save it as CSV or split it.',
+  importUnpackedTooLarge:
+    'The workbook is larger than {{megabytes}} MB unpacked. Save it as CSV or split it.',
   importManySheets: 'Several sheets of this workbook have data. Save each as a file of its own.',
   importBrokenQuotes: 'Row {{rowNumber}} has a quotation mark that is never closed',
   importNotMapped: 'Say what each column holds before importing',

@@ -9,10 +9,12 @@ export const bills = {
   nextYear: 'Следующий год',
   run: {
     statuses: { running: 'Не завершено', finished: 'Выставлены', withdrawn: 'Отозваны' },
-    unfinished: 'Пока сохранено: {{storedCount}}. Если загрузка остановилась, загрузите тот же файл ещё раз.',
+    unfinished:
+      'Пока сохранено: {{storedCount}}. Если загрузка остановилась, загрузите тот же файл ещё раз.',
     withdraw: 'Отозвать',
     withdrawTitle: 'Отозвать счета',
-    withdrawHint: 'Неоплаченные счета из «{{fileName}}» будут отозваны, оплаченные останутся. Жители увидят причину.',
+    withdrawHint:
+      'Неоплаченные счета из «{{fileName}}» будут отозваны, оплаченные останутся. Жители увидят причину.',
     withdrawn: 'Отозвано: {{withdrawnCount}}. Оплачены или в оплате: {{keptCount}}',
   },
   detail: {
@@ -46,14 +48,16 @@ export const bills = {
       'Исправлен счёт за {{period, period}}: {{address, address}}, было {{previousTotal, money}}, стало {{total, money}}',
     withdrawn:
       'Отозван счёт за {{period, period}}: {{address, address}}, {{total, money}}. $t(payments.withdrawalReasons.{{reason}})',
-    importWithdrawn: 'Отозваны неоплаченные счета из «{{fileName}}». $t(payments.withdrawalReasons.{{reason}})',
+    importWithdrawn:
+      'Отозваны неоплаченные счета из «{{fileName}}». $t(payments.withdrawalReasons.{{reason}})',
   },
 };
 
 export const billsErrors = {
   billExists: 'У квартиры уже есть такой счёт за этот месяц. Исправьте его на странице квартиры.',
   billLocked: 'Счёт оплачен или оплачивается, изменить его нельзя',
-  billSettled: 'Счёт за этот месяц отозвали как оплаченный или перенесённый, выставить его снова нельзя',
+  billSettled:
+    'Счёт за этот месяц отозвали как оплаченный или перенесённый, выставить его снова нельзя',
   billAlreadyWithdrawn: 'Счёт уже отозван',
   invalidBillAmount: 'Введите сумму, например 1250,50',
 };

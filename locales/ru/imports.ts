@@ -1,5 +1,9 @@
 export const imports = {
-  titles: { apartments: 'Загрузка квартир', meters: 'Загрузка счётчиков', bills: 'Загрузка счетов' },
+  titles: {
+    apartments: 'Загрузка квартир',
+    meters: 'Загрузка счётчиков',
+    bills: 'Загрузка счетов',
+  },
   steps: { file: 'Файл', columns: 'Столбцы', preview: 'Проверка' },
   step: 'Шаг {{position}} из {{total}} · {{name}}',
   file: {
@@ -13,7 +17,8 @@ export const imports = {
       meters: 'По строке на счётчик: лицевой счёт, тип, номер и показание.',
       bills: 'Лицевой счёт и начисления: по столбцу или по строке на услугу.',
     },
-    formats: 'CSV или XLSX из вашей учётной программы, до 10 МБ. Без подтверждения ничего не сохранится.',
+    formats:
+      'CSV или XLSX из вашей учётной программы, до 10 МБ. Без подтверждения ничего не сохранится.',
     pick: 'Выбрать файл',
     templateTitle: 'Нет готового файла?',
     templateHint: 'В шаблоне уже есть нужные столбцы и ваши квартиры.',
@@ -82,7 +87,8 @@ export const imports = {
     errorsHint: 'Исправьте файл и выберите его заново или пропустите эти строки.',
     otherFile: 'Выбрать другой файл',
     change: 'Строка {{rowNumber}}, л/с {{accountNumber}}: {{storedText}} → {{fileText}}',
-    keptRecord: 'Строка {{rowNumber}}, л/с {{accountNumber}}: останется {{storedText}}, в файле {{fileText}}',
+    keptRecord:
+      'Строка {{rowNumber}}, л/с {{accountNumber}}: останется {{storedText}}, в файле {{fileText}}',
     defaultDueDate: '15-е число следующего месяца',
     nothingToDo: 'Этот файл ничего не меняет.',
     interrupted: 'Прошлая загрузка этого файла прервалась. Подтвердите, чтобы завершить её.',
@@ -95,7 +101,11 @@ export const imports = {
     hint: 'Если связь прервётся, загрузите тот же файл ещё раз: ничего не задвоится.',
   },
   result: {
-    hints: { apartments: 'Теперь жители могут привязать эти квартиры.', meters: 'Теперь жители могут передавать показания.', bills: 'Жители получат уведомления о новых счетах.' },
+    hints: {
+      apartments: 'Теперь жители могут привязать эти квартиры.',
+      meters: 'Теперь жители могут передавать показания.',
+      bills: 'Жители получат уведомления о новых счетах.',
+    },
     title: 'Загрузка завершена',
     outcomes: {
       created: 'Добавлено',
@@ -113,7 +123,8 @@ export const imports = {
   rowErrors: {
     emptyCell: 'Ячейка не заполнена',
     tooLong: 'Слишком длинно: максимум символов — {{limit}}',
-    extraCells: '«{{value}}» стоит за последним столбцом. Возможно, в одном из значений есть разделитель',
+    extraCells:
+      '«{{value}}» стоит за последним столбцом. Возможно, в одном из значений есть разделитель',
     convertedBySpreadsheet:
       'Таблица превратила значение в «{{value}}». Задайте столбцу текстовый формат и введите его заново',
     invalidAmount: '«{{value}}» — не сумма',
@@ -138,14 +149,17 @@ export const imports = {
     tooManyTariffs: 'Счётчики с тремя и более тарифами не поддерживаются',
     secondTariffNotElectric: 'Второй тариф бывает только у электросчётчика',
     unknownAccount: 'Нет квартиры с лицевым счётом {{value}}',
-    accountZerosDiffer: 'Нет квартиры с лицевым счётом {{value}}. От {{knownAccount}} он отличается только нулями в начале',
+    accountZerosDiffer:
+      'Нет квартиры с лицевым счётом {{value}}. От {{knownAccount}} он отличается только нулями в начале',
     accountOfOtherApartment: 'Лицевой счёт {{value}} принадлежит другой квартире',
     apartmentInOtherRow: 'Строка {{otherRowNumber}} меняет ту же квартиру',
     meterHasReadings: 'По этому счётчику уже передавали показания, начальное изменить нельзя',
   },
   activity: {
-    billsImported: 'Загружены счета из «{{fileName}}»: новых — {{createdCount}}, изменённых — {{changedCount}}',
-    metersImported: 'Загружены счётчики из «{{fileName}}»: новых — {{createdCount}}, изменённых — {{changedCount}}',
+    billsImported:
+      'Загружены счета из «{{fileName}}»: новых — {{createdCount}}, изменённых — {{changedCount}}',
+    metersImported:
+      'Загружены счётчики из «{{fileName}}»: новых — {{createdCount}}, изменённых — {{changedCount}}',
   },
 };
 
@@ -158,7 +172,8 @@ export const importsErrors = {
   importPdf: 'PDF загрузить нельзя. Выгрузите те же данные в XLSX или CSV.',
   importTooManyRows: 'В файле больше {{limit, number}} строк. Разделите его на несколько.',
   importTooManyColumns: 'В файле больше {{limit}} столбцов',
-  importUnpackedTooLarge: 'В распакованном виде книга больше {{megabytes}} МБ. Сохраните её как CSV или разделите.',
+  importUnpackedTooLarge:
+    'В распакованном виде книга больше {{megabytes}} МБ. Сохраните её как CSV или разделите.',
   importManySheets: 'Данные есть на нескольких листах книги. Сохраните каждый отдельным файлом.',
   importBrokenQuotes: 'В строке {{rowNumber}} не закрыта кавычка',
   importNotMapped: 'Перед загрузкой укажите, что находится в каждом столбце',

@@ -1,5 +1,18 @@
+import type { ApartmentMatch } from '@/api/apartments';
 import type { ScreenMap } from '@/app/navigation/types';
 
-export type StaffApartmentsRoutes = Record<never, never>;
+import { ApartmentFormScreen } from './ApartmentFormScreen';
+import { ApartmentSearchScreen } from './ApartmentSearchScreen';
+import { StaffApartmentScreen } from './StaffApartmentScreen';
 
-export const staffApartmentsScreens: ScreenMap<StaffApartmentsRoutes> = {};
+export type StaffApartmentsRoutes = {
+  ApartmentSearch: undefined;
+  StaffApartment: { apartment: ApartmentMatch };
+  ApartmentForm: { apartment: ApartmentMatch | null };
+};
+
+export const staffApartmentsScreens: ScreenMap<StaffApartmentsRoutes> = {
+  ApartmentSearch: ApartmentSearchScreen,
+  StaffApartment: StaffApartmentScreen,
+  ApartmentForm: ApartmentFormScreen,
+};

@@ -19,7 +19,13 @@ import { getDefaultDueDate } from '@/domain/billIssuing';
 import { type Period, shiftPeriod } from '@/domain/time';
 import { useComplex } from '@/lib/session';
 
-import { type BillFormOutput, billFormSchema, type BillFormValues, getNewBillValues, getStoredBillValues } from './billForm';
+import {
+  type BillFormOutput,
+  billFormSchema,
+  type BillFormValues,
+  getNewBillValues,
+  getStoredBillValues,
+} from './billForm';
 import { BillLinesField } from './BillLinesField';
 import { DueDatePicker } from './DueDatePicker';
 import { PeriodPicker, useCurrentPeriod } from './PeriodPicker';
@@ -37,7 +43,9 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   const lastPeriod = shiftPeriod(useCurrentPeriod(), -1);
   const form = useSchemaForm<BillFormValues, BillFormOutput>(
     billFormSchema,
-    bill ? getStoredBillValues(bill, language, t) : getNewBillValues(apartment?.id ?? '', lastPeriod),
+    bill
+      ? getStoredBillValues(bill, language, t)
+      : getNewBillValues(apartment?.id ?? '', lastPeriod),
   );
   const [period, dueDate] = useWatch({ control: form.control, name: ['period', 'dueDate'] });
   const apartmentError = form.formState.errors.apartmentId?.message;
@@ -48,14 +56,17 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   });
 
   function changePeriod(nextPeriod: Period): void {
-    if (dueDate === getDefaultDueDate(period)) form.setValue('dueDate', getDefaultDueDate(nextPeriod));
+    if (dueDate === getDefaultDueDate(period))
+      form.setValue('dueDate', getDefaultDueDate(nextPeriod));
     form.setValue('period', nextPeriod, { shouldDirty: true });
   }
 
   return (
     <FormScreen
       title={t(bill ? 'bills.form.editTitle' : 'bills.form.createTitle')}
-      subtitle={bill && apartment ? `${formatAddress(apartment)} · ${formatPeriod(period)}` : complex.name}
+      subtitle={
+        bill && apartment ? `${formatAddress(apartment)} · ${formatPeriod(period)}` : complex.name
+      }
       submission={submission}
       submitLabel={t(bill ? 'common.save' : 'bills.form.issue')}
     >
@@ -75,12 +86,18 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
             control={form.control}
             name="category"
             label={t('bills.form.category')}
-            choices={BILL_CATEGORIES.map((value) => ({ value, label: t(`payments.categories.${value}`) }))}
+            choices={BILL_CATEGORIES.map((value) => ({
+              value,
+              label: t(`payments.categories.${value}`),
+            }))}
           />
           <PeriodPicker value={period} onChange={changePeriod} />
         </>
       )}
-      <DueDatePicker value={dueDate} onChange={(day) => form.setValue('dueDate', day, { shouldDirty: true })} />
+      <DueDatePicker
+        value={dueDate}
+        onChange={(day) => form.setValue('dueDate', day, { shouldDirty: true })}
+      />
       <BillLinesField control={form.control} />
       {isPickerOpen && (
         <ApartmentPicker

@@ -15,11 +15,17 @@ import { parseMoney, sumAmounts } from '@/domain/money';
 
 import { type BillFormOutput, type BillFormValues, EMPTY_LINE } from './billForm';
 
-export function BillLinesField({ control }: { control: Control<BillFormValues, unknown, BillFormOutput> }): ReactElement {
+export function BillLinesField({
+  control,
+}: {
+  control: Control<BillFormValues, unknown, BillFormOutput>;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormats();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const total = sumAmounts(useWatch({ control, name: 'lines' }).map(({ amount }) => parseMoney(amount) ?? 0));
+  const total = sumAmounts(
+    useWatch({ control, name: 'lines' }).map(({ amount }) => parseMoney(amount) ?? 0),
+  );
   return (
     <Card>
       {fields.map(({ id }, index) => {
@@ -32,7 +38,11 @@ export function BillLinesField({ control }: { control: Control<BillFormValues, u
               label={t('bills.form.service', { position })}
               trailing={
                 fields.length > 1 && (
-                  <IconButton icon="trash-can-outline" label={t('bills.form.removeLine', { position })} onPress={() => remove(index)} />
+                  <IconButton
+                    icon="trash-can-outline"
+                    label={t('bills.form.removeLine', { position })}
+                    onPress={() => remove(index)}
+                  />
                 )
               }
             />
@@ -48,7 +58,13 @@ export function BillLinesField({ control }: { control: Control<BillFormValues, u
         );
       })}
       {fields.length < MAXIMUM_LINE_COUNT && (
-        <Button isCompact variant="tonal" icon="plus" label={t('bills.form.addLine')} onPress={() => append(EMPTY_LINE)} />
+        <Button
+          isCompact
+          variant="tonal"
+          icon="plus"
+          label={t('bills.form.addLine')}
+          onPress={() => append(EMPTY_LINE)}
+        />
       )}
       <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(total)} />
     </Card>

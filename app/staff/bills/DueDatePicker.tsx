@@ -22,7 +22,12 @@ export function DueDatePicker({ value, text, onChange }: DueDatePickerProps): Re
   const label = t('bills.form.dueDate');
   return (
     <FieldFrame label={label}>
-      <PickerBox label={label} icon="calendar-clock-outline" text={text ?? formatDay(value)} onPress={() => setIsOpen(true)} />
+      <PickerBox
+        label={label}
+        icon="calendar-clock-outline"
+        text={text ?? formatDay(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateTimePicker
           mode="date"

@@ -26,19 +26,35 @@ interface PeriodChoice {
   onChange(period: Period): void;
 }
 
-export function PeriodSheet({ value, onChange, onClose }: PeriodChoice & { onClose(): void }): ReactElement {
+export function PeriodSheet({
+  value,
+  onChange,
+  onClose,
+}: PeriodChoice & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatShortMonth } = useFormats();
   const [year, setYear] = useState(parseInt(value, 10));
   const lastYear = parseInt(useCurrentPeriod(), 10) + 1;
-  const periods = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => shiftPeriod(`${year}-01`, index));
+  const periods = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
+    shiftPeriod(`${year}-01`, index),
+  );
   return (
     <Sheet onClose={onClose}>
       <Row isSpread>
-        <IconButton icon="chevron-left" label={t('bills.previousYear')} isDisabled={year <= FIRST_YEAR} onPress={() => setYear(year - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label={t('bills.previousYear')}
+          isDisabled={year <= FIRST_YEAR}
+          onPress={() => setYear(year - 1)}
+        />
         <Text variant="section">{year}</Text>
-        <IconButton icon="chevron-right" label={t('bills.nextYear')} isDisabled={year >= lastYear} onPress={() => setYear(year + 1)} />
+        <IconButton
+          icon="chevron-right"
+          label={t('bills.nextYear')}
+          isDisabled={year >= lastYear}
+          onPress={() => setYear(year + 1)}
+        />
       </Row>
       <Row isWrapping gap={spacing.small}>
         {periods.map((period) => (
@@ -65,10 +81,17 @@ export function PeriodPicker({ value, onChange }: PeriodChoice): ReactElement {
   const label = t('bills.form.period');
   return (
     <FieldFrame label={label}>
-      <PickerBox label={label} icon="calendar-month-outline" text={formatPeriod(value)} onPress={() => setIsOpen(true)} />
+      <PickerBox
+        label={label}
+        icon="calendar-month-outline"
+        text={formatPeriod(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <PeriodSheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
     </FieldFrame>
   );
 }
 
-const useStyles = createStyles(() => ({ month: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 } }));
+const useStyles = createStyles(() => ({
+  month: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
+}));

@@ -39,8 +39,17 @@ export function StaffBillsScreen(): ReactElement {
       footer={
         <ButtonRow
           buttons={[
-            { label: t('bills.single'), icon: 'plus', variant: 'tonal', onPress: () => navigate('BillForm', {}) },
-            { label: t('bills.import'), icon: 'tray-arrow-up', onPress: () => navigate('Import', { kind: 'bills' }) },
+            {
+              label: t('bills.single'),
+              icon: 'plus',
+              variant: 'tonal',
+              onPress: () => navigate('BillForm', {}),
+            },
+            {
+              label: t('bills.import'),
+              icon: 'tray-arrow-up',
+              onPress: () => navigate('Import', { kind: 'bills' }),
+            },
           ]}
         />
       }
@@ -49,7 +58,11 @@ export function StaffBillsScreen(): ReactElement {
         list={useBillImports()}
         getSectionTitle={() => t('bills.imports')}
         renderItem={(run) => <ImportRunCard run={run} onWithdraw={() => setWithdrawnRun(run)} />}
-        empty={{ icon: 'receipt-text-outline', title: t('bills.empty'), message: t('bills.emptyHint') }}
+        empty={{
+          icon: 'receipt-text-outline',
+          title: t('bills.empty'),
+          message: t('bills.emptyHint'),
+        }}
       />
       {withdrawnRun && (
         <WithdrawalSheet
@@ -72,16 +85,33 @@ function ImportRunCard({ run, onWithdraw }: { run: ImportRun; onWithdraw(): void
   const { formatDate, formatMoney, formatPeriod } = useFormats();
   return (
     <Card
-      actions={run.status !== 'withdrawn' && <Button isCompact variant="tonal" label={t('bills.run.withdraw')} onPress={onWithdraw} />}
+      actions={
+        run.status !== 'withdrawn' && (
+          <Button isCompact variant="tonal" label={t('bills.run.withdraw')} onPress={onWithdraw} />
+        )
+      }
     >
       <ListRow
         icon="file-table-outline"
         title={run.period ? formatPeriod(run.period) : run.fileName}
         subtitle={`${run.fileName} · ${formatDate(run.startedAt)}`}
-        trailing={<StatusChip tone={STATUS_TONES[run.status]} label={t(`bills.run.statuses.${run.status}`)} />}
+        trailing={
+          <StatusChip
+            tone={STATUS_TONES[run.status]}
+            label={t(`bills.run.statuses.${run.status}`)}
+          />
+        }
       />
-      <DetailRow label={t('imports.preview.recordCounts.bills', { count: run.recordCount })} value={formatMoney(run.total)} />
-      {run.status === 'running' && <Notice tone="warning" message={t('bills.run.unfinished', { storedCount: run.storedCount })} />}
+      <DetailRow
+        label={t('imports.preview.recordCounts.bills', { count: run.recordCount })}
+        value={formatMoney(run.total)}
+      />
+      {run.status === 'running' && (
+        <Notice
+          tone="warning"
+          message={t('bills.run.unfinished', { storedCount: run.storedCount })}
+        />
+      )}
     </Card>
   );
 }

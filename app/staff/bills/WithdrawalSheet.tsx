@@ -23,9 +23,17 @@ interface WithdrawalSheetProps {
 const formSchema = Joi.object({ reason: Joi.valid(...WITHDRAWAL_REASONS) });
 
 /** No reason is preselected: it decides whether the bill can be issued again. */
-export function WithdrawalSheet({ title, hint, onSubmit, onClose }: WithdrawalSheetProps): ReactElement {
+export function WithdrawalSheet({
+  title,
+  hint,
+  onSubmit,
+  onClose,
+}: WithdrawalSheetProps): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm<{ reason: WithdrawalReason | null }, { reason: WithdrawalReason }>(formSchema, { reason: null });
+  const form = useSchemaForm<{ reason: WithdrawalReason | null }, { reason: WithdrawalReason }>(
+    formSchema,
+    { reason: null },
+  );
   const selectedReason = useWatch({ control: form.control, name: 'reason' });
   const submission = useSubmission(form, ({ reason }) => onSubmit(reason).then(onClose));
   return (

@@ -23,13 +23,22 @@ export const billFormSchema = createBillSchema(createParsedSchema(parseMoney, 'i
 export const EMPTY_LINE = { service: '', amount: '' };
 
 export function getNewBillValues(apartmentId: string, period: Period): BillFormValues {
-  return { apartmentId, period, category: 'utilities', dueDate: getDefaultDueDate(period), lines: [EMPTY_LINE] };
+  return {
+    apartmentId,
+    period,
+    category: 'utilities',
+    dueDate: getDefaultDueDate(period),
+    lines: [EMPTY_LINE],
+  };
 }
 
 /** A bill that was imported with only a total is edited as one line. */
 export function getStoredBillValues(bill: Bill, language: Language, t: TFunction): BillFormValues {
   const { apartmentId, period, category, dueDate, total } = bill;
-  const lines = bill.lines.length > 0 ? bill.lines : [{ service: t(`payments.categories.${category}`), amount: total }];
+  const lines =
+    bill.lines.length > 0
+      ? bill.lines
+      : [{ service: t(`payments.categories.${category}`), amount: total }];
   return {
     apartmentId,
     period,

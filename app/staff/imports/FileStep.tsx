@@ -31,9 +31,20 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
       kind={kind}
       step="file"
       error={flow.error}
-      footer={<Button icon="tray-arrow-up" label={t('imports.file.pick')} isLoading={flow.isBusy} onPress={flow.pickFile} />}
+      footer={
+        <Button
+          icon="tray-arrow-up"
+          label={t('imports.file.pick')}
+          isLoading={flow.isBusy}
+          onPress={flow.pickFile}
+        />
+      }
     >
-      <EmptyState icon={KIND_ICONS[kind]} title={t(`imports.file.titles.${kind}`)} message={t(`imports.file.hints.${kind}`)} />
+      <EmptyState
+        icon={KIND_ICONS[kind]}
+        title={t(`imports.file.titles.${kind}`)}
+        message={t(`imports.file.hints.${kind}`)}
+      />
       <Notice tone="info" message={t('imports.file.formats')} />
       <Card
         actions={
@@ -47,7 +58,11 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
           />
         }
       >
-        <ListRow icon="file-table-outline" title={t('imports.file.templateTitle')} subtitle={t('imports.file.templateHint')} />
+        <ListRow
+          icon="file-table-outline"
+          title={t('imports.file.templateTitle')}
+          subtitle={t('imports.file.templateHint')}
+        />
       </Card>
     </StepScreen>
   );

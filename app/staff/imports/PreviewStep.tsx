@@ -32,7 +32,8 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
   const [skipsErrors, setSkipsErrors] = useState(false);
   const hasWork = summary.counts.created + summary.counts.changed > 0 || summary.isInterrupted;
   const hasErrors = summary.errorCount > 0;
-  const lacksColumn = (role: ColumnRole): boolean => input.kind === 'bills' && !columns.some((column) => column.role === role);
+  const lacksColumn = (role: ColumnRole): boolean =>
+    input.kind === 'bills' && !columns.some((column) => column.role === role);
 
   return (
     <StepScreen
@@ -41,7 +42,13 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
       error={flow.error}
       footer={
         <>
-          {hasErrors && hasWork && <SwitchRow label={t('imports.preview.skipErrors')} value={skipsErrors} onChange={setSkipsErrors} />}
+          {hasErrors && hasWork && (
+            <SwitchRow
+              label={t('imports.preview.skipErrors')}
+              value={skipsErrors}
+              onChange={setSkipsErrors}
+            />
+          )}
           <Button
             label={t('imports.preview.confirm')}
             isDisabled={!hasWork || (hasErrors && !skipsErrors)}
@@ -51,14 +58,25 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
         </>
       }
     >
-      {summary.isInterrupted && <Notice tone="warning" message={t('imports.preview.interrupted')} />}
+      {summary.isInterrupted && (
+        <Notice tone="warning" message={t('imports.preview.interrupted')} />
+      )}
       {!hasWork && !hasErrors && <Notice tone="info" message={t('imports.preview.nothingToDo')} />}
       <SummaryCard kind={input.kind} summary={summary} />
-      {lacksColumn('period') && <PeriodPicker value={input.period} onChange={(period) => flow.showPreview(draft, { period })} />}
+      {lacksColumn('period') && (
+        <PeriodPicker
+          value={input.period}
+          onChange={(period) => flow.showPreview(draft, { period })}
+        />
+      )}
       {lacksColumn('dueDate') && (
         <DueDatePicker
           value={input.dueDate ?? getDefaultDueDate(summary.periods[0] ?? input.period)}
-          text={!input.dueDate && summary.periods.length > 1 ? t('imports.preview.defaultDueDate') : undefined}
+          text={
+            !input.dueDate && summary.periods.length > 1
+              ? t('imports.preview.defaultDueDate')
+              : undefined
+          }
           onChange={(dueDate) => flow.showPreview(draft, { dueDate })}
         />
       )}
@@ -67,7 +85,13 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
   );
 }
 
-function SummaryCard({ kind, summary }: { kind: ImportKind; summary: ImportSummary }): ReactElement {
+function SummaryCard({
+  kind,
+  summary,
+}: {
+  kind: ImportKind;
+  summary: ImportSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatPeriod } = useFormats();
   const { counts, controlTotal, periods, differences } = summary;
@@ -95,10 +119,17 @@ function SummaryCard({ kind, summary }: { kind: ImportKind; summary: ImportSumma
           <Fragment key={outcome}>
             <Divider />
             <Column gap={spacing.tiny}>
-              <DetailRow isTotal label={t(`imports.preview.outcomes.${outcome}`)} value={String(counts[outcome])} />
+              <DetailRow
+                isTotal
+                label={t(`imports.preview.outcomes.${outcome}`)}
+                value={String(counts[outcome])}
+              />
               {examples.map((difference, index) => (
                 <Text key={index} variant="caption" isSecondary>
-                  {t(outcome === 'changed' ? 'imports.preview.change' : 'imports.preview.keptRecord', { ...difference })}
+                  {t(
+                    outcome === 'changed' ? 'imports.preview.change' : 'imports.preview.keptRecord',
+                    { ...difference },
+                  )}
                 </Text>
               ))}
               {remainingCount > 0 && (

@@ -17,22 +17,38 @@ import type { ImportResult } from '@/domain/operations/imports';
 import { createStyles } from '@/styles/theme';
 import { radius } from '@/styles/tokens';
 
-export function ProgressStep({ kind, importId }: { kind: ImportKind; importId: string }): ReactElement {
+export function ProgressStep({
+  kind,
+  importId,
+}: {
+  kind: ImportKind;
+  importId: string;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const run = useImportProgress(importId);
   return (
     <Screen title={t(`imports.titles.${kind}`)}>
       <ScrollContent>
-        <EmptyState icon="tray-arrow-up" title={t('imports.progress.title')} message={t('imports.progress.hint')} />
+        <EmptyState
+          icon="tray-arrow-up"
+          title={t('imports.progress.title')}
+          message={t('imports.progress.hint')}
+        />
         <Card>
           <Text variant="title" aria-live="polite">
             {run
-              ? t('imports.progress.count', { storedCount: run.storedCount, recordCount: run.recordCount })
+              ? t('imports.progress.count', {
+                  storedCount: run.storedCount,
+                  recordCount: run.recordCount,
+                })
               : t('imports.progress.sending')}
           </Text>
           <View style={styles.bar}>
-            <ProgressBar animatedValue={run ? run.storedCount / Math.max(run.recordCount, 1) : 0} style={styles.bar} />
+            <ProgressBar
+              animatedValue={run ? run.storedCount / Math.max(run.recordCount, 1) : 0}
+              style={styles.bar}
+            />
           </View>
         </Card>
       </ScrollContent>
@@ -40,19 +56,41 @@ export function ProgressStep({ kind, importId }: { kind: ImportKind; importId: s
   );
 }
 
-export function ResultStep({ kind, result }: { kind: ImportKind; result: ImportResult }): ReactElement {
+export function ResultStep({
+  kind,
+  result,
+}: {
+  kind: ImportKind;
+  result: ImportResult;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { counts, skippedRowCount } = result;
   return (
-    <Screen title={t(`imports.titles.${kind}`)} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+    <Screen
+      title={t(`imports.titles.${kind}`)}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
       <ScrollContent>
-        <EmptyState icon="check" tone="success" title={t('imports.result.title')} message={t(`imports.result.hints.${kind}`)} />
+        <EmptyState
+          icon="check"
+          tone="success"
+          title={t('imports.result.title')}
+          message={t(`imports.result.hints.${kind}`)}
+        />
         <Card>
-          {IMPORT_OUTCOMES.filter((outcome) => outcome === 'created' || counts[outcome] > 0).map((outcome) => (
-            <DetailRow key={outcome} label={t(`imports.result.outcomes.${outcome}`)} value={String(counts[outcome])} />
-          ))}
-          {skippedRowCount > 0 && <DetailRow label={t('imports.result.skipped')} value={String(skippedRowCount)} />}
+          {IMPORT_OUTCOMES.filter((outcome) => outcome === 'created' || counts[outcome] > 0).map(
+            (outcome) => (
+              <DetailRow
+                key={outcome}
+                label={t(`imports.result.outcomes.${outcome}`)}
+                value={String(counts[outcome])}
+              />
+            ),
+          )}
+          {skippedRowCount > 0 && (
+            <DetailRow label={t('imports.result.skipped')} value={String(skippedRowCount)} />
+          )}
         </Card>
       </ScrollContent>
     </Screen>

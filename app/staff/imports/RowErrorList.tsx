@@ -12,7 +12,13 @@ import { describeRowError } from '@/locales/importMessages';
 
 const ERRORS_PER_PAGE = 20;
 
-export function RowErrorList({ summary, onPickFile }: { summary: ImportSummary; onPickFile(): void }): ReactElement {
+export function RowErrorList({
+  summary,
+  onPickFile,
+}: {
+  summary: ImportSummary;
+  onPickFile(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { errors, errorCount } = summary;
   const [shownCount, setShownCount] = useState(ERRORS_PER_PAGE);
@@ -22,13 +28,28 @@ export function RowErrorList({ summary, onPickFile }: { summary: ImportSummary; 
       actions={
         <>
           {hasMore && (
-            <Button isCompact variant="text" label={t('imports.preview.showMore')} onPress={() => setShownCount(shownCount + ERRORS_PER_PAGE)} />
+            <Button
+              isCompact
+              variant="text"
+              label={t('imports.preview.showMore')}
+              onPress={() => setShownCount(shownCount + ERRORS_PER_PAGE)}
+            />
           )}
-          <Button isCompact variant="tonal" label={t('imports.preview.otherFile')} onPress={onPickFile} />
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('imports.preview.otherFile')}
+            onPress={onPickFile}
+          />
         </>
       }
     >
-      <ListRow icon="alert-circle-outline" tone="error" title={t('imports.preview.errors', { errorCount })} subtitle={t('imports.preview.errorsHint')} />
+      <ListRow
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('imports.preview.errors', { errorCount })}
+        subtitle={t('imports.preview.errorsHint')}
+      />
       {errors.slice(0, shownCount).map((error) => {
         const { rowNumber, column } = error;
         return (
@@ -36,7 +57,9 @@ export function RowErrorList({ summary, onPickFile }: { summary: ImportSummary; 
             <Divider />
             <Column accessible gap={2}>
               <Text variant="label">
-                {column ? t('imports.preview.cell', { rowNumber, column }) : t('imports.preview.row', { rowNumber })}
+                {column
+                  ? t('imports.preview.cell', { rowNumber, column })
+                  : t('imports.preview.row', { rowNumber })}
               </Text>
               <Text isSecondary>{describeRowError(error, t)}</Text>
             </Column>
@@ -44,7 +67,9 @@ export function RowErrorList({ summary, onPickFile }: { summary: ImportSummary; 
         );
       })}
       {!hasMore && errorCount > errors.length && (
-        <Text isSecondary>{t('imports.preview.more', { remainingCount: errorCount - errors.length })}</Text>
+        <Text isSecondary>
+          {t('imports.preview.more', { remainingCount: errorCount - errors.length })}
+        </Text>
       )}
     </Card>
   );

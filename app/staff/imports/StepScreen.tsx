@@ -28,7 +28,11 @@ export function StepScreen({ kind, step, error, footer, children }: StepScreenPr
   return (
     <Screen
       title={t(`imports.titles.${kind}`)}
-      subtitle={t('imports.step', { position, total: STEPS.length, name: t(`imports.steps.${step}`) })}
+      subtitle={t('imports.step', {
+        position,
+        total: STEPS.length,
+        name: t(`imports.steps.${step}`),
+      })}
       band={
         <Row aria-hidden gap={spacing.small}>
           {STEPS.map((name, index) => (

@@ -2,7 +2,12 @@ import { useState } from 'react';
 
 import { usePreviewImport, useRunImport } from '@/api/imports';
 import { useCurrentPeriod } from '@/app/staff/bills/PeriodPicker';
-import { type ColumnRole, type ImportColumn, type ImportKind, MAXIMUM_FILE_BYTES } from '@/domain/import';
+import {
+  type ColumnRole,
+  type ImportColumn,
+  type ImportKind,
+  MAXIMUM_FILE_BYTES,
+} from '@/domain/import';
 import type { ImportInput, ImportResult, ImportSummary } from '@/domain/operations/imports';
 import { shiftPeriod } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
@@ -74,14 +79,19 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
       setState({
         step: 'columns',
         input,
-        columns: columns.map((column, index) => (index === columnIndex ? { ...column, role } : column)),
+        columns: columns.map((column, index) =>
+          index === columnIndex ? { ...column, role } : column,
+        ),
         summary: null,
       }),
     showPreview: (draft, changes) =>
       runTransition(async () => {
         const input = { ...getMappedInput(draft), ...changes };
-        const { columns, summary } = draft.summary && !changes ? draft : await previewImport.mutateAsync(input);
-        return summary ? { step: 'preview', input, columns, summary } : { step: 'columns', input, columns, summary };
+        const { columns, summary } =
+          draft.summary && !changes ? draft : await previewImport.mutateAsync(input);
+        return summary
+          ? { step: 'preview', input, columns, summary }
+          : { step: 'columns', input, columns, summary };
       }),
     confirmImport: (draft, skipsErrors) =>
       runTransition(async () => {

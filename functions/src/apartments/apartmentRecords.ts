@@ -1,6 +1,11 @@
 import type { DocumentReference, Query, Transaction, UpdateData } from 'firebase-admin/firestore';
 
-import { type Apartment, type ApartmentDetails, APARTMENTS, getApartmentKeys } from '@/domain/apartment';
+import {
+  type Apartment,
+  type ApartmentDetails,
+  APARTMENTS,
+  getApartmentKeys,
+} from '@/domain/apartment';
 import { splitIntoChunks } from '@/domain/lists';
 import { type Membership, MEMBERSHIPS } from '@/domain/membership';
 import { type Meter, METERS } from '@/domain/meter';
@@ -10,17 +15,27 @@ import { getCollection, getReference, listRecords } from '@/functions/src/core/r
 /** The most values that a Firestore `in` filter takes. */
 const IN_FILTER_LIMIT = 30;
 
-export function buildApartmentRecord(id: string, complexId: string, details: ApartmentDetails): Apartment {
+export function buildApartmentRecord(
+  id: string,
+  complexId: string,
+  details: ApartmentDetails,
+): Apartment {
   const { building, number, accountNumber } = details;
   return { id, complexId, building, number, accountNumber, ...getApartmentKeys(details) };
 }
 
-export function queryApartments(dependencies: ServerDependencies, complexId: string): Query<Apartment> {
+export function queryApartments(
+  dependencies: ServerDependencies,
+  complexId: string,
+): Query<Apartment> {
   return getCollection(dependencies, APARTMENTS).where('complexId', '==', complexId);
 }
 
 /** Every apartment of the complex, by building and number. */
-export function listApartments(dependencies: ServerDependencies, complexId: string): Promise<Apartment[]> {
+export function listApartments(
+  dependencies: ServerDependencies,
+  complexId: string,
+): Promise<Apartment[]> {
   return listRecords(queryApartments(dependencies, complexId).orderBy('sortKey'));
 }
 
@@ -67,7 +82,11 @@ export function updateAddressCopies(
   { building, number, accountNumber }: ApartmentDetails,
 ): void {
   for (const { id } of memberships)
-    updater.update(getReference(dependencies, MEMBERSHIPS, id), { building, number, accountNumber });
+    updater.update(getReference(dependencies, MEMBERSHIPS, id), {
+      building,
+      number,
+      accountNumber,
+    });
   for (const { id } of meters)
     updater.update(getReference(dependencies, METERS, id), { address: { building, number } });
 }

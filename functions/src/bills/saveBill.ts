@@ -23,21 +23,32 @@ export const saveBill = defineOperation(saveBillContract, {
       ]);
       const content = { ...input, total: sumLines(input.lines) };
       const outcome = getIssueOutcome(storedBill, content);
-      if (outcome === 'locked') throw new AppError('billLocked', `Bill ${billId} is paid or processing.`);
-      if (outcome === 'withdrawn') throw new AppError('billSettled', `Bill ${billId} is withdrawn.`);
+      if (outcome === 'locked')
+        throw new AppError('billLocked', `Bill ${billId} is paid or processing.`);
+      if (outcome === 'withdrawn')
+        throw new AppError('billSettled', `Bill ${billId} is withdrawn.`);
       if (outcome !== 'created' && !isCorrection)
         throw new AppError('billExists', `Bill ${billId} exists and isCorrection is false.`);
       if (outcome === 'unchanged') return { billId };
 
       const importId = outcome === 'changed' ? (storedBill?.importId ?? null) : null;
-      const bill = buildIssuedBill({ ...content, importId }, storedBill, dependencies.clock.getTime());
+      const bill = buildIssuedBill(
+        { ...content, importId },
+        storedBill,
+        dependencies.clock.getTime(),
+      );
       transaction.set(getReference(dependencies, BILLS, billId), bill);
       if (outcome === 'created') announceBills(transaction, dependencies, [bill]);
       recordActivity(transaction, dependencies, caller.user, {
         complexId,
         subject: 'bill',
         template: `bills.activity.${outcome}`,
-        params: { address: { building, number }, period, total: bill.total, previousTotal: storedBill?.total ?? 0 },
+        params: {
+          address: { building, number },
+          period,
+          total: bill.total,
+          previousTotal: storedBill?.total ?? 0,
+        },
       });
       return { billId };
     }),

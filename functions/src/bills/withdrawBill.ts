@@ -13,14 +13,24 @@ export const withdrawBill = defineOperation(withdrawBillContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, billId, reason }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const bill = await getComplexRecord(dependencies, BILLS, { id: billId, complexId }, transaction);
+      const bill = await getComplexRecord(
+        dependencies,
+        BILLS,
+        { id: billId, complexId },
+        transaction,
+      );
       if (!isOpenBill(bill)) {
         throw new AppError(
           bill.status === 'withdrawn' ? 'billAlreadyWithdrawn' : 'billLocked',
           `Bill ${billId} has status ${bill.status}.`,
         );
       }
-      const { building, number } = await getRecord(dependencies, APARTMENTS, bill.apartmentId, transaction);
+      const { building, number } = await getRecord(
+        dependencies,
+        APARTMENTS,
+        bill.apartmentId,
+        transaction,
+      );
       transaction.update(getReference(dependencies, BILLS, billId), {
         status: 'withdrawn',
         withdrawalReason: reason,

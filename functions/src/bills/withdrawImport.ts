@@ -21,14 +21,17 @@ export const withdrawImport = defineOperation(withdrawImportContract, {
     ]);
     if (storedOutput) return storedOutput;
     const importedBills = getCollection(dependencies, BILLS).where('importId', '==', importId);
-    const openBills = importedBills.where('status', 'in', OPEN_BILL_STATUSES).limit(BILLS_PER_TRANSACTION);
+    const openBills = importedBills
+      .where('status', 'in', OPEN_BILL_STATUSES)
+      .limit(BILLS_PER_TRANSACTION);
 
     let withdrawnCount = 0;
     let pageSize: number;
     do {
       pageSize = await dependencies.firestore.runTransaction(async (transaction) => {
         const { docs } = await transaction.get(openBills.select());
-        for (const { ref } of docs) transaction.update(ref, { status: 'withdrawn', withdrawalReason: reason });
+        for (const { ref } of docs)
+          transaction.update(ref, { status: 'withdrawn', withdrawalReason: reason });
         if (withdrawnCount === 0 && docs.length > 0) {
           recordActivity(transaction, dependencies, caller.user, {
             complexId,
@@ -42,7 +45,10 @@ export const withdrawImport = defineOperation(withdrawImportContract, {
       withdrawnCount += pageSize;
     } while (pageSize === BILLS_PER_TRANSACTION);
 
-    const keptBills = await importedBills.where('status', 'in', ['paid', 'processing']).count().get();
+    const keptBills = await importedBills
+      .where('status', 'in', ['paid', 'processing'])
+      .count()
+      .get();
     return commitBatch(dependencies, caller, (batch) => {
       batch.update(getReference(dependencies, IMPORTS, importId), { status: 'withdrawn' });
       return { withdrawnCount, keptCount: keptBills.data().count };

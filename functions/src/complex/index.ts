@@ -1,3 +1,6 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const complexTopic: Topic = { operations: [] };
+import { getSetupStatus } from './getSetupStatus';
+import { saveComplexSettings } from './saveComplexSettings';
+
+export const complexTopic: Topic = { operations: [saveComplexSettings, getSetupStatus] };

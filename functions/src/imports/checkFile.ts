@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { type ColumnRole, findMappingProblem, type ImportKind } from '@/domain/import';
-import { createTranslator } from '@/locales/createTranslator';
+import { getTranslate } from '@/functions/src/core/translators';
 import { describeMappingProblem, describeRowError } from '@/locales/importMessages';
 
 import { parseTable } from './parsing/parseTable';
@@ -18,7 +18,7 @@ export async function checkFile(
   bytes: Buffer,
   roles: ColumnRole[] | null = null,
 ): Promise<FileCheck> {
-  const { t } = createTranslator('en');
+  const t = getTranslate('en');
   const refuseFile = (reason: string, message: string): FileCheck => ({
     records: [],
     errors: [{ rowNumber: null, column: null, reason, message }],

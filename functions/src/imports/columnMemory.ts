@@ -33,7 +33,10 @@ function getColumnKeys(columns: ImportColumn[]): string[] {
   );
 }
 
-export function applyCorrections(columns: ImportColumn[], corrections: Correction[]): ImportColumn[] {
+export function applyCorrections(
+  columns: ImportColumn[],
+  corrections: Correction[],
+): ImportColumn[] {
   const keys = getColumnKeys(columns);
   return columns.map((column, index) => ({
     ...column,

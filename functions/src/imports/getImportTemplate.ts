@@ -11,9 +11,17 @@ import { requireStaff } from '@/functions/src/core/access';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getCollection, getRecord, listRecords } from '@/functions/src/core/records';
-import { createApartmentColumns, createMoneyColumn, createTextColumn } from '@/functions/src/reports/columns';
-import { buildSheet, createWorkbook, type SheetColumn } from '@/functions/src/reports/createWorkbook';
-import { createTranslator } from '@/locales/createTranslator';
+import {
+  createApartmentColumns,
+  createMoneyColumn,
+  createTextColumn,
+} from '@/functions/src/reports/columns';
+import {
+  buildSheet,
+  createWorkbook,
+  type SheetColumn,
+} from '@/functions/src/reports/createWorkbook';
+import { getTranslate } from '@/functions/src/core/translators';
 
 const DEFAULT_SERVICES = ['maintenance', 'heating', 'water'] as const;
 const SAMPLED_BILL_COUNT = 20;
@@ -39,7 +47,9 @@ async function createBillColumns(
       .where('category', '==', 'utilities')
       .limit(SAMPLED_BILL_COUNT),
   );
-  const earlierServices = [...new Set(earlierBills.flatMap(({ lines }) => lines.map((line) => line.service)))];
+  const earlierServices = [
+    ...new Set(earlierBills.flatMap(({ lines }) => lines.map((line) => line.service))),
+  ];
   const services =
     earlierServices.length > 0
       ? earlierServices
@@ -56,13 +66,15 @@ async function createBillColumns(
 export const getImportTemplate = defineOperation(getImportTemplateContract, {
   access: requireStaff,
   async handle(dependencies, { user }, { complexId, kind }) {
-    const { t } = createTranslator(user.language);
+    const t = getTranslate(user.language);
     const columns = [
       ...createApartmentColumns(t, (apartment: Apartment) => apartment),
       ...(kind === 'meters' ? createMeterColumns(t) : []),
       ...(kind === 'bills' ? await createBillColumns(dependencies, complexId, t) : []),
     ];
     const name = t(`imports.template.names.${kind}`);
-    return createWorkbook(name, [buildSheet(name, columns, await listApartments(dependencies, complexId))]);
+    return createWorkbook(name, [
+      buildSheet(name, columns, await listApartments(dependencies, complexId)),
+    ]);
   },
 });

@@ -1,9 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { WriteBatch } from 'firebase-admin/firestore';
 
-import type { Apartment } from '@/domain/apartment';
-import { getAccountKey } from '@/domain/apartment';
+import { type Apartment, getAccountKey } from '@/domain/apartment';
 import type { Bill } from '@/domain/bill';
 import type { Complex } from '@/domain/complex';
 import type { ErrorParams } from '@/domain/errors';
@@ -54,16 +51,11 @@ export interface ImportPlan {
 }
 
 export function countOutcomes(records: PlannedRecord[]): OutcomeCounts {
-  const counts = Object.fromEntries(IMPORT_OUTCOMES.map((outcome) => [outcome, 0])) as OutcomeCounts;
+  const counts = Object.fromEntries(
+    IMPORT_OUTCOMES.map((outcome) => [outcome, 0]),
+  ) as OutcomeCounts;
   for (const { outcome } of records) counts[outcome] += 1;
   return counts;
-}
-
-const ID_LENGTH = 20;
-
-/** The same `parts` give the same id, so two runs of one file cannot both create a record. */
-export function createStableId(...parts: string[]): string {
-  return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, ID_LENGTH);
 }
 
 export function createAccountError(

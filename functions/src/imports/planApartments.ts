@@ -1,6 +1,11 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { type Apartment, type ApartmentDetails, APARTMENTS, getApartmentKeys } from '@/domain/apartment';
+import {
+  type Apartment,
+  type ApartmentDetails,
+  APARTMENTS,
+  getApartmentKeys,
+} from '@/domain/apartment';
 import type { RowError } from '@/domain/import';
 import { groupItems } from '@/domain/lists';
 import {
@@ -9,14 +14,14 @@ import {
   queryApartments,
   updateAddressCopies,
 } from '@/functions/src/apartments/apartmentRecords';
+import { createStableId } from '@/functions/src/core/createStableId';
 import { getReference } from '@/functions/src/core/records';
-import { createTranslator } from '@/locales/createTranslator';
+import { getTranslate } from '@/functions/src/core/translators';
 import { formatAddress } from '@/locales/formats';
 
 import { parseApartments } from './parsing/parseApartments';
 import {
   createAccountError,
-  createStableId,
   type ImportContext,
   type ImportPlan,
   type PlannedRecord,
@@ -51,12 +56,17 @@ export async function planApartments(context: ImportContext): Promise<ImportPlan
     if (!snapshot) {
       const id = createStableId(complex.id, accountKey, addressKey);
       // An apartment that was imported with these details and later edited still has that id.
-      records.push(planCreation(context, row, storedIds.has(id) ? createStableId(id, context.importId) : id));
+      records.push(
+        planCreation(context, row, storedIds.has(id) ? createStableId(id, context.importId) : id),
+      );
     } else if (accountMatch === addressMatch) {
       records.push({ ...row, apartmentId: snapshot.id, outcome: 'unchanged' });
     } else if (accountMatch && addressMatch) {
       errors.push(createAccountError(table.columns, row, 'accountOfOtherApartment'));
-    } else if (!accountMatch && stripLeadingZeros(snapshot.get('accountKey')) === stripLeadingZeros(accountKey)) {
+    } else if (
+      !accountMatch &&
+      stripLeadingZeros(snapshot.get('accountKey')) === stripLeadingZeros(accountKey)
+    ) {
       const knownAccount = snapshot.data().accountNumber;
       errors.push(createAccountError(table.columns, row, 'accountZerosDiffer', { knownAccount }));
     } else {
@@ -68,15 +78,23 @@ export async function planApartments(context: ImportContext): Promise<ImportPlan
     const [first, second] = group;
     if (!first || !second) return group;
     errors.push(
-      createAccountError(table.columns, first.row, 'apartmentInOtherRow', { otherRowNumber: second.row.rowNumber }),
-      createAccountError(table.columns, second.row, 'apartmentInOtherRow', { otherRowNumber: first.row.rowNumber }),
+      createAccountError(table.columns, first.row, 'apartmentInOtherRow', {
+        otherRowNumber: second.row.rowNumber,
+      }),
+      createAccountError(table.columns, second.row, 'apartmentInOtherRow', {
+        otherRowNumber: first.row.rowNumber,
+      }),
     );
     return [];
   });
   return { records: [...records, ...(await planChanges(context, uniqueChanges))], errors };
 }
 
-function planCreation({ dependencies, complex }: ImportContext, row: ApartmentRow, id: string): PlannedRecord {
+function planCreation(
+  { dependencies, complex }: ImportContext,
+  row: ApartmentRow,
+  id: string,
+): PlannedRecord {
   return {
     ...row,
     apartmentId: id,
@@ -84,23 +102,36 @@ function planCreation({ dependencies, complex }: ImportContext, row: ApartmentRo
     write: {
       documentCount: 1,
       addToBatch: (batch) =>
-        batch.create(getReference(dependencies, APARTMENTS, id), buildApartmentRecord(id, complex.id, row)),
+        batch.create(
+          getReference(dependencies, APARTMENTS, id),
+          buildApartmentRecord(id, complex.id, row),
+        ),
     },
   };
 }
 
-function groupByApartment<T extends { apartmentId: string }>(records: T[]): Map<string | undefined, T[]> {
-  return new Map(groupItems(records, (record) => record.apartmentId).map((group) => [group[0]?.apartmentId, group]));
+function groupByApartment<T extends { apartmentId: string }>(
+  records: T[],
+): Map<string | undefined, T[]> {
+  return new Map(
+    groupItems(records, (record) => record.apartmentId).map((group) => [
+      group[0]?.apartmentId,
+      group,
+    ]),
+  );
 }
 
 async function planChanges(
   { dependencies, user, complex }: ImportContext,
   changes: Change[],
 ): Promise<PlannedRecord[]> {
-  const { t } = createTranslator(user.language);
+  const t = getTranslate(user.language);
   const describeApartment = (details: ApartmentDetails): string =>
     `${formatAddress(details, t)}, ${details.accountNumber}`;
-  const allCopies = await listAddressCopies(dependencies, changes.map(({ snapshot }) => snapshot.id));
+  const allCopies = await listAddressCopies(
+    dependencies,
+    changes.map(({ snapshot }) => snapshot.id),
+  );
   const memberships = groupByApartment(allCopies.memberships);
   const meters = groupByApartment(allCopies.meters);
 
@@ -111,11 +142,18 @@ async function planChanges(
       ...row,
       apartmentId: id,
       outcome: 'changed',
-      difference: { storedText: describeApartment(snapshot.data()), fileText: describeApartment(row) },
+      difference: {
+        storedText: describeApartment(snapshot.data()),
+        fileText: describeApartment(row),
+      },
       write: {
         documentCount: 1 + copies.memberships.length + copies.meters.length,
         addToBatch(batch) {
-          batch.update(snapshot.ref, { ...buildApartmentRecord(id, complex.id, row) }, { lastUpdateTime: updateTime });
+          batch.update(
+            snapshot.ref,
+            { ...buildApartmentRecord(id, complex.id, row) },
+            { lastUpdateTime: updateTime },
+          );
           updateAddressCopies(batch, dependencies, copies, row);
         },
       },

@@ -16,7 +16,9 @@ async function readStoredBills(
   periods: Set<Period>,
 ): Promise<Map<string, QueryDocumentSnapshot<Bill>>> {
   const complexBills = getCollection(dependencies, BILLS).where('complexId', '==', complex.id);
-  const snapshots = await Promise.all([...periods].map((period) => complexBills.where('period', '==', period).get()));
+  const snapshots = await Promise.all(
+    [...periods].map((period) => complexBills.where('period', '==', period).get()),
+  );
   return new Map(snapshots.flatMap(({ docs }) => docs.map((document) => [document.id, document])));
 }
 
@@ -34,12 +36,27 @@ export async function planBills(context: ImportContext): Promise<ImportPlan> {
     const { rowNumber, accountNumber, category, lines, total } = row;
     const period = row.period ?? input.period;
     const dueDate = row.dueDate ?? input.dueDate ?? getDefaultDueDate(period);
-    const details = { complexId: complex.id, apartmentId: apartment.id, period, category, lines, total, dueDate, importId };
+    const details = {
+      complexId: complex.id,
+      apartmentId: apartment.id,
+      period,
+      category,
+      lines,
+      total,
+      dueDate,
+      importId,
+    };
     const snapshot = storedBills.get(getBillId(details));
     const storedBill = snapshot?.data() ?? null;
     const outcome = getIssueOutcome(storedBill, details);
     const bill = buildIssuedBill(details, storedBill, now);
-    const record: PlannedRecord = { rowNumber, accountNumber, apartmentId: apartment.id, outcome, bill };
+    const record: PlannedRecord = {
+      rowNumber,
+      accountNumber,
+      apartmentId: apartment.id,
+      outcome,
+      bill,
+    };
 
     if (storedBill && outcome !== 'created' && outcome !== 'unchanged') {
       record.difference = {

@@ -1,12 +1,12 @@
 import { buildMeterRecords, METERS } from '@/domain/meter';
 import { formatReading, READINGS } from '@/domain/reading';
 import { listApartments } from '@/functions/src/apartments/apartmentRecords';
+import { createStableId } from '@/functions/src/core/createStableId';
 import { getCollection, getReference } from '@/functions/src/core/records';
 
 import { getMeterKey, parseMeters } from './parsing/parseMeters';
 import {
   createAccountError,
-  createStableId,
   type ImportContext,
   type ImportPlan,
   matchAccounts,
@@ -17,7 +17,12 @@ import {
 const DOCUMENTS_PER_METER = 2;
 
 /** An opening reading can be corrected until the meter has a monthly reading or is replaced. */
-export async function planMeters({ dependencies, user, complex, table }: ImportContext): Promise<ImportPlan> {
+export async function planMeters({
+  dependencies,
+  user,
+  complex,
+  table,
+}: ImportContext): Promise<ImportPlan> {
   const parsed = parseMeters(table);
   const [apartments, { docs }] = await Promise.all([
     listApartments(dependencies, complex.id),
@@ -38,7 +43,8 @@ export async function planMeters({ dependencies, user, complex, table }: ImportC
     const meterKey = `${apartment.id}|${getMeterKey(row)}`;
     const snapshot = snapshots.get(meterKey);
     const storedMeter = snapshot?.data();
-    if (storedMeter?.openingThousandths === valueThousandths) return [{ ...source, outcome: 'unchanged' }];
+    if (storedMeter?.openingThousandths === valueThousandths)
+      return [{ ...source, outcome: 'unchanged' }];
     if (storedMeter && (storedMeter.recentReadings.length > 0 || !storedMeter.isActive)) {
       errors.push(createAccountError(table.columns, row, 'meterHasReadings'));
       return [];
@@ -60,7 +66,8 @@ export async function planMeters({ dependencies, user, complex, table }: ImportC
           timezone: complex.timezone,
         });
         const reference = getReference(dependencies, METERS, id);
-        if (snapshot) batch.update(reference, { ...meter }, { lastUpdateTime: snapshot.updateTime });
+        if (snapshot)
+          batch.update(reference, { ...meter }, { lastUpdateTime: snapshot.updateTime });
         else batch.create(reference, meter);
         batch.set(getReference(dependencies, READINGS, reading.id), reading);
       },

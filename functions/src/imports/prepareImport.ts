@@ -2,6 +2,7 @@ import { COMPLEXES } from '@/domain/complex';
 import type { ImportInput } from '@/domain/operations/imports';
 import type { User } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { createStableId } from '@/functions/src/core/createStableId';
 import { findRecord, getRecord } from '@/functions/src/core/records';
 
 import {
@@ -12,7 +13,7 @@ import {
   mergeCorrections,
 } from './columnMemory';
 import { readTable } from './parsing/readTable';
-import { createStableId, type ImportContext, type ImportPlan } from './plan';
+import { type ImportContext, type ImportPlan } from './plan';
 import { planApartments } from './planApartments';
 import { planBills } from './planBills';
 import { planMeters } from './planMeters';
@@ -36,7 +37,14 @@ export async function prepareImport(
   const columns = roles ? table.columns : applyCorrections(table.columns, earlierCorrections);
   const finalRoles = columns.map(({ role }) => role);
   const chosenPeriod = kind === 'bills' && !finalRoles.includes('period') ? input.period : '';
-  const importId = createStableId(complexId, kind, file.base64, chosenPeriod, input.dueDate ?? '', ...finalRoles);
+  const importId = createStableId(
+    complexId,
+    kind,
+    file.base64,
+    chosenPeriod,
+    input.dueDate ?? '',
+    ...finalRoles,
+  );
   return {
     context: { dependencies, user, complex, input, importId, table: { columns, rows } },
     columnMemory: {

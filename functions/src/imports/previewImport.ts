@@ -1,5 +1,6 @@
 import { findMappingProblem, IMPORTS } from '@/domain/import';
 import { groupItems } from '@/domain/lists';
+import { sumAmounts } from '@/domain/money';
 import { type Difference, previewImportContract } from '@/domain/operations/imports';
 import { requireStaff } from '@/functions/src/core/access';
 import { defineOperation } from '@/functions/src/core/operation';
@@ -25,7 +26,8 @@ export const previewImport = defineOperation(previewImportContract, {
   async handle(dependencies, { user }, input) {
     const { context } = await prepareImport(dependencies, user, input);
     const { importId, table } = context;
-    if (findMappingProblem(input.kind, table.columns)) return { columns: table.columns, summary: null };
+    if (findMappingProblem(input.kind, table.columns))
+      return { columns: table.columns, summary: null };
 
     const [{ records, errors }, earlierRun] = await Promise.all([
       planImport(context),
@@ -37,7 +39,7 @@ export const previewImport = defineOperation(previewImportContract, {
       summary: {
         importId,
         counts: countOutcomes(records),
-        controlTotal: bills.reduce((sum, { total }) => sum + total, 0),
+        controlTotal: sumAmounts(bills.map(({ total }) => total)),
         periods: [...new Set(bills.map(({ period }) => period))].sort(),
         differences: listDifferences(records),
         errors: errors.slice(0, LISTED_ERROR_COUNT),

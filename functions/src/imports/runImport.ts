@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { findMappingProblem, type ImportRun, IMPORTS, type OutcomeCounts } from '@/domain/import';
+import { sumAmounts } from '@/domain/money';
 import { type ImportResult, runImportContract } from '@/domain/operations/imports';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
@@ -32,10 +33,17 @@ export const runImport = defineOperation(runImportContract, {
     if (storedOutput) return storedOutput;
     const { importId, table } = context;
     const problem = findMappingProblem(input.kind, table.columns);
-    if (problem) throw new AppError('importNotMapped', `The columns have the problem ${problem.reason}.`);
-    const [plan, earlierRun] = await Promise.all([planImport(context), findRecord(dependencies, IMPORTS, importId)]);
+    if (problem)
+      throw new AppError('importNotMapped', `The columns have the problem ${problem.reason}.`);
+    const [plan, earlierRun] = await Promise.all([
+      planImport(context),
+      findRecord(dependencies, IMPORTS, importId),
+    ]);
     if (plan.errors.length > 0 && !skipsErrors)
-      throw new AppError('importHasErrors', `${plan.errors.length} rows have errors and skipsErrors is false.`);
+      throw new AppError(
+        'importHasErrors',
+        `${plan.errors.length} rows have errors and skipsErrors is false.`,
+      );
 
     const hasWrites = plan.records.some(({ write }) => write);
     if (hasWrites) await startRun(context, plan, columnMemory);
@@ -55,7 +63,10 @@ export const runImport = defineOperation(runImportContract, {
 });
 
 /** The run's own records are those that it writes, and the bills that an earlier run of the file wrote. */
-function buildRun({ dependencies, input, importId }: ImportContext, { records }: ImportPlan): ImportRun {
+function buildRun(
+  { dependencies, input, importId }: ImportContext,
+  { records }: ImportPlan,
+): ImportRun {
   const ownRecords = records.filter(({ bill }) => !bill || bill.importId === importId);
   const bills = ownRecords.flatMap(({ bill }) => bill ?? []);
   return {
@@ -66,14 +77,22 @@ function buildRun({ dependencies, input, importId }: ImportContext, { records }:
     status: 'running',
     recordCount: ownRecords.length,
     storedCount: ownRecords.filter(({ write }) => !write).length,
-    total: bills.reduce((sum, { total }) => sum + total, 0),
-    period: bills.map(({ period }) => period).sort().at(-1) ?? null,
+    total: sumAmounts(bills.map(({ total }) => total)),
+    period:
+      bills
+        .map(({ period }) => period)
+        .sort()
+        .at(-1) ?? null,
     startedAt: dependencies.clock.getTime(),
   };
 }
 
 /** The activity entry comes first, so that an interrupted run is logged too. */
-async function startRun(context: ImportContext, plan: ImportPlan, columnMemory: ColumnMemory): Promise<void> {
+async function startRun(
+  context: ImportContext,
+  plan: ImportPlan,
+  columnMemory: ColumnMemory,
+): Promise<void> {
   const { dependencies, user, input, importId } = context;
   const batch = dependencies.firestore.batch();
   batch.set(getReference(dependencies, IMPORTS, importId), buildRun(context, plan));
@@ -106,16 +125,24 @@ async function applyPlan(
       storedRecords = storedRecords.concat(records);
       pendingCount -= records.length;
       if (pendingCount > 0)
-        await getReference(dependencies, IMPORTS, importId).update({ storedCount: recordCount - pendingCount });
+        await getReference(dependencies, IMPORTS, importId).update({
+          storedCount: recordCount - pendingCount,
+        });
     }
-    if (pendingCount === 0) return { finalPlan: plan, counts: countFinalOutcomes(plan, storedRecords) };
+    if (pendingCount === 0)
+      return { finalPlan: plan, counts: countFinalOutcomes(plan, storedRecords) };
   }
-  throw new AppError('unavailable', `Import ${importId} met changed records ${MAXIMUM_ATTEMPT_COUNT} times.`);
+  throw new AppError(
+    'unavailable',
+    `Import ${importId} met changed records ${MAXIMUM_ATTEMPT_COUNT} times.`,
+  );
 }
 
 /** In a later plan, the records that this run has stored look unchanged. */
 function countFinalOutcomes(finalPlan: ImportPlan, storedRecords: PlannedRecord[]): OutcomeCounts {
   const storedRowNumbers = new Set(storedRecords.map(({ rowNumber }) => rowNumber));
-  const otherRecords = finalPlan.records.filter(({ rowNumber }) => !storedRowNumbers.has(rowNumber));
+  const otherRecords = finalPlan.records.filter(
+    ({ rowNumber }) => !storedRowNumbers.has(rowNumber),
+  );
   return countOutcomes([...storedRecords, ...otherRecords]);
 }

@@ -31,7 +31,9 @@ async function commitRecords(
 ): Promise<PlannedRecord[]> {
   const batch = dependencies.firestore.batch();
   for (const { write } of records) write?.addToBatch(batch);
-  const newBills = records.flatMap(({ outcome, bill }) => (outcome === 'created' && bill ? [bill] : []));
+  const newBills = records.flatMap(({ outcome, bill }) =>
+    outcome === 'created' && bill ? [bill] : [],
+  );
   announceBills(batch, dependencies, newBills);
   try {
     await batch.commit();
@@ -48,7 +50,9 @@ export async function* writeRecords(
   records: PlannedRecord[],
 ): AsyncGenerator<PlannedRecord[]> {
   for (const batches of splitIntoChunks(splitIntoBatches(records), CONCURRENT_BATCH_COUNT)) {
-    const storedRecords = await Promise.all(batches.map((batch) => commitRecords(dependencies, batch)));
+    const storedRecords = await Promise.all(
+      batches.map((batch) => commitRecords(dependencies, batch)),
+    );
     yield storedRecords.flat();
   }
 }

@@ -15,20 +15,11 @@ export function createTextColumn<Row>(
   return { header, width, format: 'text', getValue };
 }
 
-export function convertToRoubles(amount: Kopecks): number {
-  return amount / 100;
-}
-
-export function createMoneyColumn<Row>(header: string, getAmount: (row: Row) => Kopecks | null): SheetColumn<Row> {
-  return {
-    header,
-    width: 15,
-    format: 'money',
-    getValue(row) {
-      const amount = getAmount(row);
-      return amount === null ? null : convertToRoubles(amount);
-    },
-  };
+export function createMoneyColumn<Row>(
+  header: string,
+  getValue: (row: Row) => Kopecks | null,
+): SheetColumn<Row> {
+  return { header, width: 15, format: 'money', getValue };
 }
 
 /** A spreadsheet has no timezones, so the cell holds the complex's wall-clock time. */
@@ -43,7 +34,9 @@ export function createTimeColumn<Row>(
     format: 'dateTime',
     getValue(row) {
       const instant = getInstant(row);
-      return instant === null ? null : new Date(formatInTimeZone(instant, timezone, "yyyy-MM-dd'T'HH:mm:ss'Z'"));
+      return instant === null
+        ? null
+        : new Date(formatInTimeZone(instant, timezone, "yyyy-MM-dd'T'HH:mm:ss'Z'"));
     },
   };
 }

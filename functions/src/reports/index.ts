@@ -1,3 +1,6 @@
 import type { Topic } from '@/functions/src/core/operation';
 
-export const reportsTopic: Topic = { operations: [] };
+import { exportMonthlyReport } from './exportMonthlyReport';
+import { exportVoteResults } from './exportVoteResults';
+
+export const reportsTopic: Topic = { operations: [exportMonthlyReport, exportVoteResults] };

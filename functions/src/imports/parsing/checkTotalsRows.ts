@@ -34,7 +34,10 @@ export function checkTotalsRows(readers: RowReader[], columns: ImportColumn[]): 
       }
       if (amount === null) reader.reportError(index, 'invalidAmount');
       else if (amount !== runningSum && amount !== sectionSum)
-        reader.reportError(index, 'totalsRowMismatch', { total: amount, sum: sectionSum || runningSum });
+        reader.reportError(index, 'totalsRowMismatch', {
+          total: amount,
+          sum: sectionSum || runningSum,
+        });
       sectionSum = 0;
     }
   });

@@ -25,7 +25,9 @@ function replaceRole(roles: ColumnRole[], oldRole: ColumnRole, newRole: ColumnRo
 }
 
 function isTextColumn(rows: Cell[][], index: number): boolean {
-  const cells = rows.map((row) => row[index] ?? '').filter((cell) => /[^-–—]/.test(getCellText(cell)));
+  const cells = rows
+    .map((row) => row[index] ?? '')
+    .filter((cell) => /[^-–—]/.test(getCellText(cell)));
   return cells.length > 0 && cells.every((cell) => parseAmountCell(cell) === null);
 }
 
@@ -53,6 +55,7 @@ function countBalancedRows(roles: ColumnRole[], rows: Cell[][]): number {
       0,
     );
   return rows.filter(
-    (row) => sumColumns(row, 'total') !== 0 && sumColumns(row, 'charge') === sumColumns(row, 'total'),
+    (row) =>
+      sumColumns(row, 'total') !== 0 && sumColumns(row, 'charge') === sumColumns(row, 'total'),
   ).length;
 }

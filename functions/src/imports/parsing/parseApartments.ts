@@ -26,10 +26,15 @@ function readApartment(reader: RowReader): ReadRow<ApartmentDetails>[] {
 export function parseApartments(table: Table): ParseResult<ApartmentDetails> {
   const readers = createRowReaders(table).filter((reader) => !reader.isTotalsRow());
   const getAccount = ({ accountNumber }: ApartmentDetails): string => getAccountKey(accountNumber);
-  const rowsByAccount = mergeRepeatedRows(readers.flatMap(readApartment), getAccount, getAddressKey, {
-    field: 'accountNumber',
-    reason: 'repeatedAccount',
-  });
+  const rowsByAccount = mergeRepeatedRows(
+    readers.flatMap(readApartment),
+    getAccount,
+    getAddressKey,
+    {
+      field: 'accountNumber',
+      reason: 'repeatedAccount',
+    },
+  );
   const rows = mergeRepeatedRows(rowsByAccount, getAddressKey, getAccount, {
     field: 'number',
     reason: 'repeatedAddress',

@@ -74,7 +74,11 @@ function checkServiceRows(group: ReadRow<BillRow>[]): void {
     group.filter(({ value }) => value.dueDate),
     ({ value }) => value.dueDate ?? '',
   );
-  reportConflict(rowsByDueDate.flatMap((rows) => rows.slice(0, 1)), 'dueDate', 'conflictingDueDates');
+  reportConflict(
+    rowsByDueDate.flatMap((rows) => rows.slice(0, 1)),
+    'dueDate',
+    'conflictingDueDates',
+  );
 }
 
 function mergeBillRows(group: ReadRow<BillRow>[]): ReadRow<ParsedBill> | null {
@@ -90,7 +94,10 @@ function mergeBillRows(group: ReadRow<BillRow>[]): ReadRow<ParsedBill> | null {
     return firstRow.reader.reportError(null, 'tooManyLines', { limit: MAXIMUM_LINE_COUNT });
   for (const { reader, value } of group) checkStatedTotal(reader, value.statedTotal, total);
   const dueDate = group.find(({ value }) => value.dueDate)?.value.dueDate ?? null;
-  return { reader: firstRow.reader, value: { accountNumber, period, category, dueDate, total, lines } };
+  return {
+    reader: firstRow.reader,
+    value: { accountNumber, period, category, dueDate, total, lines },
+  };
 }
 
 function checkStatedTotal(reader: RowReader, statedTotal: number | null, sum: number): void {

@@ -40,7 +40,8 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
 
   const tariffCount = Number(reader.getText('tariffCount'));
   const extraIndex = columns.findIndex(
-    ({ role }, index) => role === 'extraReading' && !isBlankOrZero(getCellText(reader.getCell(index))),
+    ({ role }, index) =>
+      role === 'extraReading' && !isBlankOrZero(getCellText(reader.getCell(index))),
   );
   if (tariffCount > 2) reader.reportError('tariffCount', 'tooManyTariffs');
   if (extraIndex >= 0) reader.reportError(extraIndex, 'tooManyTariffs');
@@ -48,9 +49,13 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
   const nightText = reader.getText('nightReading');
   // A new two-tariff meter starts at zero on both registers.
   const isNewTwoTariffMeter =
-    kind === 'electricity_day' && tariffCount !== 1 && valueThousandths === 0 && parseReading(nightText) === 0;
+    kind === 'electricity_day' &&
+    tariffCount !== 1 &&
+    valueThousandths === 0 &&
+    parseReading(nightText) === 0;
   const hasNightReading = tariffCount === 2 || isNewTwoTariffMeter || !isBlankOrZero(nightText);
-  if (hasNightReading && kind !== 'electricity_day') reader.reportError('nightReading', 'secondTariffNotElectric');
+  if (hasNightReading && kind !== 'electricity_day')
+    reader.reportError('nightReading', 'secondTariffNotElectric');
   const nightThousandths = hasNightReading
     ? reader.readValue('nightReading', parseGroupedReading, 'invalidReading')
     : null;
@@ -58,7 +63,12 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
   if (reader.error || !accountNumber || !kind || !serial || valueThousandths === null) return [];
   const meters: ParsedMeter[] = [{ accountNumber, kind, serial, valueThousandths }];
   if (nightThousandths !== null)
-    meters.push({ accountNumber, kind: 'electricity_night', serial, valueThousandths: nightThousandths });
+    meters.push({
+      accountNumber,
+      kind: 'electricity_night',
+      serial,
+      valueThousandths: nightThousandths,
+    });
   return meters.map((value) => ({ reader, value }));
 }
 

@@ -76,16 +76,34 @@ function readChargeColumns(reader: RowReader, columns: ImportColumn[]): BillLine
 }
 
 export function readBillRow(reader: RowReader, columns: ImportColumn[]): BillRow {
-  const hasColumn = (field: 'period' | 'service' | 'total'): boolean => reader.findColumnIndex(field) >= 0;
+  const hasColumn = (field: 'period' | 'service' | 'total'): boolean =>
+    reader.findColumnIndex(field) >= 0;
   const accountNumber = reader.readAccountNumber();
-  const period = hasColumn('period') ? readDate(reader, 'period', listPossiblePeriods, 'invalidPeriod') : null;
+  const period = hasColumn('period')
+    ? readDate(reader, 'period', listPossiblePeriods, 'invalidPeriod')
+    : null;
   const category = reader.getText('category')
     ? reader.readValue('category', findBillCategory, 'unknownCategory')
     : 'utilities';
-  const dueDate = reader.getText('dueDate') ? readDate(reader, 'dueDate', listPossibleDays, 'invalidDate') : null;
+  const dueDate = reader.getText('dueDate')
+    ? readDate(reader, 'dueDate', listPossibleDays, 'invalidDate')
+    : null;
   const chargeLines = readChargeColumns(reader, columns);
   const { lines, statedTotal } = hasColumn('service')
     ? readServiceRow(reader)
-    : { lines: [], statedTotal: readAmount(reader, reader.findColumnIndex(hasColumn('total') ? 'total' : 'amount')) };
-  return { accountNumber, period, category, dueDate, lines: [...chargeLines, ...lines], statedTotal };
+    : {
+        lines: [],
+        statedTotal: readAmount(
+          reader,
+          reader.findColumnIndex(hasColumn('total') ? 'total' : 'amount'),
+        ),
+      };
+  return {
+    accountNumber,
+    period,
+    category,
+    dueDate,
+    lines: [...chargeLines, ...lines],
+    statedTotal,
+  };
 }

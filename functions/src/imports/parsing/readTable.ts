@@ -42,7 +42,9 @@ export async function readTable(
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     letter: getColumnLetter(index),
     header: headers[index] ?? '',
-    sample: sampleRows.map((cells) => getCellText(cells[index]).slice(0, SAMPLE_LENGTH)).find(Boolean) ?? '',
+    sample:
+      sampleRows.map((cells) => getCellText(cells[index]).slice(0, SAMPLE_LENGTH)).find(Boolean) ??
+      '',
     role: roles[index] ?? 'ignored',
   }));
   return { columns, rows, detectedRoles };

@@ -9,7 +9,13 @@ import {
 } from '@/domain/import';
 import { groupItems } from '@/domain/lists';
 
-import { type Cell, getCellText, isNumberCell, normalizeLabel, SIGNIFICANT_DIGIT_COUNT } from './cells';
+import {
+  type Cell,
+  getCellText,
+  isNumberCell,
+  normalizeLabel,
+  SIGNIFICANT_DIGIT_COUNT,
+} from './cells';
 
 export interface Row {
   rowNumber: number;
@@ -41,7 +47,8 @@ export class RowReader {
     readonly row: Row,
   ) {
     const extraText = row.cells.slice(columns.length).map(getCellText).find(Boolean);
-    if (extraText) this.reportError(null, 'extraCells', { value: extraText.slice(0, QUOTED_VALUE_LENGTH) });
+    if (extraText)
+      this.reportError(null, 'extraCells', { value: extraText.slice(0, QUOTED_VALUE_LENGTH) });
   }
 
   /** -1 when no column has `field`. */
@@ -58,7 +65,11 @@ export class RowReader {
   }
 
   /** `target` is a field, a column index or, for the whole row, null. */
-  reportError(target: ImportField | number | null, reason: RowErrorReason, params: ErrorParams = {}): null {
+  reportError(
+    target: ImportField | number | null,
+    reason: RowErrorReason,
+    params: ErrorParams = {},
+  ): null {
     const index = typeof target === 'string' ? this.findColumnIndex(target) : (target ?? -1);
     const column = this.columns[index];
     this.error ??= {
@@ -70,19 +81,31 @@ export class RowReader {
     return null;
   }
 
-  readValue<T>(field: ImportField, parseText: (text: string) => T | null, reason: RowErrorReason): T | null {
+  readValue<T>(
+    field: ImportField,
+    parseText: (text: string) => T | null,
+    reason: RowErrorReason,
+  ): T | null {
     const text = this.getText(field);
-    return text ? (parseText(text) ?? this.reportError(field, reason)) : this.reportError(field, 'emptyCell');
+    return text
+      ? (parseText(text) ?? this.reportError(field, reason))
+      : this.reportError(field, 'emptyCell');
   }
 
   /** Text that identifies something, which a spreadsheet must not have turned into a date or rounded. */
-  readIdentifier(field: ImportField, maximumLength: number, text = this.getText(field)): string | null {
+  readIdentifier(
+    field: ImportField,
+    maximumLength: number,
+    text = this.getText(field),
+  ): string | null {
     const cell = this.getCell(this.findColumnIndex(field));
     const isRounded = isNumberCell(cell) && cell.value >= 10 ** SIGNIFICANT_DIGIT_COUNT;
     if (cell instanceof Date || isRounded || EXPONENT_PATTERN.test(text))
       return this.reportError(field, 'convertedBySpreadsheet');
     if (!/[\p{L}\p{N}]/u.test(text)) return this.reportError(field, 'emptyCell');
-    return text.length > maximumLength ? this.reportError(field, 'tooLong', { limit: maximumLength }) : text;
+    return text.length > maximumLength
+      ? this.reportError(field, 'tooLong', { limit: maximumLength })
+      : text;
   }
 
   readAccountNumber(): string | null {
@@ -122,7 +145,8 @@ export function reportConflict(
 ): void {
   group.forEach(({ reader }, index) => {
     const otherRow = group[index === 0 ? 1 : 0];
-    if (otherRow) reader.reportError(field, reason, { otherRowNumber: otherRow.reader.row.rowNumber });
+    if (otherRow)
+      reader.reportError(field, reason, { otherRowNumber: otherRow.reader.row.rowNumber });
   });
 }
 
@@ -134,7 +158,8 @@ export function mergeRepeatedRows<T>(
   conflict: { field: ImportField; reason: RowErrorReason },
 ): ReadRow<T>[] {
   return groupItems(rows, ({ value }) => getKey(value)).flatMap((group) => {
-    if (new Set(group.map(({ value }) => getComparedValue(value))).size === 1) return group.slice(0, 1);
+    if (new Set(group.map(({ value }) => getComparedValue(value))).size === 1)
+      return group.slice(0, 1);
     reportConflict(group, conflict.field, conflict.reason);
     return group;
   });

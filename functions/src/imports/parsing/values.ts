@@ -20,14 +20,16 @@ export function parseAmountCell(cell: Cell): Kopecks | null {
 
 /** Also reads `1,870.5` and `1.870,5`: with both marks present, the first one groups digits. */
 export function parseGroupedReading(text: string): Thousandths | null {
-  const [, integerPart, groupMark = '', decimalPart] = /^(\d{1,3}([.,])\d{3}(?:\2\d{3})?)((?!\2)[.,]\d+)$/.exec(text) ?? [];
+  const [, integerPart, groupMark = '', decimalPart] =
+    /^(\d{1,3}([.,])\d{3}(?:\2\d{3})?)((?!\2)[.,]\d+)$/.exec(text) ?? [];
   return parseReading(integerPart ? integerPart.replaceAll(groupMark, '') + decimalPart : text);
 }
 
 export const findBillCategory = createSynonymLookup<BillCategory>({
   utilities: `жку, жкх, ку, епд, квартплата, коммунальные, коммунальные услуги, коммунальные платежи,
     жилищно коммунальные услуги, utility`,
-  capital_repair: 'капремонт, кр, капитальный ремонт, взнос на капремонт, взнос на капитальный ремонт, взносы на капитальный ремонт',
+  capital_repair:
+    'капремонт, кр, капитальный ремонт, взнос на капремонт, взнос на капитальный ремонт, взносы на капитальный ремонт',
   other: 'прочее, прочие, прочие услуги, прочие начисления, другое, иное',
 });
 

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { createApartmentSearchQuery } from '@/api/apartments';
+import { BILLS } from '@/domain/bill';
+import { buildBill } from '@/test/factories/bills';
+import { createHousehold } from '@/test/factories/core';
+import { database } from '@/test/support/clientDatabase';
+import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
+
+async function openApartment({ staff }) {
+  await renderApp({ user: staff });
+  await tapControl('Apartments');
+  await tapControl(/^Building 2, apt 48/);
+}
+
+test('an apartment is found by number, address, account or resident', async () => {
+  const { complex, staff } = await createHousehold(database);
+  const { backend } = await renderApp({ user: staff });
+  const texts = [
+    '48',
+    'кв. 48',
+    '2-48',
+    'д. 2, кв. 48',
+    '002 0048',
+    '00200',
+    'smir',
+    'Smirnova Anna',
+    '49',
+    'Anna Ivanova',
+  ];
+
+  const results = await Promise.all(
+    texts.map((text) => createApartmentSearchQuery(complex.id, text).fetchData(backend)),
+  );
+
+  expect(texts.filter((_, index) => results[index].length !== 1)).toEqual(['49', 'Anna Ivanova']);
+});
+
+test('an added apartment appears in the grid', async () => {
+  const { staff } = await createHousehold(database);
+  await renderApp({ user: staff });
+
+  await tapControl('Apartments');
+  await tapControl('Add apartments');
+  await tapControl(/Add one apartment/);
+  await typeText('Building', '2');
+  await typeText('Apartment', '49');
+  await typeText('Personal account', '0020049');
+  await tapControl('Save');
+
+  expect(await screen.findByLabelText('Building 2, apt 49, No bill')).toBeOnTheScreen();
+});
+
+test('staff move a resident out', async () => {
+  await openApartment(await createHousehold(database));
+
+  await tapControl('Move out');
+  await screen.findByText('Move this resident out?');
+  await tapControl('Move out');
+
+  expect(await screen.findByText('Nobody has linked this apartment yet.')).toBeOnTheScreen();
+});
+
+test('staff issue a single bill', async () => {
+  await openApartment(await createHousehold(database));
+
+  await tapControl('New bill');
+  await typeText('Service 1', 'Key fob');
+  await typeText('Amount 1, ₽', '1 250,5');
+  await tapControl('Issue the bill');
+
+  await screen.findByText('Correct');
+  expect(screen.getByText('1,250.50 ₽')).toBeOnTheScreen();
+});
+
+test('a bill that is withdrawn as paid at the bank turns its tile to paid', async () => {
+  const household = await createHousehold(database);
+  await database.putRecord(BILLS, buildBill(household.apartment));
+  await openApartment(household);
+
+  await tapControl('Withdraw');
+  await tapControl(/Paid at the bank/);
+  await tapControl('Withdraw this bill');
+  await screen.findByText('Bill withdrawn');
+  await tapControl('Back');
+
+  expect(await screen.findByLabelText('Building 2, apt 48, Paid')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import type { Driver, Scenario } from '@/dev/screenshots/types';
+
+async function openSection(
+  { t, tapControl }: Driver,
+  section: 'team' | 'activity' | 'settings' | 'exports',
+): Promise<void> {
+  await tapControl(t('common.tabs.manage'));
+  await tapControl(t(`home.manage.${section}`));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'complex-team',
+    user: 'staff',
+    async runSteps(driver) {
+      const { t, tapControl, captureScreen } = driver;
+      await driver.captureStates('complex-team', () => openSection(driver, 'team'));
+      await openSection(driver, 'team');
+      await tapControl(t('team.invite'));
+      await tapControl(t('common.roles.partner'));
+      await tapControl(t('team.form.send'));
+      await captureScreen('complex-invite');
+    },
+  },
+  {
+    name: 'complex-invitation',
+    user: 'neighbour',
+    async runSteps({ t, tapControl, waitForText, captureScreen }) {
+      await tapControl(t('common.tabs.more'));
+      await waitForText(t('team.offer.accept'));
+      await captureScreen('complex-invitation');
+    },
+  },
+  {
+    name: 'complex-activity',
+    user: 'staff',
+    runSteps: (driver) =>
+      driver.captureStates('complex-activity', () => openSection(driver, 'activity')),
+  },
+  {
+    name: 'complex-settings',
+    user: 'staff',
+    async runSteps(driver) {
+      await openSection(driver, 'settings');
+      await driver.captureScreen('complex-settings');
+    },
+  },
+  {
+    name: 'complex-setup',
+    user: 'staff',
+    async runSteps({ t, tapControl, waitForText, captureScreen }) {
+      await tapControl(t('common.tabs.more'));
+      await tapControl('Сосновый парк');
+      await tapControl(t('common.tabs.manage'));
+      await waitForText(t('complex.setup.title'));
+      await captureScreen('complex-setup');
+      await tapControl(t('common.tabs.apartments'));
+      await captureScreen('complex-no-apartments');
+    },
+  },
+  {
+    name: 'complex-reports',
+    user: 'staff',
+    async runSteps(driver) {
+      const { t, tapControl, captureScreen } = driver;
+      await openSection(driver, 'exports');
+      await captureScreen('complex-reports');
+      await tapControl(t('reports.votes.title'));
+      await captureScreen('complex-vote-reports');
+      await tapControl(t('common.back'));
+      await tapControl(t('bills.form.period'));
+      await captureScreen('complex-month-picker');
+    },
+  },
+];

@@ -1,0 +1,36 @@
+import { getBuildingKeyRange } from '@/domain/apartment';
+import { listBuildingsContract } from '@/domain/operations/apartments';
+import { requireStaff } from '@/functions/src/core/access';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { defineOperation } from '@/functions/src/core/operation';
+import { listRecords } from '@/functions/src/core/records';
+
+import { queryApartments } from './apartmentRecords';
+
+const MAXIMUM_BUILDING_COUNT = 200;
+
+/** The building that sorts after `building`, or the first one. It takes one read, however large they are. */
+export async function findNextBuilding(
+  dependencies: ServerDependencies,
+  complexId: string,
+  building: string | null,
+): Promise<string | null> {
+  const startKey = building === null ? '' : getBuildingKeyRange(building).end;
+  const [apartment] = await listRecords(
+    queryApartments(dependencies, complexId).orderBy('sortKey').startAt(startKey).limit(1),
+  );
+  return apartment?.building ?? null;
+}
+
+export const listBuildings = defineOperation(listBuildingsContract, {
+  access: requireStaff,
+  async handle(dependencies, _caller, { complexId }) {
+    const buildings: string[] = [];
+    while (buildings.length < MAXIMUM_BUILDING_COUNT) {
+      const building = await findNextBuilding(dependencies, complexId, buildings.at(-1) ?? null);
+      if (building === null) break;
+      buildings.push(building);
+    }
+    return buildings;
+  },
+});

@@ -1,0 +1,20 @@
+import { INVITATIONS, listConfirmedContacts } from '@/domain/invitation';
+import { listOwnInvitationsContract } from '@/domain/operations/team';
+import { allowAnyUser } from '@/functions/src/core/access';
+import { defineOperation } from '@/functions/src/core/operation';
+import { getCollection } from '@/functions/src/core/records';
+
+import { listValidInvitations } from './teamRecords';
+
+const MAXIMUM_INVITATION_COUNT = 20;
+
+export const listOwnInvitations = defineOperation(listOwnInvitationsContract, {
+  access: allowAnyUser,
+  handle: (dependencies, { user }) =>
+    listValidInvitations(
+      getCollection(dependencies, INVITATIONS)
+        .where('contact', 'in', listConfirmedContacts(user))
+        .limit(MAXIMUM_INVITATION_COUNT),
+      dependencies.clock.getTime(),
+    ),
+});
