@@ -9,8 +9,8 @@ export const meters = {
     heat: 'Heat',
   },
   units: { m3: 'm³', kwh: 'kWh', gcal: 'Gcal' },
-  serial: '№ {{serial}}',
-  lastValue: '№ {{serial}} · last {{value}}',
+  serial: '№\u00A0{{serial}}',
+  lastValue: '№\u00A0{{serial}} · last {{value}}',
   used: 'Used {{amount}}',
   empty: 'No meters registered, ask management',
   emptyHint: 'Once they are added, you can send readings from here.',
@@ -40,7 +40,7 @@ export const meters = {
     lastReading: 'Last reading, {{unit}}',
     monthlyUse: '{{period}}, used',
     chart: 'Monthly use, {{unit}}',
-    opening: 'Opening reading of № {{serial}}',
+    opening: 'Opening reading of №\u00A0{{serial}}',
     adjusted: 'Adjusted from {{value}}: {{reason}}',
     rollover: 'The counter passed through zero',
     needsReview: 'Being checked',
@@ -83,7 +83,7 @@ export const meters = {
     newSerial: 'Serial number of the new meter',
     newValue: 'First reading of the new meter',
     defaultReason: 'Meter replaced',
-    replaceQuestion: 'Replace meter № {{serial}}?',
+    replaceQuestion: 'Replace meter №\u00A0{{serial}}?',
     replaceMessage: 'It will take no more readings. Its history stays.',
     replaced: 'Meter replaced',
   },
@@ -93,17 +93,18 @@ export const meters = {
       body: 'They are accepted until {{day, day}}.',
     },
     lastDay: { title: 'Last day for meter readings', body: 'Please send them today.' },
-    adjusted: { title: 'The reading of meter № {{serial}} was adjusted', body: '{{reason}}' },
+    adjusted: { title: 'The reading of meter №\u00A0{{serial}} was adjusted', body: '{{reason}}' },
   },
   activity: {
-    added: 'Added meter № {{serial}} at {{to}}: {{address, address}}',
-    recorded: 'Entered reading {{to}} for meter № {{serial}}: {{address, address}}',
+    added: 'Added meter №\u00A0{{serial}} at {{to}}: {{address, address}}',
+    recorded: 'Entered reading {{to}} for meter №\u00A0{{serial}}: {{address, address}}',
     corrected:
-      'Corrected the reading of meter № {{serial}} from {{from}} to {{to}}: {{address, address}}',
-    accepted: 'Accepted reading {{to}} of meter № {{serial}}: {{address, address}}',
+      'Corrected the reading of meter №\u00A0{{serial}} from {{from}} to {{to}}: {{address, address}}',
+    accepted: 'Accepted reading {{to}} of meter №\u00A0{{serial}}: {{address, address}}',
     adjusted:
-      'Adjusted the reading of meter № {{serial}} from {{from}} to {{to}} ({{reason}}): {{address, address}}',
-    replaced: 'Replaced meter № {{serial}} with № {{newSerial}} ({{reason}}): {{address, address}}',
+      'Adjusted the reading of meter №\u00A0{{serial}} from {{from}} to {{to}} ({{reason}}): {{address, address}}',
+    replaced:
+      'Replaced meter №\u00A0{{serial}} with №\u00A0{{newSerial}} ({{reason}}): {{address, address}}',
   },
 };
 
@@ -114,10 +115,11 @@ export const metersErrors = {
   readingsMissing: 'Enter at least one reading',
   readingWindowClosed:
     'Readings for {{period, period}} are not being accepted now. You can give them to management by phone.',
-  readingLocked: 'Management has already recorded this month’s reading of meter № {{serial}}',
+  readingLocked: 'Management has already recorded this month’s reading of meter №\u00A0{{serial}}',
   readingExists: 'This month already has a reading. Adjust it instead.',
   readingAlreadyReviewed: 'This reading has already been checked or corrected',
   readingTooOld: 'Only the last three readings can be adjusted',
+  meterLimitReached: 'An apartment can have up to {{limit}} meters',
   meterExists: 'The apartment already has this meter',
-  meterReplaced: 'Meter № {{serial}} has been replaced',
+  meterReplaced: 'Meter №\u00A0{{serial}} has been replaced',
 };

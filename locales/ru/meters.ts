@@ -9,8 +9,8 @@ export const meters = {
     heat: 'Отопление',
   },
   units: { m3: 'м³', kwh: 'кВт·ч', gcal: 'Гкал' },
-  serial: '№ {{serial}}',
-  lastValue: '№ {{serial}} · было {{value}}',
+  serial: '№\u00A0{{serial}}',
+  lastValue: '№\u00A0{{serial}} · было {{value}}',
   used: 'Расход {{amount}}',
   empty: 'Счётчиков нет — обратитесь в управляющую компанию',
   emptyHint: 'Когда их добавят, показания можно будет передавать отсюда.',
@@ -42,7 +42,7 @@ export const meters = {
     lastReading: 'Показание, {{unit}}',
     monthlyUse: '{{period}}, расход',
     chart: 'Расход по месяцам, {{unit}}',
-    opening: 'Начальное показание, № {{serial}}',
+    opening: 'Начальное показание, №\u00A0{{serial}}',
     adjusted: 'Было {{value}}. Корректировка: {{reason}}',
     rollover: 'Счётчик перешёл через ноль',
     needsReview: 'На проверке',
@@ -84,7 +84,7 @@ export const meters = {
     newSerial: 'Заводской номер нового счётчика',
     newValue: 'Начальное показание нового счётчика',
     defaultReason: 'Замена счётчика',
-    replaceQuestion: 'Заменить счётчик № {{serial}}?',
+    replaceQuestion: 'Заменить счётчик №\u00A0{{serial}}?',
     replaceMessage: 'Показания по нему больше не принимаются. История сохранится.',
     replaced: 'Счётчик заменён',
   },
@@ -97,17 +97,18 @@ export const meters = {
       title: 'Последний день приёма показаний',
       body: 'Пожалуйста, передайте их сегодня.',
     },
-    adjusted: { title: 'Показание счётчика № {{serial}} скорректировано', body: '{{reason}}' },
+    adjusted: { title: 'Показание счётчика №\u00A0{{serial}} скорректировано', body: '{{reason}}' },
   },
   activity: {
-    added: 'Добавлен счётчик № {{serial}} с показанием {{to}}: {{address, address}}',
-    recorded: 'Внесено показание {{to}} счётчика № {{serial}}: {{address, address}}',
+    added: 'Добавлен счётчик №\u00A0{{serial}} с показанием {{to}}: {{address, address}}',
+    recorded: 'Внесено показание {{to}} счётчика №\u00A0{{serial}}: {{address, address}}',
     corrected:
-      'Показание счётчика № {{serial}} исправлено с {{from}} на {{to}}: {{address, address}}',
-    accepted: 'Принято показание {{to}} счётчика № {{serial}}: {{address, address}}',
+      'Показание счётчика №\u00A0{{serial}} исправлено с {{from}} на {{to}}: {{address, address}}',
+    accepted: 'Принято показание {{to}} счётчика №\u00A0{{serial}}: {{address, address}}',
     adjusted:
-      'Показание счётчика № {{serial}} скорректировано с {{from}} на {{to}} ({{reason}}): {{address, address}}',
-    replaced: 'Счётчик № {{serial}} заменён на № {{newSerial}} ({{reason}}): {{address, address}}',
+      'Показание счётчика №\u00A0{{serial}} скорректировано с {{from}} на {{to}} ({{reason}}): {{address, address}}',
+    replaced:
+      'Счётчик №\u00A0{{serial}} заменён на №\u00A0{{newSerial}} ({{reason}}): {{address, address}}',
   },
 };
 
@@ -118,10 +119,12 @@ export const metersErrors = {
   readingsMissing: 'Введите хотя бы одно показание',
   readingWindowClosed:
     'Приём показаний за {{period, period}} закрыт. Их можно передать в управляющую компанию по телефону.',
-  readingLocked: 'Показание счётчика № {{serial}} за этот месяц уже внесла управляющая компания',
+  readingLocked:
+    'Показание счётчика №\u00A0{{serial}} за этот месяц уже внесла управляющая компания',
   readingExists: 'За этот месяц показание уже есть. Исправьте его.',
   readingAlreadyReviewed: 'Это показание уже проверили или исправили',
   readingTooOld: 'Исправить можно только три последних показания',
+  meterLimitReached: 'В квартире может быть не больше {{limit}} счётчиков',
   meterExists: 'Такой счётчик в квартире уже есть',
-  meterReplaced: 'Счётчик № {{serial}} уже заменён',
+  meterReplaced: 'Счётчик №\u00A0{{serial}} уже заменён',
 };

@@ -20,7 +20,7 @@ test('when staff accept a new request, the resident gets a push and the timeline
 
   await waitFor(async () =>
     expect(await database.listRecords(SENT_MESSAGES, { recipient: resident.id })).toMatchObject([
-      { channel: 'push', title: expect.stringMatching(/^Request № \d{6} accepted$/) },
+      { channel: 'push', title: expect.stringMatching(/^Request №\s\d{6} accepted$/) },
     ]),
   );
   await renderApp({ phone });

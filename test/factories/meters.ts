@@ -36,8 +36,9 @@ export function buildMeterHistory(
     now = TEST_START_TIME,
   }: MeterHistory = {},
 ): { meter: Meter; readings: Reading[] } {
+  const currentPeriod = getPeriod(now, TIMEZONE);
   const getPastPeriod = (index: number): string =>
-    shiftPeriod(getPeriod(now, TIMEZONE), index - consumptions.length);
+    shiftPeriod(currentPeriod, index - consumptions.length);
   const getSubmissionTime = (index: number): Instant =>
     Date.parse(`${getPastPeriod(index)}-${17 + (Math.abs(index * 3) % 7)}T16:00:00Z`);
   const opening = buildMeterRecords({

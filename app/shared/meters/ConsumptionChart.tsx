@@ -56,42 +56,44 @@ export function ConsumptionChart({
         style={styles.chart}
       >
         {width > 0 && (
-          <BarChart
-            data={months.map(({ period, consumption }, index) => ({
-              value: consumption,
-              label: formatShortMonth(period),
-              frontColor: index === months.length - 1 ? palette.primary : `${palette.primary}55`,
-              topLabelComponent: () => (
-                <Text
-                  variant="caption"
-                  isSecondary
-                  isCentered
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1}
-                >
-                  {formatBarLabel(consumption)}
-                </Text>
-              ),
-            }))}
-            width={width}
-            height={CHART_HEIGHT}
-            maxValue={Math.max(1, ...months.map(({ consumption }) => consumption)) * SCALE_FACTOR}
-            minHeight={3}
-            barWidth={width / BAR_COUNT - spacing.small}
-            spacing={spacing.small}
-            initialSpacing={spacing.tiny}
-            endSpacing={0}
-            barBorderRadius={spacing.small}
-            xAxisLabelTextStyle={styles.monthLabel}
-            xAxisThickness={0}
-            yAxisThickness={0}
-            yAxisLabelWidth={0}
-            hideYAxisText
-            hideRules
-            disablePress
-            disableScroll
-          />
+          <View aria-hidden>
+            <BarChart
+              data={months.map(({ period, consumption }, index) => ({
+                value: consumption,
+                label: formatShortMonth(period),
+                frontColor: index === months.length - 1 ? palette.primary : `${palette.primary}55`,
+                topLabelComponent: () => (
+                  <Text
+                    variant="caption"
+                    isSecondary
+                    isCentered
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1}
+                  >
+                    {formatBarLabel(consumption)}
+                  </Text>
+                ),
+              }))}
+              width={width}
+              height={CHART_HEIGHT}
+              maxValue={Math.max(1, ...months.map(({ consumption }) => consumption)) * SCALE_FACTOR}
+              minHeight={3}
+              barWidth={width / BAR_COUNT - spacing.small}
+              spacing={spacing.small}
+              initialSpacing={spacing.tiny}
+              endSpacing={0}
+              barBorderRadius={spacing.small}
+              xAxisLabelTextStyle={styles.monthLabel}
+              xAxisThickness={0}
+              yAxisThickness={0}
+              yAxisLabelWidth={0}
+              hideYAxisText
+              hideRules
+              disablePress
+              disableScroll
+            />
+          </View>
         )}
       </View>
     </Card>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommentOnRequest } from '@/api/requests';
+import { useDialogs } from '@/components/Dialogs';
 import { TextInput } from '@/components/form/TextInput';
 import { useFormats } from '@/components/formats';
 import { Icon } from '@/components/Icon';
@@ -46,12 +47,14 @@ export function CommentComposer(action: RequestAction): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { playHaptic } = useDependencies();
+  const { showToast } = useDialogs();
   const sendComment = useCommentOnRequest();
   const [text, setText] = useState('');
   const isDisabled = text.trim() === '' || sendComment.isPending;
 
   function clearSentText(): void {
     playHaptic('success');
+    showToast(t('requests.detail.commentSent'));
     setText((currentText) =>
       currentText.startsWith(text) ? currentText.slice(text.length) : currentText,
     );

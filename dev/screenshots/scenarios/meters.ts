@@ -30,9 +30,7 @@ export const scenarios: Scenario[] = [
     async runSteps(driver) {
       const { t, tapControl, typeText, setPhone, setNetwork, captureScreen } = driver;
       await tapControl(t('home.meters'));
-      await tapControl(t('meters.form.openHistory', { meter: t('meters.kinds.cold_water') }));
-      await captureScreen('meters-history');
-      await tapControl(t('common.back'));
+
       await typeText(getFieldLabel(driver, 'reading', 'cold_water'), '122,31');
       await setPhone({ nextPhotos: [readPicture('meter')] });
       await tapControl(getFieldLabel(driver, 'addPhoto', 'cold_water'));
@@ -58,15 +56,30 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'meters-queue',
+    name: 'meters-adjust',
     user: 'staff',
     async runSteps({ t, tapControl, typeText, captureScreen }) {
       await tapControl(t('meters.staff.queueTab'));
-      await captureScreen('meters-queue');
+
       await tapControl(t('meters.staff.adjust'));
       await typeText(t('meters.staff.value', { unit: t('meters.units.m3') }), '41,9');
       await captureScreen('meters-adjust');
     },
+  },
+  {
+    name: 'meters-queue',
+    user: 'staff',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('meters-queue', () => tapControl(t('meters.staff.queueTab'))),
+  },
+  {
+    name: 'meters-history',
+    user: 'resident',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('meters-history', async () => {
+        await tapControl(t('home.meters'));
+        await tapControl(t('meters.form.openHistory', { meter: t('meters.kinds.cold_water') }));
+      }),
   },
   {
     name: 'meters-staff',

@@ -44,11 +44,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'passes-queue',
+    user: 'staff',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('passes-queue', () => tapControl(t('passes.title'))),
+  },
+  {
     name: 'passes-staff',
     user: 'staff',
     async runSteps({ t, tapControl, setPhone, captureScreen }) {
-      await tapControl(t('passes.title'));
-      await captureScreen('passes-queue');
       await setPhone({ cameraPermission: 'denied' });
       await tapControl(t('common.tabs.manage'));
       await tapControl(t('home.manage.checkPass'));

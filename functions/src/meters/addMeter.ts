@@ -2,7 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { APARTMENTS } from '@/domain/apartment';
 import { AppError } from '@/domain/errors';
-import { buildMeterRecords, type Meter, type MeterDetails, METERS } from '@/domain/meter';
+import {
+  buildMeterRecords,
+  MAXIMUM_METER_COUNT,
+  type Meter,
+  type MeterDetails,
+  METERS,
+} from '@/domain/meter';
 import { addMeterContract } from '@/domain/operations/meters';
 import { READINGS } from '@/domain/reading';
 import { requireStaff } from '@/functions/src/core/access';
@@ -22,19 +28,25 @@ export const addMeter = defineOperation(addMeterContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, apartmentId, kind, serial, valueThousandths }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const [apartment, timezone, duplicates] = await Promise.all([
+      const [apartment, timezone, meters] = await Promise.all([
         getComplexRecord(dependencies, APARTMENTS, { id: apartmentId, complexId }),
         getTimezone(dependencies, complexId),
         listRecords(
           getCollection(dependencies, METERS)
             .where('apartmentId', '==', apartmentId)
-            .where('kind', '==', kind)
-            .where('serial', '==', serial)
+
             .where('isActive', '==', true),
           transaction,
         ),
       ]);
-      if (duplicates.length > 0) {
+      if (meters.length >= MAXIMUM_METER_COUNT) {
+        throw new AppError(
+          'meterLimitReached',
+          `Apartment ${apartmentId} has ${meters.length} meters.`,
+          { limit: MAXIMUM_METER_COUNT },
+        );
+      }
+      if (meters.some((meter) => meter.kind === kind && meter.serial === serial)) {
         throw new AppError(
           'meterExists',
           `Apartment ${apartmentId} has a ${kind} meter with this serial.`,

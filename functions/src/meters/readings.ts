@@ -2,7 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ActivityTemplate } from '@/domain/activity';
 import { COMPLEXES } from '@/domain/complex';
-import { applyReading, getBaseline, getConsumption } from '@/domain/consumption';
+import {
+  applyReading,
+  getBaseline,
+  getConsumption,
+  isUnusualConsumption,
+  listSummariesBefore,
+} from '@/domain/consumption';
 import { AppError } from '@/domain/errors';
 import { buildReading, type Meter, METERS } from '@/domain/meter';
 import type { StaffValue } from '@/domain/operations/meters';
@@ -72,7 +78,14 @@ export function buildMonthlyReading(
     submittedBy: user.id,
     submittedAt: dependencies.clock.getTime(),
   });
-  return { ...reading, isRollover };
+  const flagged = isUnusualConsumption(meter, period, consumptionThousandths);
+  return {
+    ...reading,
+    isRollover,
+    flagged,
+    needsReview: flagged,
+    earlierConsumptions: flagged ? listSummariesBefore(meter, period) : [],
+  };
 }
 
 /** Stores a reading together with its meter, which repeats the recent readings. */

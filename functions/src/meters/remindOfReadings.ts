@@ -23,7 +23,8 @@ export function remindOfReadings(dependencies: ServerDependencies): Promise<void
           getCollection(dependencies, METERS)
             .where('complexId', '==', complexId)
             .where('isActive', '==', true)
-            .where('lastPeriod', '<', period),
+            .where('lastPeriod', '<', period)
+            .select('apartmentId'),
         );
         return meters.map(({ apartmentId }) => apartmentId);
       },

@@ -157,6 +157,17 @@ test('a rollover from 99998 to 4 is consumption 6', async () => {
   });
 });
 
+test('an unusual reading that staff enter is flagged too', async () => {
+  const { id: meterId } = await addMeter({ consumptions: [4000] });
+
+  await callAsStaff(recordReadingContract, { meterId, valueThousandths: 1_280_000 });
+
+  expect(await findReading(meterId)).toMatchObject({
+    flagged: true,
+    earlierConsumptions: [{ period: '2026-12', consumptionThousandths: 4000 }],
+  });
+});
+
 test('staff enter a reading outside the window', async () => {
   const { id: meterId } = await addMeter();
   server.clock.time = Date.parse('2027-01-28');

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { findSummary, isUnusualConsumption, listSummariesBefore } from '@/domain/consumption';
+import { findSummary } from '@/domain/consumption';
 import { AppError } from '@/domain/errors';
 import { getReadingId, type Meter, METERS } from '@/domain/meter';
 import { submitReadingsContract } from '@/domain/operations/meters';
@@ -103,12 +103,10 @@ function writeSubmission(
     valueThousandths,
     isRollover: false,
   });
-  const flagged = isUnusualConsumption(meter, period, reading.consumptionThousandths);
+
   writeReading(transaction, dependencies, meter, {
     ...reading,
-    flagged,
-    needsReview: flagged,
-    earlierConsumptions: flagged ? listSummariesBefore(meter, period) : [],
+
     photoUrl: photo?.url ?? replacedReading?.photoUrl ?? null,
     thumbnail: photo?.thumbnail ?? replacedReading?.thumbnail ?? null,
   });
