@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Tone } from '@/styles/palette';
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 
 export interface StatusChipProps {
@@ -14,21 +14,30 @@ export interface StatusChipProps {
   icon?: IconName;
 }
 
+/** A changed label fades in, unless the system asks for reduced motion. */
 export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement {
   const styles = useStyles();
   const colors = usePalette().tones[tone];
+  const [initialLabel] = useState(label);
   return (
-    <Row gap={spacing.tiny} style={[styles.chip, { backgroundColor: colors.fill }]}>
+    <Animated.View
+      key={label}
+      entering={label === initialLabel ? undefined : FadeIn}
+      style={[styles.chip, { backgroundColor: colors.fill }]}
+    >
       {icon && <Icon name={icon} size={14} color={colors.text} />}
       <Text variant="chip" color={colors.text}>
         {label}
       </Text>
-    </Row>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(() => ({
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.tiny,

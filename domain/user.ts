@@ -31,3 +31,8 @@ export const USERS = defineCollection<User>('users');
 export function hasRoleIn(user: User, role: Role, complexId: string): boolean {
   return user.role === role && user.roleComplexIds.includes(complexId);
 }
+
+/** The contacts that the user has confirmed with a code. */
+export function listContacts({ email, phone }: Pick<User, 'email' | 'phone'>): string[] {
+  return [email, phone].filter((contact) => contact !== null);
+}

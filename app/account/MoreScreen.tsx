@@ -19,6 +19,7 @@ import { useSession } from '@/lib/session';
 
 import { PermissionBanner } from './inbox/PermissionBanner';
 import { useInboxAction } from './inbox/useInboxAction';
+import { PendingInvitations } from './invitations/PendingInvitations';
 import { ModeSwitcher } from './ModeSwitcher';
 
 export function MoreScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function MoreScreen(): ReactElement {
     <Screen title={t('common.tabs.more')} subtitle={complex?.name} actions={[useInboxAction()]}>
       <ScrollContent>
         <PermissionBanner />
+        <PendingInvitations />
         <MenuGroup
           items={[
             {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createRandomId, createRandomPhone } from '@/test/factories/core';
 import { enterSentCode, PASSWORD, registerUser, signOut } from '@/test/support/journeys';
@@ -110,4 +110,21 @@ test('a second contact is added with the password and a code', async () => {
   await enterSentCode(email);
 
   expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test('deleting the account leaves nothing of it on the phone', async () => {
+  const { phone } = await renderApp();
+  const user = await registerUser(createRandomPhone());
+
+  await tapControl('More');
+  await tapControl(/Ivan Petrov/);
+  await tapControl(/Delete account/);
+  await typeText('Current password', PASSWORD);
+  await tapControl('Delete account');
+  await tapControl('Delete');
+
+  await screen.findByText('Forgot password');
+  await waitFor(async () =>
+    expect((await phone.storages.values.getAllKeys()).join()).not.toContain(user.id),
+  );
 });

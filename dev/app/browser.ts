@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import { TextInput } from 'react-native';
 
 import { ROUTE_NAMES } from '@/dev/app/routeNames';
 import type { Language } from '@/domain/language';
@@ -77,6 +78,9 @@ export function createDevDependencies(): AppDependencies {
   phone.language = settings?.language ?? (navigator.language.startsWith('ru') ? 'ru' : 'en');
   phone.visitPaymentPage = openPopup;
   const standIns = createStandIns(phone);
+
+  // The bottom sheet calls this method, which react-native-web has only under its older name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
   let networkState = settings?.networkState ?? 'online';
   window.preview = {

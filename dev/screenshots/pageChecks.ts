@@ -28,7 +28,13 @@ export function findInaccessibleControls(): string[] {
   return [...document.querySelectorAll<HTMLElement>('[tabindex="0"], input, textarea')].flatMap(
     (element) => {
       const { width, height } = element.getBoundingClientRect();
-      if (width === 0 || element.closest('[aria-hidden="true"]')) return [];
+      // A modal's focus traps and frame take focus but are no controls.
+      if (
+        width * height === 0 ||
+        element.matches('[role=dialog], [role=none], [role=presentation]') ||
+        element.closest('[aria-hidden="true"]')
+      )
+        return [];
       const name = element.getAttribute('aria-label') ?? element.innerText.trim();
       const description = `"${name.slice(0, 40)}" <${element.tagName.toLowerCase()}>`;
       if (!element.getAttribute('role') && !element.matches('input, textarea, button'))

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { AppError } from '@/domain/errors';
 import { createRouter } from '@/functions/src/core/router';
 import { operations } from '@/functions/src/topics';
-import { createTestServer } from '@/test/support/server';
+import { createTestServer, readAllDocuments } from '@/test/support/server';
 
 import { createAccessFixture, getCaseName, getIdentity, operationCases } from './fixture';
 import { ACTORS } from './types';
@@ -57,16 +57,6 @@ function replaceAtPath(value, [key, ...path], replacement) {
   });
 }
 
-async function readAllDocuments({ firestore }) {
-  const collections = (await firestore.listCollections()).filter(
-    ({ id }) => !BOOKKEEPING_COLLECTIONS.includes(id),
-  );
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return Object.fromEntries(
-    snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()])),
-  );
-}
-
 describe.each(operationCases.map((accessCase) => [getCaseName(accessCase), accessCase]))(
   '%s',
   (_name, accessCase) => {
@@ -81,7 +71,7 @@ describe.each(operationCases.map((accessCase) => [getCaseName(accessCase), acces
           input: sentInput,
           idempotencyKey,
         });
-      return { dependencies: fixture.server.dependencies, input, sendCall };
+      return { server: fixture.server, input, sendCall };
     }
 
     test.each(callers)('succeeds for %s', async (actor) => {
@@ -110,13 +100,13 @@ describe.each(operationCases.map((accessCase) => [getCaseName(accessCase), acces
 
     if (contract.kind === 'mutation') {
       test('has one effect when it is sent twice with one idempotencyKey', async () => {
-        const { dependencies, input, sendCall } = await prepareCall(callers[0]);
+        const { server, input, sendCall } = await prepareCall(callers[0]);
         const firstOutput = await sendCall(callers[0], input, 'key');
-        const documents = await readAllDocuments(dependencies);
+        const documents = await readAllDocuments(server, BOOKKEEPING_COLLECTIONS);
 
         const secondOutput = await sendCall(callers[0], input, 'key');
 
-        expect(await readAllDocuments(dependencies)).toEqual(documents);
+        expect(await readAllDocuments(server, BOOKKEEPING_COLLECTIONS)).toEqual(documents);
         // A session token is minted anew, because it is never stored.
         expect({ ...secondOutput, customToken: null }).toEqual({
           ...firstOutput,

@@ -68,3 +68,17 @@ export async function createTestServer(): Promise<TestServer> {
       ),
   };
 }
+
+/** Every document's data, by its path. */
+export async function readAllDocuments(
+  { dependencies }: TestServer,
+  skippedCollections: string[] = [],
+): Promise<Record<string, object>> {
+  const collections = (await dependencies.firestore.listCollections()).filter(
+    ({ id }) => !skippedCollections.includes(id),
+  );
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  return Object.fromEntries(
+    snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()])),
+  );
+}

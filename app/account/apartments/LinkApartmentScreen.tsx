@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useComplexSearch, useLinkApartment } from '@/api/memberships';
+import { PendingInvitations } from '@/app/account/invitations/PendingInvitations';
 import type { RouteProps } from '@/app/navigation/types';
 import { useDialogs } from '@/components/Dialogs';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -67,6 +68,7 @@ export function LinkApartmentScreen({ route }: RouteProps<'LinkApartment'>): Rea
       submission={submission}
       submitLabel={t('memberships.link.submit')}
     >
+      <PendingInvitations />
       {latestMembership?.status === 'rejected' && (
         <Notice
           tone="error"

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { defineCollection } from '@/domain/collection';
-import { type User, USERS } from '@/domain/user';
+import { listContacts, type User, USERS } from '@/domain/user';
 import { logFailure } from '@/functions/src/core/callable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findRecord } from '@/functions/src/core/records';
@@ -23,10 +23,6 @@ export async function findContactOwnerId(
   contact: string,
 ): Promise<string | null> {
   return (await findRecord(dependencies, VERIFIED_CONTACTS, getContactId(contact)))?.userId ?? null;
-}
-
-export function listContacts({ email, phone }: Pick<User, 'email' | 'phone'>): string[] {
-  return [email, phone].filter((contact) => contact !== null);
 }
 
 /** For `.catch`: turns the Auth error with `code` into null and rethrows any other. */

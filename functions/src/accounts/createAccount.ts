@@ -1,14 +1,8 @@
-import { type User, USERS } from '@/domain/user';
+import { listContacts, type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getReference } from '@/functions/src/core/records';
 
-import {
-  claimAuthEmail,
-  getContactId,
-  ignoreAuthError,
-  listContacts,
-  VERIFIED_CONTACTS,
-} from './contacts';
+import { claimAuthEmail, getContactId, ignoreAuthError, VERIFIED_CONTACTS } from './contacts';
 import { setPassword } from './credentials';
 
 /** Stores a user whose contacts are confirmed. The profile is written last: until then the account can do nothing. */

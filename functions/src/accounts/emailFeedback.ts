@@ -1,13 +1,11 @@
 import { hasReason } from '@/domain/errors';
 import { FEEDBACK } from '@/domain/feedback';
 import { DAY_MS } from '@/domain/time';
-import { USERS } from '@/domain/user';
+import { listContacts, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { consumeRateLimit } from '@/functions/src/core/rateLimit';
 import { findRecord, getReference } from '@/functions/src/core/records';
 import { sendToContact } from '@/functions/src/messaging/sendToContact';
-
-import { listContacts } from './contacts';
 
 /** Counts retries too. Feedback past the limit is stored but not e-mailed. */
 const EMAIL_LIMIT = { maximumCount: 30, windowMs: DAY_MS };

@@ -3,6 +3,7 @@ import {
   changeNameContract,
   changePasswordContract,
   confirmContactContract,
+  deleteAccountContract,
   finishSignInContract,
 } from '@/domain/operations/accounts';
 import { USERS } from '@/domain/user';
@@ -14,7 +15,7 @@ import { LOGIN_ATTEMPTS } from '@/functions/src/accounts/loginLock';
 import { OPERATION_RESULTS } from '@/functions/src/core/commit';
 import { RATE_LIMIT_COUNTERS } from '@/functions/src/core/rateLimit';
 import { type AccessCases, createServerOnlyCase, USER_ACTORS } from '@/test/access/types';
-import { createRandomPhone } from '@/test/factories/core';
+import { createRandomPhone, createRoleHolder } from '@/test/factories/core';
 import { PASSWORD, receiveCode } from '@/test/support/accounts';
 
 export const cases: AccessCases = {
@@ -36,6 +37,16 @@ export const cases: AccessCases = {
     ].map(createServerOnlyCase),
   ],
   operations: [
+    {
+      contract: deleteAccountContract,
+      callers: USER_ACTORS,
+      async createInput({ server }, caller) {
+        await createAccount(server.dependencies, caller, PASSWORD);
+        for (const id of caller.roleComplexIds)
+          await createRoleHolder(server.database, { id }, 'staff');
+        return { password: PASSWORD };
+      },
+    },
     { contract: finishSignInContract, callers: USER_ACTORS, createInput: () => ({}) },
     {
       contract: changeNameContract,

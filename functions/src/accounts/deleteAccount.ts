@@ -1,0 +1,103 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { AppError } from '@/domain/errors';
+import { MEMBERSHIPS } from '@/domain/membership';
+import { deleteAccountContract } from '@/domain/operations/accounts';
+import { ORDERS } from '@/domain/order';
+import { OPEN_PAYMENT_STATUSES, PAYMENTS } from '@/domain/payment';
+import { isOpenRequest, REQUESTS } from '@/domain/request';
+import { listContacts, type User, USERS } from '@/domain/user';
+import { allowAnyUser } from '@/functions/src/core/access';
+import { commitBatch } from '@/functions/src/core/commit';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { defineOperation } from '@/functions/src/core/operation';
+import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+import { listUserMemberships } from '@/functions/src/memberships/updateProfile';
+import { applyStatusChange } from '@/functions/src/requests/events';
+import { applyOrderStatus } from '@/functions/src/shop/orderRecords';
+import { isLastStaffMember } from '@/functions/src/team/teamRecords';
+
+import { getContactId, ignoreAuthError, VERIFIED_CONTACTS } from './contacts';
+import { assertCurrentPassword, CREDENTIALS } from './credentials';
+import { erasePersonalData } from './erasePersonalData';
+
+/** The profile and the password go last, so an interrupted deletion is finished by asking again. */
+export const deleteAccount = defineOperation(deleteAccountContract, {
+  access: allowAnyUser,
+  async handle(dependencies, caller, { password }) {
+    const { user } = caller;
+    await assertCurrentPassword(dependencies, user, password);
+    await dependencies.firestore.runTransaction((transaction) =>
+      endAccess(transaction, dependencies, user),
+    );
+    await erasePersonalData(dependencies, user);
+    await commitBatch(dependencies, caller, (batch) => {
+      for (const contact of listContacts(user))
+        batch.delete(getReference(dependencies, VERIFIED_CONTACTS, getContactId(contact)));
+      batch.delete(getReference(dependencies, CREDENTIALS, user.id));
+      batch.delete(getReference(dependencies, USERS, user.id));
+    });
+    await dependencies.auth.deleteUser(user.id).catch(ignoreAuthError('auth/user-not-found'));
+    return null;
+  },
+});
+
+/** Checks and ends in one transaction, so that no payment starts, and no colleague leaves, in between. */
+async function endAccess(
+  transaction: Transaction,
+  dependencies: ServerDependencies,
+  user: User,
+): Promise<void> {
+  const [openPayments, orders, newRequests, memberships, lastStaffFlags] = await Promise.all([
+    listRecords(
+      getCollection(dependencies, PAYMENTS)
+        .where('userId', '==', user.id)
+        .where('status', 'in', OPEN_PAYMENT_STATUSES)
+        .limit(1),
+      transaction,
+    ),
+    listRecords(getCollection(dependencies, ORDERS).where('userId', '==', user.id), transaction),
+    listRecords(
+      getCollection(dependencies, REQUESTS)
+        .where('userId', '==', user.id)
+        .where('status', '==', 'new'),
+      transaction,
+    ),
+    listUserMemberships(dependencies, user.id, transaction),
+    Promise.all(
+      user.roleComplexIds.map((complexId) =>
+        isLastStaffMember(dependencies, user, complexId, transaction),
+      ),
+    ),
+  ]);
+  const openOrders = orders.filter(isOpenRequest);
+  if (openPayments.length > 0 || openOrders.some(({ isPaid }) => isPaid)) {
+    throw new AppError(
+      'deletionHasOpenPayment',
+      `User ${user.id} has an open payment, refund or paid order.`,
+    );
+  }
+  if (lastStaffFlags.includes(true))
+    throw new AppError(
+      'deletionByLastStaff',
+      `User ${user.id} is the last staff member of a complex.`,
+    );
+
+  for (const request of newRequests)
+    applyStatusChange(transaction, dependencies, request, {
+      actorId: user.id,
+      party: 'author',
+      status: 'cancelled',
+      reason: null,
+    });
+  for (const order of openOrders)
+    applyOrderStatus(transaction, dependencies, order, { status: 'cancelled', refundReason: null });
+  for (const { id } of memberships) transaction.delete(getReference(dependencies, MEMBERSHIPS, id));
+  transaction.update(getReference(dependencies, USERS, user.id), {
+    role: 'resident',
+    roleComplexIds: [],
+    partnerId: null,
+    residentComplexIds: [],
+    approvedComplexIds: [],
+  });
+}
