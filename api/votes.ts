@@ -14,7 +14,7 @@ import {
   type VoterState,
 } from '@/domain/operations/votes';
 import type { RemoteData, RemoteList } from '@/domain/remoteData';
-import type { Clock } from '@/domain/time';
+import { type Clock, HOUR_MS } from '@/domain/time';
 import { BALLOTS, getVotePhase, type Vote, VOTES } from '@/domain/vote';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex, useMembership } from '@/lib/session';
@@ -29,11 +29,13 @@ const CURRENT_VOTE_LIMIT = 50;
 
 /** The open and the scheduled votes, the one that closes first on top. */
 export function createCurrentVotesQuery(complexId: string, clock: Clock): QueryDefinition<Vote[]> {
+  // Rounded down, so that the hooks of one screen make the same query and share its listener.
+  const hourStart = Math.floor(clock.getTime() / HOUR_MS) * HOUR_MS;
   return createLiveQuery(
     {
       queryKey: [VOTES_KEY, complexId, 'current'],
       collection: VOTES,
-      filters: [where('complexId', '==', complexId), where('closesAt', '>', clock.getTime())],
+      filters: [where('complexId', '==', complexId), where('closesAt', '>', hourStart)],
       order: [['closesAt', 'asc']],
     },
     CURRENT_VOTE_LIMIT,

@@ -11,5 +11,5 @@ export function OrderActions({
 }): ReactElement {
   const { t } = useTranslation();
   const reasons = Object.values(t('shop.reasons', { returnObjects: true }));
-  return <AssigneeActions request={order} rejectionReasons={reasons} />;
+  return <AssigneeActions request={{ ...order, orderId: order.id }} rejectionReasons={reasons} />;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type OrderStage, usePartnerOrders } from '@/api/orders';
 import { useOwnPartner } from '@/api/partners';
 import { useInboxAction } from '@/app/account/inbox/useInboxAction';
-import { STATUS_TONES } from '@/app/shared/requests/appearance';
+import { RequestStatusChip } from '@/app/shared/requests/RequestChips';
 import { OrderComment, OrderLines, OrderPaymentChip } from '@/app/shared/shop/OrderParts';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
@@ -84,9 +84,7 @@ function PartnerOrderCard({ order }: { order: Order }): ReactElement {
       <OrderLines items={order.items} />
       {isOpen && <OrderComment order={order} />}
       <Row isWrapping gap={spacing.small}>
-        {status !== 'new' && (
-          <StatusChip tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />
-        )}
+        {status !== 'new' && <RequestStatusChip request={{ orderId: order.id, status }} />}
         {isOpen && preferredTime !== null ? (
           <StatusChip tone="info" icon="clock-outline" label={formatDateTime(preferredTime)} />
         ) : (

@@ -5,6 +5,14 @@ export const shop = {
   paidServices: 'Paid services',
   goods: 'Goods',
   service: 'Service',
+  statuses: {
+    new: 'New',
+    accepted: 'Accepted',
+    in_progress: 'In progress',
+    done: 'Done',
+    cancelled: 'Cancelled',
+    rejected: 'Rejected',
+  },
   paymentStatuses: {
     unpaid: 'Not paid',
     processing: 'Payment in progress',
@@ -51,7 +59,7 @@ export const shop = {
     submit: 'Order and pay {{amount, money}}',
   },
   order: {
-    title: 'Order № {{number}}',
+    title: 'Order №\u00A0{{number}}',
     items: 'Items',
     unpaidHint: 'This order is not paid yet. Work on it starts after payment.',
     repriced:
@@ -82,8 +90,8 @@ export const shop = {
     },
   },
   sales: {
-    month_one: 'This month, {{count}} order',
-    month_other: 'This month, {{count}} orders',
+    month_one: 'This month, {{count}}\u00A0order',
+    month_other: 'This month, {{count}}\u00A0orders',
     rating: 'Average rating',
   },
   editor: {
@@ -121,14 +129,31 @@ export const shop = {
   },
   notifications: {
     paid: {
-      title: 'New order № {{number}}',
+      title: 'New order №\u00A0{{number}}',
       body: '{{address, address}} · {{amount, money}}, paid',
     },
-    cancelled: {
-      title: 'Order № {{number}} cancelled',
+    cancelledByResident: {
+      title: 'Order №\u00A0{{number}} cancelled',
       body: 'The resident cancelled it and gets a refund.',
     },
-    unfulfilled: { title: 'Order № {{number}} will be refunded', body: '{{reason}}' },
+    accepted: {
+      title: 'Order №\u00A0{{number}} accepted',
+      body: 'We will tell you when it is under way.',
+    },
+    in_progress: {
+      title: 'Order №\u00A0{{number}} is in progress',
+      body: 'It is being delivered or carried out.',
+    },
+    done: { title: 'Order №\u00A0{{number}} is done', body: 'Tell us how it went.' },
+    rejected: {
+      title: 'Order №\u00A0{{number}} rejected and will be refunded',
+      body: '{{reason}}',
+    },
+    cancelled: {
+      title: 'Order №\u00A0{{number}} cancelled',
+      body: 'Anything that you paid will be refunded.',
+    },
+    unfulfilled: { title: 'Order №\u00A0{{number}} will be refunded', body: '{{reason}}' },
   },
 };
 

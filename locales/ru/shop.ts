@@ -5,6 +5,14 @@ export const shop = {
   paidServices: 'Платные услуги',
   goods: 'Товар',
   service: 'Услуга',
+  statuses: {
+    new: 'Новый',
+    accepted: 'Принят',
+    in_progress: 'В работе',
+    done: 'Выполнен',
+    cancelled: 'Отменён',
+    rejected: 'Отклонён',
+  },
   paymentStatuses: {
     unpaid: 'Не оплачен',
     processing: 'Идёт оплата',
@@ -51,7 +59,7 @@ export const shop = {
     submit: 'Заказать за {{amount, money}}',
   },
   order: {
-    title: 'Заказ № {{number}}',
+    title: 'Заказ №\u00A0{{number}}',
     items: 'Состав заказа',
     unpaidHint: 'Заказ ещё не оплачен. Исполнитель получит его после оплаты.',
     repriced:
@@ -82,10 +90,10 @@ export const shop = {
     },
   },
   sales: {
-    month_one: 'За месяц, {{count}} заказ',
-    month_few: 'За месяц, {{count}} заказа',
-    month_many: 'За месяц, {{count}} заказов',
-    month_other: 'За месяц, {{count}} заказа',
+    month_one: 'За месяц, {{count}}\u00A0заказ',
+    month_few: 'За месяц, {{count}}\u00A0заказа',
+    month_many: 'За месяц, {{count}}\u00A0заказов',
+    month_other: 'За месяц, {{count}}\u00A0заказа',
     rating: 'Средняя оценка',
   },
   editor: {
@@ -123,14 +131,28 @@ export const shop = {
   },
   notifications: {
     paid: {
-      title: 'Новый заказ № {{number}}',
+      title: 'Новый заказ №\u00A0{{number}}',
       body: '{{address, address}} · {{amount, money}}, оплачен',
     },
-    cancelled: {
-      title: 'Заказ № {{number}} отменён',
+    cancelledByResident: {
+      title: 'Заказ №\u00A0{{number}} отменён',
       body: 'Житель отменил заказ, деньги вернутся ему.',
     },
-    unfulfilled: { title: 'За заказ № {{number}} вернём деньги', body: '{{reason}}' },
+    accepted: {
+      title: 'Заказ №\u00A0{{number}} принят',
+      body: 'Сообщим, когда его возьмут в работу.',
+    },
+    in_progress: {
+      title: 'Заказ №\u00A0{{number}} в работе',
+      body: 'Его уже доставляют или выполняют.',
+    },
+    done: { title: 'Заказ №\u00A0{{number}} выполнен', body: 'Расскажите, как всё прошло.' },
+    rejected: { title: 'Заказ №\u00A0{{number}} отклонён, деньги вернутся', body: '{{reason}}' },
+    cancelled: {
+      title: 'Заказ №\u00A0{{number}} отменён',
+      body: 'Если вы его оплатили, деньги вернутся.',
+    },
+    unfulfilled: { title: 'За заказ №\u00A0{{number}} вернём деньги', body: '{{reason}}' },
   },
 };
 
@@ -139,5 +161,5 @@ export const shopErrors = {
   orderItemUnavailable: 'Одна из позиций в корзине больше не продаётся',
   orderNotRefundable:
     'Вернуть деньги можно только за оплаченный заказ, который принят или в работе',
-  priceInvalid: 'Введите цену от 1 до 1 000 000 рублей, например 390 или 390,50',
+  priceInvalid: 'Введите цену от 1 до 1\u00A0000\u00A0000 рублей, например 390 или 390,50',
 };

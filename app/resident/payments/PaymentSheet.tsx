@@ -55,6 +55,7 @@ export function PaymentSheet({
     onPress() {
       setRemainingTargets(otherTargets);
       setTarget(nextTarget);
+      pay.reset();
     },
   };
 

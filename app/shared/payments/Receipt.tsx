@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Button, type ButtonVariant } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
@@ -34,7 +35,9 @@ export function PaymentHeading({ payment }: { payment: Payment }): ReactElement 
   const { status, amount } = payment;
   return (
     <Column gap={spacing.tiny} aria-live="polite" style={{ alignItems: 'center' }}>
-      <IconTile icon={STATUS_ICONS[status]} tone={PAYMENT_TONES[status]} size={64} isRound />
+      <Animated.View key={status} entering={ZoomIn}>
+        <IconTile icon={STATUS_ICONS[status]} tone={PAYMENT_TONES[status]} size={64} isRound />
+      </Animated.View>
       <Text variant="section" isCentered style={{ marginTop: spacing.tiny }}>
         {t(status === 'failed' ? 'payments.declined' : `payments.paymentStatuses.${status}`)}
       </Text>

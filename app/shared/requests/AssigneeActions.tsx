@@ -7,10 +7,12 @@ import { useDialogs } from '@/components/Dialogs';
 import { ReasonSheet } from '@/components/ReasonSheet';
 import { canChangeStatus, type Request, type RequestStatus } from '@/domain/request';
 
+import { getStatusKey } from './appearance';
+
 const FORWARD_STATUSES = ['accepted', 'in_progress', 'done'] as const;
 
 interface AssigneeActionsProps {
-  request: Pick<Request, 'id' | 'number' | 'status'>;
+  request: Pick<Request, 'id' | 'number' | 'status' | 'orderId'>;
   rejectionReasons: string[];
 }
 
@@ -31,7 +33,7 @@ export function AssigneeActions({
 
   async function changeStatus(toStatus: RequestStatus, reason: string | null): Promise<void> {
     await mutation.mutateAsync({ requestId, party: 'assignee', fromStatus, toStatus, reason });
-    showToast(t('requests.queue.changed', { number, status: t(`requests.statuses.${toStatus}`) }));
+    showToast(t('requests.queue.changed', { number, status: t(getStatusKey(request, toStatus)) }));
   }
 
   const canReject = canChangeStatus(fromStatus, 'rejected', 'assignee');

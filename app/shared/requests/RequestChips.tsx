@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/StatusChip';
 import type { Request } from '@/domain/request';
 
-import { STATUS_TONES } from './appearance';
+import { getStatusKey, STATUS_TONES } from './appearance';
 
-export function RequestStatusChip({ request: { status } }: { request: Request }): ReactElement {
+export function RequestStatusChip({
+  request,
+}: {
+  request: Pick<Request, 'orderId' | 'status'>;
+}): ReactElement {
+  const { status } = request;
   const { t } = useTranslation();
-  return <StatusChip tone={STATUS_TONES[status]} label={t(`requests.statuses.${status}`)} />;
+  return <StatusChip tone={STATUS_TONES[status]} label={t(getStatusKey(request, status))} />;
 }
 
 export function EmergencyChip(): ReactElement {

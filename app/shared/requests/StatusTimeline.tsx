@@ -17,6 +17,8 @@ import {
 import { createStyles, usePalette } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
+import { getStatusKey } from './appearance';
+
 /** An open request also shows the statuses ahead of it; a closed one only those that it had. */
 function listSteps(request: Request): RequestStatus[] {
   if (isOpenRequest(request)) return [...OPEN_REQUEST_STATUSES, 'done'];
@@ -59,7 +61,7 @@ function TimelineStep({
   const { formatDateTime } = useFormats();
   const reachedAt = request[STATUS_TIME_FIELDS[status]];
   const isAborted = status === 'cancelled' || status === 'rejected';
-  const title = t(`requests.statuses.${status}`);
+  const title = t(getStatusKey(request, status));
   const time = reachedAt === null ? null : formatDateTime(reachedAt);
   const reason = isLast ? request.closingReason : null;
   return (

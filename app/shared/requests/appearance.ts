@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { RequestCategory, RequestStatus } from '@/domain/request';
+import type { Request, RequestCategory, RequestStatus } from '@/domain/request';
 import type { Tone } from '@/styles/palette';
 
 export const CATEGORY_ICONS: Record<RequestCategory, IconName> = {
@@ -22,3 +22,11 @@ export const STATUS_TONES: Record<RequestStatus, Tone> = {
   cancelled: 'neutral',
   rejected: 'error',
 };
+
+/** An order has its own status names, because in Russian they differ in gender from a request's. */
+export function getStatusKey(
+  { orderId }: Pick<Request, 'orderId'>,
+  status: RequestStatus,
+): `${'shop' | 'requests'}.statuses.${RequestStatus}` {
+  return `${orderId ? 'shop' : 'requests'}.statuses.${status}`;
+}

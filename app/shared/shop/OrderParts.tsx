@@ -58,7 +58,7 @@ export function OrderLines({ items }: { items: OrderItem[] }): ReactElement {
   return (
     <>
       {items.map(({ itemId, title, qty, price }) => (
-        <DetailRow key={itemId} label={`${qty} × ${title}`} value={formatMoney(qty * price)} />
+        <DetailRow key={itemId} label={`${qty}\u00A0× ${title}`} value={formatMoney(qty * price)} />
       ))}
       <DetailRow isTotal label={t('payments.total')} value={formatMoney(getOrderTotal(items))} />
     </>

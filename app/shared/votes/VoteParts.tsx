@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
@@ -146,7 +147,7 @@ export function ResultBars({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap={spacing.page} style={styles.results}>
+    <Animated.View entering={FadeIn} style={styles.results}>
       {optionCounts.map((count, index) => (
         <ResultBar
           key={index}
@@ -157,7 +158,7 @@ export function ResultBars({
           isOwnChoice={index === ownOptionIndex}
         />
       ))}
-    </Column>
+    </Animated.View>
   );
 }
 
@@ -196,7 +197,12 @@ function PercentageBar({
 }
 
 const useStyles = createStyles((palette) => ({
-  results: { borderTopWidth: 1, borderTopColor: palette.border, paddingTop: spacing.gap },
+  results: {
+    gap: spacing.page,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    paddingTop: spacing.gap,
+  },
   track: { height: 10, borderRadius: radius.round, backgroundColor: palette.tones.neutral.fill },
   fill: { height: '100%', borderRadius: radius.round, backgroundColor: palette.primary },
   muted: { opacity: 0.45 },

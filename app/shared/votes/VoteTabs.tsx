@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClosedVotes } from '@/api/votes';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RecordList } from '@/components/RecordList';
 import { TopTabs } from '@/components/TopTabs';
@@ -80,13 +81,27 @@ function VoteCard({
   onOpen,
 }: {
   vote: Vote;
+  /** Undefined for staff, for a closed vote and while the resident's ballots load. */
   hasVoted?: boolean;
   onOpen(vote: Vote): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const { optionCounts = [], ballotCount = 0 } = vote.finalResults ?? {};
   const leadingCount = Math.max(1, ...optionCounts);
   return (
-    <Card onPress={() => onOpen(vote)}>
+    <Card
+      onPress={() => onOpen(vote)}
+      actions={
+        hasVoted === false && (
+          <Button
+            label={t('votes.takePart')}
+            variant="tonal"
+            isCompact
+            onPress={() => onOpen(vote)}
+          />
+        )
+      }
+    >
       <VoteHeading vote={vote} hasVoted={hasVoted} questionVariant="title" />
       {vote.options
         .filter((_, index) => optionCounts[index] === leadingCount)

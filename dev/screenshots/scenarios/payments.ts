@@ -48,7 +48,7 @@ export const scenarios: Scenario[] = [
         await skipPaymentPage(driver);
         await tapControl(t('payments.pay'));
         await captureScreen('payments-sheet-choice');
-        await tapControl(t('payments.payAmount', { amount: '' }));
+        await tapControl(new RegExp(`^${t('payments.pay')} \\d`));
         await waitForText(t('payments.sheet.pendingHint'));
         await captureScreen('payments-sheet-processing');
         await decideOpenPayment(driver, 'failed');

@@ -8,12 +8,13 @@ export const scenarios: Scenario[] = [
     user: 'resident',
     async runSteps({ t, dependencies, tapControl, captureScreen, captureStates, waitForText }) {
       await captureStates('shop-services', () => tapControl(t('common.tabs.services')));
+      await captureStates('shop-paid-services', async () => {
+        await tapControl(t('common.tabs.services'));
+        await tapControl(t('shop.paidServices'));
+      });
       await tapControl(t('common.tabs.services'));
       await tapControl(t('shop.cart.title'));
       await captureScreen('shop-cart-empty');
-      await tapControl(t('common.back'));
-      await tapControl(t('shop.paidServices'));
-      await captureScreen('shop-paid-services');
       await tapControl(t('common.back'));
       await tapControl('Родник');
       await tapControl(t('shop.cart.add'));
@@ -59,7 +60,7 @@ export const scenarios: Scenario[] = [
       await tapControl(t('shop.orders.stages.closed'));
       await captureScreen('shop-partner-closed');
       await tapControl(t('shop.orders.stages.inProgress'));
-      await tapControl(t('requests.statuses.accepted'));
+      await tapControl(t('shop.statuses.accepted'));
       await captureScreen('shop-partner-order');
       await tapControl(t('shop.refund.open'));
       await captureScreen('shop-partner-refund');
@@ -68,9 +69,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'shop-partner-catalog',
     user: 'partner',
-    async runSteps({ t, tapControl, captureScreen }) {
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      await captureStates('shop-partner-catalog', () => tapControl(t('common.tabs.catalog')));
       await tapControl(t('common.tabs.catalog'));
-      await captureScreen('shop-partner-catalog');
       await tapControl('Кулер');
       await captureScreen('shop-item-form');
     },
@@ -78,13 +79,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'shop-staff',
     user: 'staff',
-    async runSteps({ t, tapControl, captureScreen }) {
-      await tapControl(t('common.tabs.manage'));
-      await tapControl(t('home.manage.paidServices'));
-      await captureScreen('shop-staff-services');
-      await tapControl(t('common.back'));
-      await tapControl(t('home.manage.partners'));
-      await captureScreen('shop-staff-partners');
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      async function openSection(label: string): Promise<void> {
+        await tapControl(t('common.tabs.manage'));
+        await tapControl(label);
+      }
+      await captureStates('shop-staff-services', () => openSection(t('home.manage.paidServices')));
+      await captureStates('shop-staff-partners', () => openSection(t('home.manage.partners')));
+      await openSection(t('home.manage.partners'));
       await tapControl(t('shop.partners.createTitle'));
       await captureScreen('shop-partner-form');
     },

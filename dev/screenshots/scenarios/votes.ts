@@ -6,11 +6,12 @@ export const scenarios: Scenario[] = [
     user: 'resident',
     async runSteps({ t, tapControl, captureScreen, captureStates }) {
       const openVotes = (): Promise<void> => tapControl(new RegExp(`^${t('home.votes')}`));
-      await captureStates('votes', openVotes);
+      await captureStates('votes-closed', async () => {
+        await openVotes();
+        await tapControl(t('votes.closedTab'));
+      });
       await openVotes();
-      await tapControl(t('votes.closedTab'));
-      await captureScreen('votes-closed');
-      await tapControl(t('votes.activeTab'));
+      await captureScreen('votes');
       await tapControl('шлагбаум');
       await tapControl('Мне всё равно');
       await captureScreen('votes-ballot');
@@ -30,10 +31,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'votes-staff',
     user: 'staff',
-    async runSteps({ t, tapControl, captureScreen }) {
-      await tapControl(t('common.tabs.manage'));
-      await tapControl(t('home.manage.votes'));
-      await captureScreen('votes-staff');
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      async function openVotes(): Promise<void> {
+        await tapControl(t('common.tabs.manage'));
+        await tapControl(t('home.manage.votes'));
+      }
+      await captureStates('votes-staff', openVotes);
+      await openVotes();
       await tapControl('шлагбаум');
       await captureScreen('votes-staff-turnout');
       await tapControl(t('common.back'));

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@/domain/lists';
 import { type Payment, PAYMENTS, STALE_ATTEMPT_AGE_MS } from '@/domain/payment';
 import { HOUR_MS, type Instant, MINUTE_MS } from '@/domain/time';
 import { logFailure } from '@/functions/src/core/callable';
@@ -20,8 +21,7 @@ export async function reconcilePayments(dependencies: ServerDependencies): Promi
       .orderBy('nextCheckAt')
       .limit(PAYMENTS_PER_RUN),
   );
-  for (let index = 0; index < duePayments.length; index += CONCURRENT_CHECK_COUNT) {
-    const payments = duePayments.slice(index, index + CONCURRENT_CHECK_COUNT);
+  for (const payments of splitIntoChunks(duePayments, CONCURRENT_CHECK_COUNT)) {
     await Promise.all(payments.map((payment) => reconcilePayment(dependencies, payment)));
   }
 }

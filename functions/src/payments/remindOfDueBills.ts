@@ -1,5 +1,6 @@
 import { BILLS, isPayable } from '@/domain/bill';
 import { type Complex, COMPLEXES } from '@/domain/complex';
+import { splitIntoChunks } from '@/domain/lists';
 import { BROADCASTS } from '@/domain/notification';
 import { getDay, getLocalHour, shiftDay } from '@/domain/time';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
@@ -26,7 +27,7 @@ async function remindComplex(
   const hour = getLocalHour(now, timezone);
   if (hour < FIRST_HOUR || hour > LAST_HOUR) return;
   const dueDate = shiftDay(getDay(now, timezone), REMINDER_DAY_COUNT);
-  const getBroadcastId = (offset: number): string => `billDue_${complexId}_${dueDate}_${offset}`;
+  const getBroadcastId = (index: number): string => `billDue_${complexId}_${dueDate}_${index}`;
   if (await findRecord(dependencies, BROADCASTS, getBroadcastId(0))) return;
 
   const bills = await listRecords(
@@ -37,14 +38,11 @@ async function remindComplex(
   );
   const apartmentIds = [...new Set(bills.filter(isPayable).map((bill) => bill.apartmentId))];
   const batch = dependencies.firestore.batch();
-  for (let offset = 0; offset < apartmentIds.length; offset += APARTMENTS_PER_BROADCAST) {
+  for (const [index, chunk] of splitIntoChunks(apartmentIds, APARTMENTS_PER_BROADCAST).entries()) {
     enqueueBroadcast(
       batch,
       dependencies,
-      {
-        type: 'apartments',
-        apartmentIds: apartmentIds.slice(offset, offset + APARTMENTS_PER_BROADCAST),
-      },
+      { type: 'apartments', apartmentIds: chunk },
       {
         complexId,
         kind: 'bills',
@@ -52,7 +50,7 @@ async function remindComplex(
         params: { day: dueDate },
         link: { mode: 'resident', screen: 'Payments' },
       },
-      getBroadcastId(offset),
+      getBroadcastId(index),
     );
   }
   await batch.commit();

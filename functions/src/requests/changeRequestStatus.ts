@@ -42,7 +42,13 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
       if (!order) return null;
 
       if (toStatus === 'cancelled') {
-        notifyAssignee(transaction, dependencies, request, 'shop.notifications.cancelled', {});
+        notifyAssignee(
+          transaction,
+          dependencies,
+          request,
+          'shop.notifications.cancelledByResident',
+          {},
+        );
       }
       const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
       return applyOrderStatus(transaction, dependencies, order, {

@@ -57,7 +57,13 @@ export function applyStatusChange(
     newStatus: status,
     photos: [],
   });
-  notifyAuthor(transaction, dependencies, request, template ?? `requests.notifications.${status}`, {
-    reason: reason ?? '',
-  });
+  notifyAuthor(
+    transaction,
+    dependencies,
+    request,
+    template ?? `${request.orderId ? 'shop' : 'requests'}.notifications.${status}`,
+    {
+      reason: reason ?? '',
+    },
+  );
 }
