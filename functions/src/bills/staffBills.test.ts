@@ -7,7 +7,7 @@ import {
   withdrawBillContract,
   withdrawImportContract,
 } from '@/domain/operations/bills';
-import { getTranslate } from '@/functions/src/core/translators';
+import { createTranslator } from '@/locales/createTranslator';
 import { buildBill } from '@/test/factories/bills';
 import { createHousehold } from '@/test/factories/core';
 import { buildImportRun } from '@/test/factories/imports';
@@ -99,7 +99,7 @@ test('the activity log says who withdrew which bill and why', async () => {
   await callAsStaff(withdrawBillContract, { billId: bill.id, reason: 'paid_at_bank' });
 
   const [{ actorName, template, params }] = await server.database.listRecords(ACTIVITY_ENTRIES);
-  expect([actorName, getTranslate('en')(template, { replace: params })]).toEqual([
+  expect([actorName, createTranslator('en').t(template, { replace: params })]).toEqual([
     'Olga Petrova',
     'Withdrew the bill for December 2026: Building 2, apt 48, 6,712.16\u00A0₽. Paid at the bank',
   ]);
