@@ -71,7 +71,7 @@ export function createRequestQueueList(
   return createStaffList(complexId, ['queue', filter], selections[filter]);
 }
 
-export function createQueueCountQuery(complexId: string): QueryDefinition<number> {
+function createQueueCountQuery(complexId: string): QueryDefinition<number> {
   return {
     queryKey: [...REQUEST_COUNT_KEY, complexId],
     refetchInterval: MINUTE_MS,

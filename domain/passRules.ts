@@ -1,5 +1,5 @@
 import { getNameKeys, getNameWords } from './nameSearch';
-import { getPassStatus, type Guest, type Pass, PASS_CODE_LENGTH } from './pass';
+import { getPassStatus, type Guest, type Pass, PASS_CODE_LENGTH, type PassEntry } from './pass';
 import { cleanPlate } from './plate';
 import { DAY_MS, getDay, getDayEnd, HOUR_MS, type Instant, MINUTE_MS } from './time';
 
@@ -79,4 +79,13 @@ export function listDistinctGuests(passes: Pass[]): Pass[] {
         ({ guestName, plate }) => guestName === pass.guestName && plate === pass.plate,
       ) === index,
   );
+}
+
+export function createEntry(
+  pass: Pass,
+  fields: Pick<PassEntry, 'id' | 'guardId' | 'at'>,
+): PassEntry {
+  const { id: passId, complexId, apartmentId, address, type, guestName, plate } = pass;
+  const deleteAt = new Date(fields.at + PASS_RETENTION_MS);
+  return { ...fields, passId, complexId, apartmentId, address, type, guestName, plate, deleteAt };
 }

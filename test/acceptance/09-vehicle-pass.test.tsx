@@ -34,6 +34,6 @@ test('a vehicle pass is pending until staff approve it, then active with a QR co
   await renderApp({ phone });
   await tapControl('New pass');
   await tapControl('Passes');
-  await tapControl(/Taxi.*Active/);
+  await tapControl('Active');
   expect(await screen.findByLabelText('QR code of the pass')).toBeOnTheScreen();
 });

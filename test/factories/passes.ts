@@ -4,7 +4,7 @@ import { TEST_START_TIME } from '@/dev/services/environment';
 import type { Apartment } from '@/domain/apartment';
 import type { PassContent } from '@/domain/operations/passes';
 import { getPassId, type Pass, type PassEntry } from '@/domain/pass';
-import { getGuestSearchKeys, PASS_RETENTION_MS } from '@/domain/passRules';
+import { createEntry, getGuestSearchKeys, PASS_RETENTION_MS } from '@/domain/passRules';
 import { HOUR_MS } from '@/domain/time';
 import type { User } from '@/domain/user';
 
@@ -46,18 +46,5 @@ export function buildPass(apartment: Apartment, author: User, fields: Partial<Pa
 }
 
 export function buildPassEntry(pass: Pass, guard: User, at = pass.validFrom): PassEntry {
-  const { id: passId, complexId, apartmentId, address, type, guestName, plate } = pass;
-  return {
-    id: createRandomId(),
-    passId,
-    complexId,
-    apartmentId,
-    address,
-    type,
-    guestName,
-    plate,
-    guardId: guard.id,
-    at,
-    deleteAt: new Date(at + PASS_RETENTION_MS),
-  };
+  return createEntry(pass, { id: createRandomId(), guardId: guard.id, at });
 }

@@ -2,7 +2,7 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { checkPassContract, type PassCheck } from '@/domain/operations/passes';
 import { getPassId, type Pass, PASS_ENTRIES, PASSES } from '@/domain/pass';
-import { getVerdict, PASS_RETENTION_MS } from '@/domain/passRules';
+import { createEntry, getVerdict } from '@/domain/passRules';
 import { MINUTE_MS } from '@/domain/time';
 import { requireGuardOrStaff } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
@@ -79,22 +79,11 @@ function recordEntry(
   pass: Pass,
   guardId: string,
 ): void {
-  const { id: passId, complexId, apartmentId, address, type, guestName, plate } = pass;
   const reference = getReference(dependencies, PASS_ENTRIES);
-  const at = dependencies.clock.getTime();
-  batch.create(reference, {
-    id: reference.id,
-    passId,
-    complexId,
-    apartmentId,
-    address,
-    type,
-    guestName,
-    plate,
-    guardId,
-    at,
-    deleteAt: new Date(at + PASS_RETENTION_MS),
-  });
+  batch.create(
+    reference,
+    createEntry(pass, { id: reference.id, guardId, at: dependencies.clock.getTime() }),
+  );
   enqueueNotification(
     batch,
     dependencies,
