@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { hasReason } from '@/domain/errors';
 import { isActiveMembership } from '@/domain/membership';
@@ -8,23 +8,42 @@ import { removePushTokenContract } from '@/domain/operations/notifications';
 import type { RemoteData } from '@/domain/remoteData';
 import { useAccountStorage } from '@/lib/accountStorage';
 import type { Backend } from '@/lib/backend';
-import { type AppDependencies, useDependencies } from '@/lib/dependencies';
+import { type AppDependencies, type PushNotifications, useDependencies } from '@/lib/dependencies';
+import { SESSION_KEY } from '@/lib/queryCache';
 import type { Account } from '@/lib/session';
 
 import { callOperation } from './core/operations';
 
-/** When the server cannot be told, the token is made dead instead, and the next push removes it. */
-async function stopPushes({
+async function findPushToken(pushNotifications: PushNotifications): Promise<string | null> {
+  return (await pushNotifications.getPermission()) === 'granted'
+    ? pushNotifications.getToken()
+    : null;
+}
+
+/** When the server cannot be told, `usePushTokenInvalidation` makes the token dead instead. */
+async function removePushToken({
   backend,
   createId,
   pushNotifications,
 }: AppDependencies): Promise<void> {
-  const token =
-    (await pushNotifications.getPermission()) === 'granted' && (await pushNotifications.getToken());
+  const token = await findPushToken(pushNotifications);
   if (token)
     await callOperation(backend, removePushTokenContract, { token }, createId()).catch(
-      pushNotifications.invalidateToken,
+      () => undefined,
     );
+}
+
+/** Keeps a signed-out phone from getting the last account's pushes. As a query, it waits for a connection. */
+export function usePushTokenInvalidation(): void {
+  const { pushNotifications } = useDependencies();
+  useQuery({
+    queryKey: ['pushTokenInvalidation'],
+    async queryFn() {
+      if (await findPushToken(pushNotifications)) await pushNotifications.invalidateToken();
+      return null;
+    },
+    staleTime: Infinity,
+  });
 }
 
 /** Stops this phone's pushes, erases the account's cache and drafts, and ends the session. */
@@ -32,7 +51,7 @@ export function useSignOut(): () => Promise<void> {
   const dependencies = useDependencies();
   const storage = useAccountStorage();
   return async () => {
-    await stopPushes(dependencies).catch(dependencies.reportError);
+    await removePushToken(dependencies).catch(dependencies.reportError);
     await storage.erase();
     await signOut(dependencies.backend.auth);
   };
@@ -44,7 +63,7 @@ async function signOutIfOutdated({ auth }: Backend, sessionsValidAfter: number):
   if (token && Number(token.claims.auth_time) < sessionsValidAfter) await signOut(auth);
 }
 
-/** Ends a session that the server no longer accepts, and drops the cache of apartments that the user has left. */
+/** Ends a session that the server no longer accepts, and drops the cache of a role or an apartment that the user has lost. */
 export function useSessionUpkeep({ data: account, error }: RemoteData<Account>): void {
   const { backend, reportError } = useDependencies();
   const queryClient = useQueryClient();
@@ -56,6 +75,20 @@ export function useSessionUpkeep({ data: account, error }: RemoteData<Account>):
       reportError,
     );
   }, [backend, isRefused, reportError, sessionsValidAfter]);
+
+  const roleJson =
+    account &&
+    JSON.stringify([account.user.role, account.user.roleComplexIds, account.user.partnerId]);
+  const previousRoleJson = useRef(roleJson);
+  useEffect(() => {
+    if (previousRoleJson.current && previousRoleJson.current !== roleJson) {
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY,
+      });
+    }
+    previousRoleJson.current = roleJson;
+  }, [queryClient, roleJson]);
 
   const memberships = account?.memberships;
   useEffect(() => {

@@ -44,7 +44,7 @@ export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement 
             {content}
           </Touchable>
         ) : (
-          <View key={index} accessible style={styles.tile}>
+          <View key={index} accessible aria-label={`${value} ${label}`} style={styles.tile}>
             {content}
           </View>
         );

@@ -8,6 +8,8 @@ interface FirebaseFailure {
 
 const REASONS_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'offline',
+  'deadline-exceeded': 'unavailable',
+  'resource-exhausted': 'unavailable',
   'permission-denied': 'permissionDenied',
   'not-found': 'notFound',
   // The callable SDK reports a failed network request as `internal`, without details.

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { usePushTokenInvalidation } from '@/api/sessionLifecycle';
 import { AuthNavigator } from '@/app/navigation/AuthNavigator';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
 import { useOwnQueryClient } from '@/lib/useOwnQueryClient';
@@ -18,11 +19,18 @@ export function AuthGate(): ReactElement | null {
 function SignedOutRoot(): ReactElement {
   return (
     <QueryClientProvider client={useOwnQueryClient()}>
-      <AppFrame role="resident">
-        <NavigationRoot>
-          <AuthNavigator />
-        </NavigationRoot>
-      </AppFrame>
+      <SignedOutScreens />
     </QueryClientProvider>
+  );
+}
+
+function SignedOutScreens(): ReactElement {
+  usePushTokenInvalidation();
+  return (
+    <AppFrame role="resident">
+      <NavigationRoot>
+        <AuthNavigator />
+      </NavigationRoot>
+    </AppFrame>
   );
 }
