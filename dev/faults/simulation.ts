@@ -3,7 +3,7 @@ import type { App } from 'firebase-admin/app';
 import type { GatewayAttempt } from '@/dev/fakes/gatewayAttempt';
 import { createPaymentGatewayOnStore, type FakePaymentGateway } from '@/dev/fakes/paymentGateway';
 import { createDevServerDependencies } from '@/dev/functions/dependencies';
-import { clearFirestore } from '@/dev/services/emulators';
+import { clearFirestore } from '@/dev/services/clearFirestore';
 import { TEST_START_TIME } from '@/dev/services/environment';
 import { BILLS } from '@/domain/bill';
 import type { Instant } from '@/domain/time';
