@@ -15,8 +15,8 @@ export const payments = {
     refunded: 'Refunded',
   },
   withdrawalReasons: {
-    paid_at_bank: 'Paid at a bank',
-    carried_forward: 'Carried forward to the next bill',
+    paid_at_bank: 'Paid at the bank',
+    carried_forward: 'Carried into the next bill',
     issued_in_error: 'Issued in error',
   },
   refundReasons: {

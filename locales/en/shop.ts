@@ -54,7 +54,7 @@ export const shop = {
     preferredTime: 'Preferred time',
     anyTime: 'As soon as possible',
     comment: 'Comment (optional)',
-    commentPlaceholder: 'Entrance, floor, door code',
+    commentHint: 'Entrance, floor, door code',
     note: 'The seller sees your name, phone and address. Until the order is accepted, you can cancel it for a full refund.',
     submit: 'Order and pay {{amount, money}}',
   },

@@ -86,7 +86,7 @@ test("the sheet explains a housemate's pending attempt", async () => {
 test.each([
   ['3 days overdue', CAPITAL_REPAIR],
   ['Nothing to pay', { category: 'other', lines: [{ service: 'Overpayment', amount: -100 }] }],
-  ['Paid at a bank', { status: 'withdrawn', withdrawalReason: 'paid_at_bank' }],
+  ['Paid at the bank', { status: 'withdrawn', withdrawalReason: 'paid_at_bank' }],
 ])('the list shows "%s"', async (expectedText, fields) => {
   await database.putRecord(BILLS, buildBill(household.apartment, fields));
   await renderApp({ user: household.resident });

@@ -92,7 +92,8 @@ function CheckoutForm({ cart }: { cart: Cart }): ReactElement {
         control={form.control}
         name="comment"
         label={t('shop.checkout.comment')}
-        placeholder={t('shop.checkout.commentPlaceholder')}
+        hint={t('shop.checkout.commentHint')}
+        multiline
       />
       <Card>
         <OrderLines items={cart.items} />

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Complex } from '@/domain/complex';
+import { escapeHtml } from '@/domain/escapeHtml';
 import type { Payment } from '@/domain/payment';
 import type { Operator } from '@/lib/dependencies';
 import type { Formats } from '@/locales/formats';
@@ -12,10 +13,6 @@ interface ReceiptContent {
   payment: Payment;
   complex: Complex;
   operator: Operator;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 /** The page that the phone prints to PDF. Every value is escaped, since names come from users. */
