@@ -14,7 +14,7 @@ export const imports = {
       bills: 'A personal account and its charges, with a column or a row per service.',
     },
     formats:
-      'CSV or XLSX from your accounting software, up to 10 MB. Nothing is saved until you confirm.',
+      'CSV or XLSX from your accounting software, up to 10\u00A0MB. Nothing is saved until you confirm.',
     pick: 'Choose a file',
     templateTitle: 'No file to hand?',
     templateHint: 'The template has the right columns and your apartments filled in.',
@@ -138,6 +138,7 @@ export const imports = {
     unknownMeterKind:
       '“{{value}}” is not a meter type. Use Cold water, Hot water, Electricity, Gas or Heat',
     invalidReading: '“{{value}}” is not a reading: a number with up to three decimals',
+    tooManyMeters: 'An apartment can have up to {{limit}} meters',
     tooManyTariffs: 'Meters with three or more tariffs are not supported',
     secondTariffNotElectric: 'Only an electricity meter can have a second tariff',
     unknownAccount: 'No apartment has account {{value}}',
@@ -158,7 +159,7 @@ export const imports = {
 
 export const importsErrors = {
   importEmpty: 'The file has no rows to import',
-  importFileTooLarge: 'The file is larger than 10 MB',
+  importFileTooLarge: 'The file is larger than 10\u00A0MB',
   importUnreadable: 'This file cannot be read. Save it as XLSX or CSV (UTF-8).',
   importLegacyExcel:
     'This is an old Excel format (.xls) or a workbook with a password. Save it as XLSX without a password, or as CSV.',
@@ -166,7 +167,7 @@ export const importsErrors = {
   importTooManyRows: 'The file has more than {{limit, number}} rows. Split it into several files.',
   importTooManyColumns: 'The file has more than {{limit}} columns',
   importUnpackedTooLarge:
-    'The workbook is larger than {{megabytes}} MB unpacked. Save it as CSV or split it.',
+    'The workbook is larger than {{megabytes}}\u00A0MB unpacked. Save it as CSV or split it.',
   importManySheets: 'Several sheets of this workbook have data. Save each as a file of its own.',
   importBrokenQuotes: 'Row {{rowNumber}} has a quotation mark that is never closed',
   importNotMapped: 'Say what each column holds before importing',

@@ -18,7 +18,7 @@ export const imports = {
       bills: 'Лицевой счёт и начисления: по столбцу или по строке на услугу.',
     },
     formats:
-      'CSV или XLSX из вашей учётной программы, до 10 МБ. Без подтверждения ничего не сохранится.',
+      'CSV или XLSX из вашей учётной программы, до 10\u00A0МБ. Без подтверждения ничего не сохранится.',
     pick: 'Выбрать файл',
     templateTitle: 'Нет готового файла?',
     templateHint: 'В шаблоне уже есть нужные столбцы и ваши квартиры.',
@@ -146,6 +146,7 @@ export const imports = {
     repeatedMeter: 'В строке {{otherRowNumber}} тот же счётчик с другим показанием',
     unknownMeterKind: '«{{value}}» — неизвестный тип счётчика. Укажите ХВС, ГВС, ЭЛ, ГАЗ или ТЕПЛО',
     invalidReading: '«{{value}}» — не показание: нужно число, до трёх знаков после запятой',
+    tooManyMeters: 'В квартире может быть не больше {{limit}} счётчиков',
     tooManyTariffs: 'Счётчики с тремя и более тарифами не поддерживаются',
     secondTariffNotElectric: 'Второй тариф бывает только у электросчётчика',
     unknownAccount: 'Нет квартиры с лицевым счётом {{value}}',
@@ -165,7 +166,7 @@ export const imports = {
 
 export const importsErrors = {
   importEmpty: 'В файле нет строк для загрузки',
-  importFileTooLarge: 'Файл больше 10 МБ',
+  importFileTooLarge: 'Файл больше 10\u00A0МБ',
   importUnreadable: 'Не удалось прочитать файл. Сохраните его как XLSX или CSV (UTF-8).',
   importLegacyExcel:
     'Это старый формат Excel (.xls) или книга с паролем. Сохраните её как XLSX без пароля или как CSV.',
@@ -173,7 +174,7 @@ export const importsErrors = {
   importTooManyRows: 'В файле больше {{limit, number}} строк. Разделите его на несколько.',
   importTooManyColumns: 'В файле больше {{limit}} столбцов',
   importUnpackedTooLarge:
-    'В распакованном виде книга больше {{megabytes}} МБ. Сохраните её как CSV или разделите.',
+    'В распакованном виде книга больше {{megabytes}}\u00A0МБ. Сохраните её как CSV или разделите.',
   importManySheets: 'Данные есть на нескольких листах книги. Сохраните каждый отдельным файлом.',
   importBrokenQuotes: 'В строке {{rowNumber}} не закрыта кавычка',
   importNotMapped: 'Перед загрузкой укажите, что находится в каждом столбце',

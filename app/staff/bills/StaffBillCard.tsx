@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { ApartmentMatch } from '@/api/apartments';
 import { useWithdrawBill } from '@/api/staffBills';
@@ -10,6 +11,7 @@ import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
+import { Column } from '@/components/Stack';
 import type { Bill } from '@/domain/bill';
 import { isOpenBill } from '@/domain/billIssuing';
 
@@ -54,7 +56,13 @@ export function StaffBillCard({
         }
       >
         <BillHeading bill={bill} />
-        {isExpanded && <BillLines lines={bill.lines} />}
+        {isExpanded && (
+          <Animated.View entering={FadeIn}>
+            <Column>
+              <BillLines lines={bill.lines} />
+            </Column>
+          </Animated.View>
+        )}
         <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(bill.total)} />
       </Card>
       {isWithdrawing && (

@@ -94,7 +94,7 @@ function ImportRunCard({ run, onWithdraw }: { run: ImportRun; onWithdraw(): void
       <ListRow
         icon="file-table-outline"
         title={run.period ? formatPeriod(run.period) : run.fileName}
-        subtitle={`${run.fileName} · ${formatDate(run.startedAt)}`}
+        subtitle={`${run.fileName}\n${formatDate(run.startedAt)}`}
         trailing={
           <StatusChip
             tone={STATUS_TONES[run.status]}

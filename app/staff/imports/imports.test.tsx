@@ -28,6 +28,7 @@ test('a file without a header is mapped by hand, and its month is picked in the 
   await tapControl(/Column A/);
   await tapControl(/Personal account/, 'radio');
   await tapControl(/Column B/);
+  await screen.findByRole('heading', { name: 'Column B' });
   await tapControl(/Total/, 'radio');
   await tapControl('Continue');
   await tapControl('Month: December 2026');

@@ -15,6 +15,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'apartments-page-states',
+    user: 'staff',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('apartments-bills', async () => {
+        await tapControl(t('common.tabs.apartments'));
+        await tapControl(t('common.building', { building: '3' }));
+        await tapControl(t('common.apartmentAddress', { building: '3', number: '24' }));
+      }),
+  },
+  {
     name: 'apartments-page',
     user: 'staff',
     async runSteps({ t, tapControl, typeText, waitForText, captureScreen }) {

@@ -65,11 +65,12 @@ export const scenarios: Scenario[] = [
       const { t, tapControl, captureScreen } = driver;
       await openSection(driver, 'exports');
       await captureScreen('complex-reports');
-      await tapControl(t('reports.votes.title'));
-      await captureScreen('complex-vote-reports');
-      await tapControl(t('common.back'));
       await tapControl(t('bills.form.period'));
       await captureScreen('complex-month-picker');
+      await driver.captureStates('complex-vote-reports', async () => {
+        await openSection(driver, 'exports');
+        await tapControl(t('reports.votes.title'));
+      });
     },
   },
 ];

@@ -81,10 +81,12 @@ describe('bill columns', () => {
     expect(records[0].lines).toContainEqual({ service: 'Шлагбаум', amount: 3000 });
   });
 
-  test('an unfamiliar column of numbers without a total is left to staff', async () => {
-    expect(await listErrors('bills', ['Л/С;Шлагбаум;Отопление', '7;30;100'])).toEqual([
-      [null, 'unknownColumn'],
-    ]);
+  test.each([
+    ['an unfamiliar column of amounts', 'Л/С;Шлагбаум;Отопление', '7;30;100'],
+    ['an unfamiliar column of ambiguous numbers', 'Л/С;Шлагбаум;Отопление', '7;1,234;100'],
+    ['a charge column beside a service column', 'Л/С;Услуга;Сумма;Перерасчёт', '7;Вода;100;-5'],
+  ])('%s without a total is left to staff', async (_name, header, row) => {
+    expect(await listErrors('bills', [header, row])).toEqual([[null, 'unknownColumn']]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { APARTMENTS } from '@/domain/apartment';
 import { BILLS } from '@/domain/bill';
 import { MEMBERSHIPS } from '@/domain/membership';
-import { METERS } from '@/domain/meter';
+import { MAXIMUM_METER_COUNT, METERS } from '@/domain/meter';
 import {
   getImportTemplateContract,
   previewImportContract,
@@ -90,6 +90,23 @@ describe('meters', () => {
       created: 0,
       unchanged: 1,
     });
+  });
+
+  test('a meter past the limit of an apartment is a row error', async () => {
+    const rows = Array.from(
+      { length: MAXIMUM_METER_COUNT + 1 },
+      (_, index) => `0020048;ХВС;${index};0`,
+    );
+
+    const { summary } = await importFile(
+      'meters',
+      buildTextFile(['Л/С;Тип;Номер счётчика;Показание', ...rows]),
+      previewImportContract,
+    );
+
+    expect(summary.errors).toMatchObject([
+      { rowNumber: MAXIMUM_METER_COUNT + 2, reason: 'tooManyMeters' },
+    ]);
   });
 
   test('an opening reading is corrected in place', async () => {

@@ -1,35 +1,48 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { type Bill, BILLS, getBillId } from '@/domain/bill';
 import { getDefaultDueDate, getIssueOutcome } from '@/domain/billIssuing';
+import { splitIntoChunks } from '@/domain/lists';
 import { formatMoney } from '@/domain/money';
-import type { Period } from '@/domain/time';
 import { listApartments } from '@/functions/src/apartments/apartmentRecords';
 import { buildIssuedBill } from '@/functions/src/bills/issueBill';
-import { getCollection, getReference } from '@/functions/src/core/records';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { getReference } from '@/functions/src/core/records';
 
 import { parseBills } from './parsing/parseBills';
 import { type ImportContext, type ImportPlan, matchAccounts, type PlannedRecord } from './plan';
 
+const BILLS_PER_READ = 1000;
+
+/** Only the file's own bills, so the reads grow with the file and not with the complex's history. */
 async function readStoredBills(
-  { dependencies, complex }: ImportContext,
-  periods: Set<Period>,
-): Promise<Map<string, QueryDocumentSnapshot<Bill>>> {
-  const complexBills = getCollection(dependencies, BILLS).where('complexId', '==', complex.id);
-  const snapshots = await Promise.all(
-    [...periods].map((period) => complexBills.where('period', '==', period).get()),
+  dependencies: ServerDependencies,
+  billIds: string[],
+): Promise<Map<string, DocumentSnapshot<Bill>>> {
+  const pages = await Promise.all(
+    splitIntoChunks(billIds, BILLS_PER_READ).map((ids) =>
+      dependencies.firestore.getAll(...ids.map((id) => getReference(dependencies, BILLS, id))),
+    ),
   );
-  return new Map(snapshots.flatMap(({ docs }) => docs.map((document) => [document.id, document])));
+  const snapshots = pages.flat().filter(({ exists }) => exists) as DocumentSnapshot<Bill>[];
+  return new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
 }
 
 export async function planBills(context: ImportContext): Promise<ImportPlan> {
   const { dependencies, user, complex, input, importId, table } = context;
   const parsed = parseBills(table);
-  const [apartments, storedBills] = await Promise.all([
-    listApartments(dependencies, complex.id),
-    readStoredBills(context, new Set(parsed.records.map(({ period }) => period ?? input.period))),
-  ]);
+  const apartments = await listApartments(dependencies, complex.id);
   const { matches, errors } = matchAccounts(parsed.records, apartments, table.columns);
+  const storedBills = await readStoredBills(
+    dependencies,
+    matches.map(({ row, apartment }) =>
+      getBillId({
+        apartmentId: apartment.id,
+        period: row.period ?? input.period,
+        category: row.category,
+      }),
+    ),
+  );
   const now = dependencies.clock.getTime();
 
   const records = matches.map(({ row, apartment }): PlannedRecord => {

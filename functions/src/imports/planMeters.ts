@@ -1,4 +1,5 @@
-import { buildMeterRecords, METERS } from '@/domain/meter';
+import { groupItems } from '@/domain/lists';
+import { buildMeterRecords, MAXIMUM_METER_COUNT, type Meter, METERS } from '@/domain/meter';
 import { formatReading, READINGS } from '@/domain/reading';
 import { listApartments } from '@/functions/src/apartments/apartmentRecords';
 import { createStableId } from '@/functions/src/core/createStableId';
@@ -15,6 +16,14 @@ import {
 
 /** A meter and its opening reading. */
 const DOCUMENTS_PER_METER = 2;
+
+/** The new meters that would take their apartment past MAXIMUM_METER_COUNT. */
+function listRecordsOverLimit(records: PlannedRecord[], activeMeters: Meter[]): PlannedRecord[] {
+  const newRecords = records.filter(({ outcome }) => outcome === 'created');
+  return groupItems([...activeMeters, ...newRecords], ({ apartmentId }) => apartmentId)
+    .flatMap((meters) => meters.slice(MAXIMUM_METER_COUNT))
+    .filter((meter) => 'outcome' in meter);
+}
 
 /** An opening reading can be corrected until the meter has a monthly reading or is replaced. */
 export async function planMeters({
@@ -79,5 +88,9 @@ export async function planMeters({
     };
     return [{ ...source, outcome: 'changed', difference, write }];
   });
-  return { records, errors: [...parsed.errors, ...errors] };
+  const activeMeters = docs.map((document) => document.data()).filter(({ isActive }) => isActive);
+  const limitErrors = listRecordsOverLimit(records, activeMeters).map((record) =>
+    createAccountError(table.columns, record, 'tooManyMeters', { limit: MAXIMUM_METER_COUNT }),
+  );
+  return { records, errors: [...parsed.errors, ...errors, ...limitErrors] };
 }

@@ -19,6 +19,8 @@ export const FIRST_ROW_COUNT = 100;
 /** A spreadsheet keeps 15 digits; the rest of a formula's result is floating-point noise. */
 export const SIGNIFICANT_DIGIT_COUNT = 15;
 const NOISE_DECIMAL_PLACE = 9;
+/** Longer than any valid value, so a cut value still fails its check. It bounds the time of every pattern. */
+const MAXIMUM_TEXT_LENGTH = 300;
 
 export function isNumberCell(cell: Cell): cell is NumberCell {
   return typeof cell === 'object' && 'format' in cell;
@@ -31,6 +33,7 @@ export function getCellText(cell: Cell = ''): string {
       .replace(/[\p{Cf}\0]/gu, '')
       .replace(/\s+/g, ' ')
       .trim()
+      .slice(0, MAXIMUM_TEXT_LENGTH)
       .replace(/^="(.*)"$/, '$1')
       .normalize('NFC');
   }

@@ -16,7 +16,7 @@ export function detectRoles(
   });
   if (kind !== 'bills') return roles;
   if (roles.includes('service'))
-    return replaceRole(replaceRole(roles, 'unknown', 'ignored'), 'charge', 'ignored');
+    return replaceRole(replaceRole(roles, 'unknown', 'ignored'), 'charge', 'unknown');
   return resolveUnknownColumns(selectTotalColumn(roles), sampleRows);
 }
 
@@ -24,11 +24,15 @@ function replaceRole(roles: ColumnRole[], oldRole: ColumnRole, newRole: ColumnRo
   return roles.map((role) => (role === oldRole ? newRole : role));
 }
 
+function isNumeric(cell: Cell): boolean {
+  return parseAmountCell(cell) !== null || /^-?\d+[.,]\d+$/.test(getCellText(cell));
+}
+
 function isTextColumn(rows: Cell[][], index: number): boolean {
   const cells = rows
     .map((row) => row[index] ?? '')
     .filter((cell) => /[^-–—]/.test(getCellText(cell)));
-  return cells.length > 0 && cells.every((cell) => parseAmountCell(cell) === null);
+  return cells.length > 0 && !cells.some(isNumeric);
 }
 
 /** Without a service column, "Amount" is the total, or a subtotal beside it. Two totals are left to staff. */

@@ -63,11 +63,9 @@ interface Header {
   score: number;
 }
 
-const MAXIMUM_HEADER_LENGTH = 300;
-
 function findHeader(kind: ImportKind, rows: Cell[][]): Header | undefined {
   const candidates = rows.flatMap((cells, rowIndex) => {
-    const texts = cells.map((cell) => getCellText(cell).slice(0, MAXIMUM_HEADER_LENGTH));
+    const texts = cells.map(getCellText);
     while (texts.at(-1) === '') texts.pop();
     const roles = texts.map((text) => getHeaderRole(kind, text));
     const score = roles.filter((role) => role !== 'ignored' && role !== 'unknown').length;
