@@ -1,3 +1,5 @@
+import { Filter } from 'firebase-admin/firestore';
+
 import { APARTMENTS } from '@/domain/apartment';
 import { AppError } from '@/domain/errors';
 import { saveApartmentContract } from '@/domain/operations/apartments';
@@ -19,20 +21,23 @@ export const saveApartment = defineOperation(saveApartmentContract, {
     commitTransaction(dependencies, caller, async (transaction) => {
       const reference = getReference(dependencies, APARTMENTS, apartmentId ?? undefined);
       const apartment = buildApartmentRecord(reference.id, complexId, details);
-      async function isKeyTaken(field: 'addressKey' | 'accountKey'): Promise<boolean> {
-        const query = queryApartments(dependencies, complexId).where(field, '==', apartment[field]);
-        return (await listRecords(query, transaction)).some(({ id }) => id !== apartment.id);
-      }
-      const [isAddressTaken, isAccountTaken, copies] = await Promise.all([
-        isKeyTaken('addressKey'),
-        isKeyTaken('accountKey'),
+      const { addressKey, accountKey } = apartment;
+      const sameKeyQuery = queryApartments(dependencies, complexId).where(
+        Filter.or(
+          Filter.where('addressKey', '==', addressKey),
+          Filter.where('accountKey', '==', accountKey),
+        ),
+      );
+      const [matches, copies] = await Promise.all([
+        listRecords(sameKeyQuery, transaction),
         listAddressCopies(dependencies, apartmentId ? [apartmentId] : [], transaction),
         apartmentId &&
           getComplexRecord(dependencies, APARTMENTS, { id: apartmentId, complexId }, transaction),
       ]);
-      if (isAddressTaken)
+      const others = matches.filter(({ id }) => id !== apartment.id);
+      if (others.some((other) => other.addressKey === addressKey))
         throw new AppError('apartmentExists', 'Another apartment has this addressKey.');
-      if (isAccountTaken)
+      if (others.length > 0)
         throw new AppError('accountNumberTaken', 'Another apartment has this accountKey.');
 
       transaction.set(reference, apartment);
