@@ -9,7 +9,7 @@ import {
   type PassCheck,
 } from '@/domain/operations/passes';
 import { PASS_ENTRIES, type PassEntry } from '@/domain/pass';
-import { type GuardPass, parsePassCode } from '@/domain/passRules';
+import { type ExpectedGuest, parsePassCode } from '@/domain/passRules';
 import type { RemoteList } from '@/domain/remoteData';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
@@ -23,7 +23,7 @@ const EXPECTED_GUESTS_KEY = [PASSES_KEY, 'expected'];
 export function createExpectedGuestsQuery(
   complexId: string,
   searchText: string,
-): PagedQuery<GuardPass> {
+): PagedQuery<ExpectedGuest> {
   return {
     queryKey: [...EXPECTED_GUESTS_KEY, complexId, searchText],
     fetchPage: (backend, cursor) =>
@@ -44,7 +44,7 @@ export function createEntryLogList(complexId: string): ListDefinition<PassEntry>
   };
 }
 
-export function useExpectedGuests(searchText: string): RemoteList<GuardPass> {
+export function useExpectedGuests(searchText: string): RemoteList<ExpectedGuest> {
   return usePagedList(createExpectedGuestsQuery(useComplex().id, searchText));
 }
 
@@ -80,7 +80,7 @@ export function usePassChecker(): PassChecker {
       const code = parsePassCode(text);
       return code
         ? callOperation(backend, checkPassContract, { complexId, code }, idempotencyKey)
-        : { verdict: 'unknown', pass: null };
+        : { verdict: 'unknown', usedAt: null, pass: null };
     },
     onSuccess: () =>
       void queryClient.invalidateQueries({ queryKey: EXPECTED_GUESTS_KEY, refetchType: 'none' }),

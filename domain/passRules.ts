@@ -8,14 +8,16 @@ export const MAXIMUM_PASS_DURATION_MS = 30 * DAY_MS;
 export const PASS_RETENTION_MS = 180 * DAY_MS;
 
 const MINIMUM_DEFAULT_DURATION_MS = 2 * HOUR_MS;
+const MINIMUM_SEARCH_LENGTH = 2;
 const START_STEP_MS = 5 * MINUTE_MS;
 
 export type Verdict =
   'valid' | 'used' | 'expired' | 'notYetValid' | 'pending' | 'revoked' | 'unknown';
 
 /** A pass as a guard sees it: without its author. */
-export type GuardPass = Guest &
-  Pick<Pass, 'id' | 'code' | 'validFrom' | 'validTo' | 'multiUse' | 'status' | 'usedAt'>;
+export type GuardPass = Guest & Pick<Pass, 'id' | 'code' | 'validFrom' | 'validTo' | 'multiUse'>;
+
+export type ExpectedGuest = GuardPass & Pick<Pass, 'status'>;
 
 export function getVerdict(
   pass: Pick<Pass, 'status' | 'validFrom' | 'validTo'>,
@@ -62,13 +64,16 @@ export function getGuestSearchKeys({
       .slice(start)
       .map((__, length) => characters.slice(start, start + length + 1).join('')),
   );
-  return [...new Set([...getNameKeys(guestName), ...plateParts])];
+  // A name is spelled like a plate, so that one term can match either.
+  const keys = new Set([...getNameKeys(guestName).map(cleanPlate), ...plateParts]);
+  return [...keys].filter((key) => key.length >= MINIMUM_SEARCH_LENGTH);
 }
 
-/** The keys that `text` may stand for: a part of a plate, or its longest word as a name. */
-export function getGuestSearchTerms(text: string): string[] {
-  const words = getNameWords(text).sort((left, right) => right.length - left.length);
-  return [...new Set([cleanPlate(text), ...(/\d/.test(text) ? [] : words.slice(0, 1))])];
+/** The one key to look up for `text`: a part of a plate, or the longest word of a name. Null when it is too short to search. */
+export function getGuestSearchTerm(text: string): string | null {
+  const [longestWord] = getNameWords(text).sort((left, right) => right.length - left.length);
+  const term = cleanPlate(/\d/.test(text) ? text : (longestWord ?? text));
+  return term.length < MINIMUM_SEARCH_LENGTH ? null : term;
 }
 
 /** The guests of `passes`, each once, in their order. */

@@ -84,7 +84,6 @@ function GuestList({
           {getVerdict(pass, now) === 'valid' && (
             <Button
               isCompact
-              variant="tonal"
               label={t('passes.expected.admit')}
               onPress={() => onAdmit(pass.code)}
             />

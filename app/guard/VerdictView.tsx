@@ -65,7 +65,7 @@ export function VerdictView({
   );
 }
 
-function CheckResult({ verdict, pass }: PassCheck): ReactElement {
+function CheckResult({ verdict, usedAt, pass }: PassCheck): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime } = useFormats();
@@ -73,7 +73,7 @@ function CheckResult({ verdict, pass }: PassCheck): ReactElement {
   function explainVerdict(): string {
     if (verdict === 'valid')
       return t(pass?.multiUse ? 'passes.check.entryRecorded' : 'passes.check.markedUsed');
-    const instant = verdict === 'notYetValid' ? pass?.validFrom : (pass?.usedAt ?? pass?.validTo);
+    const instant = verdict === 'notYetValid' ? pass?.validFrom : (usedAt ?? pass?.validTo);
     return t(`passes.check.explanations.${verdict}`, { time: instant && formatDateTime(instant) });
   }
 

@@ -2,6 +2,7 @@ import Joi from 'joi';
 
 import { type Pass, PASS_TYPES } from '@/domain/pass';
 import {
+  type ExpectedGuest,
   type GuardPass,
   MAXIMUM_PASS_DURATION_MS,
   parsePassCode,
@@ -68,7 +69,9 @@ export const passCodeSchema = createParsedSchema(parsePassCode, 'passCodeInvalid
 
 export interface PassCheck {
   verdict: Verdict;
-  /** As it was before the check. Null for an unknown code. */
+  /** When an earlier check used the pass. */
+  usedAt: Instant | null;
+  /** Null for an unknown code. */
   pass: GuardPass | null;
 }
 
@@ -84,7 +87,7 @@ export type GuestCursor = [Instant, Instant, string];
 
 export const listExpectedGuestsContract = defineQuery<
   { complexId: string; searchText: string; cursor: GuestCursor | null },
-  { items: GuardPass[]; nextCursor: GuestCursor | null }
+  { items: ExpectedGuest[]; nextCursor: GuestCursor | null }
 >(
   'listExpectedGuests',
   Joi.object({

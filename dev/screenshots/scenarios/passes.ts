@@ -2,8 +2,8 @@ import type { Driver, Scenario } from '@/dev/screenshots/types';
 import { SEED_PASS_CODES } from '@/dev/seed/features/passes';
 
 async function openPasses({ t, tapControl }: Driver): Promise<void> {
-  await tapControl(new RegExp(`^${t('home.newPass')}$`));
-  await tapControl(t('passes.title'));
+  await tapControl(new RegExp(`^${t('common.tabs.services')}$`));
+  await tapControl(t('shop.passes'));
 }
 
 async function checkCode({ t, tapControl, typeText }: Driver, code: string): Promise<void> {

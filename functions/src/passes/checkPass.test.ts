@@ -2,6 +2,7 @@ import { NOTIFICATIONS } from '@/domain/notification';
 import { checkPassContract, listExpectedGuestsContract } from '@/domain/operations/passes';
 import { PASS_ENTRIES, PASSES } from '@/domain/pass';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { OPERATION_RESULTS } from '@/functions/src/core/commit';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
 import { buildPass, PASS_CONTENT } from '@/test/factories/passes';
 import { createTestServer } from '@/test/support/server';
@@ -61,7 +62,7 @@ test('a second scan of a single-use pass says when it was used', async () => {
   await checkPass(pass);
   server.clock.time += MINUTE_MS;
 
-  expect(await checkPass(pass)).toMatchObject({ verdict: 'used', pass: { usedAt } });
+  expect(await checkPass(pass)).toMatchObject({ verdict: 'used', usedAt });
 });
 
 test('each scan of a multi-use pass is an entry', async () => {
@@ -89,6 +90,23 @@ test('a retried scan repeats its verdict', async () => {
   expect(await getVerdict(pass, 'scan')).toBe('valid');
 });
 
+test("the result that is stored for a retry holds no guest's name", async () => {
+  await checkPass(await createPass());
+
+  expect(await server.database.listRecords(OPERATION_RESULTS)).toMatchObject([
+    { outputJson: expect.not.stringContaining('Maria') },
+  ]);
+});
+
+test('a key that is reused with another code reveals no pass', async () => {
+  await checkPass({ code: '00000000' }, 'scan');
+
+  expect(await checkPass(await createPass(), 'scan')).toMatchObject({
+    verdict: 'unknown',
+    pass: null,
+  });
+});
+
 test('the resident is told when the guest enters', async () => {
   await checkPass(await createPass());
 
@@ -108,7 +126,7 @@ test("another complex's pass is unknown", async () => {
   const { apartment, resident } = await createHousehold(server.database);
   const pass = await server.database.putRecord(PASSES, buildPass(apartment, resident));
 
-  expect(await checkPass(pass)).toEqual({ verdict: 'unknown', pass: null });
+  expect(await checkPass(pass)).toEqual({ verdict: 'unknown', usedAt: null, pass: null });
 });
 
 test("a guard does not learn the pass's author", async () => {

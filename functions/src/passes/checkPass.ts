@@ -20,6 +20,9 @@ import { enqueueNotification } from '@/functions/src/notifications/enqueue';
 import { convertToGuardPass } from './guardPass';
 import { createPassMessage } from './messages';
 
+/** What is kept for a retry: no guest's name or plate. */
+type StoredCheck = Omit<PassCheck, 'pass'> & { checkedPassId: string | null };
+
 /** Only unknown codes count, so a busy gate never reaches it. Once it is reached, every code is refused. */
 const GUESS_LIMIT = { maximumCount: 20, windowMs: 10 * MINUTE_MS };
 
@@ -30,47 +33,52 @@ const GUESS_LIMIT = { maximumCount: 20, windowMs: 10 * MINUTE_MS };
 export const checkPass = defineOperation(checkPassContract, {
   access: requireGuardOrStaff,
   handle(dependencies, caller, { complexId, code }) {
-    const runCheck = (): Promise<PassCheck> =>
-      commitBatch(dependencies, caller, (batch) =>
-        applyCheck(batch, dependencies, caller, getPassId(complexId, code)),
-      );
-    return runCheck().catch((error: unknown) =>
-      isPreconditionError(error) ? runCheck() : Promise.reject(error),
+    const passId = getPassId(complexId, code);
+    return runCheck(dependencies, caller, passId).catch((error: unknown) =>
+      isPreconditionError(error) ? runCheck(dependencies, caller, passId) : Promise.reject(error),
     );
   },
 });
 
-async function applyCheck(
-  batch: WriteBatch,
+async function runCheck(
   dependencies: ServerDependencies,
-  { user }: Caller,
+  caller: Caller,
   passId: string,
 ): Promise<PassCheck> {
-  const counterId = `passGuess_${user.id}`;
+  const counterId = `passGuess_${caller.user.id}`;
   const [snapshot, guesses] = await Promise.all([
     getReference(dependencies, PASSES, passId).get(),
     findRecord(dependencies, RATE_LIMIT_COUNTERS, counterId),
   ]);
-  const now = dependencies.clock.getTime();
-  if (guesses && guesses.windowEndsAt > now && guesses.count >= GUESS_LIMIT.maximumCount) {
-    throw createRateLimitError(counterId, guesses.windowEndsAt - now);
-  }
   const pass = snapshot.data();
-  if (!pass) {
-    await consumeRateLimit(dependencies, counterId, GUESS_LIMIT);
-    return { verdict: 'unknown', pass: null };
-  }
-  const verdict = getVerdict(pass, now);
-  if (verdict === 'valid') {
-    if (!pass.multiUse)
-      batch.update(
-        snapshot.ref,
-        { status: 'used', usedAt: now },
-        { lastUpdateTime: snapshot.updateTime },
-      );
-    recordEntry(batch, dependencies, pass, user.id);
-  }
-  return { verdict, pass: convertToGuardPass(pass) };
+
+  const { checkedPassId, ...outcome } = await commitBatch(
+    dependencies,
+    caller,
+    async (batch): Promise<StoredCheck> => {
+      const now = dependencies.clock.getTime();
+      if (guesses && guesses.windowEndsAt > now && guesses.count >= GUESS_LIMIT.maximumCount) {
+        throw createRateLimitError(counterId, guesses.windowEndsAt - now);
+      }
+      if (!pass) {
+        await consumeRateLimit(dependencies, counterId, GUESS_LIMIT);
+        return { checkedPassId: null, verdict: 'unknown', usedAt: null };
+      }
+      const verdict = getVerdict(pass, now);
+      if (verdict === 'valid') {
+        if (!pass.multiUse)
+          batch.update(
+            snapshot.ref,
+            { status: 'used', usedAt: now },
+            { lastUpdateTime: snapshot.updateTime },
+          );
+        recordEntry(batch, dependencies, pass, caller.user.id);
+      }
+      return { checkedPassId: passId, verdict, usedAt: pass.usedAt };
+    },
+  );
+  // A key that is reused with another code gets no pass, or it could guess past GUESS_LIMIT.
+  return { ...outcome, pass: pass?.id === checkedPassId ? convertToGuardPass(pass) : null };
 }
 
 function recordEntry(

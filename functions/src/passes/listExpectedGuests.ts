@@ -7,7 +7,7 @@ import {
   listExpectedGuestsContract,
 } from '@/domain/operations/passes';
 import { PASSES } from '@/domain/pass';
-import { getGuestSearchTerms } from '@/domain/passRules';
+import { getGuestSearchTerm } from '@/domain/passRules';
 import { getDay, getDayEnd } from '@/domain/time';
 import { requireGuardOrStaff } from '@/functions/src/core/access';
 import { defineOperation } from '@/functions/src/core/operation';
@@ -26,8 +26,8 @@ export const listExpectedGuests = defineOperation(listExpectedGuestsContract, {
       .where('status', 'in', ['active', 'pending'])
       .where('validTo', '>=', now)
       .where('validFrom', '<=', getDayEnd(getDay(now, timezone), timezone));
-    if (searchText)
-      query = query.where('searchKeys', 'array-contains-any', getGuestSearchTerms(searchText));
+    const searchTerm = getGuestSearchTerm(searchText);
+    if (searchTerm) query = query.where('searchKeys', 'array-contains', searchTerm);
     query = query.orderBy('validTo').orderBy('validFrom').orderBy(FieldPath.documentId());
     if (cursor) query = query.startAfter(...cursor);
 
@@ -36,6 +36,9 @@ export const listExpectedGuests = defineOperation(listExpectedGuestsContract, {
     const nextCursor: GuestCursor | null = lastPass
       ? [lastPass.validTo, lastPass.validFrom, lastPass.id]
       : null;
-    return { items: passes.map(convertToGuardPass), nextCursor };
+    return {
+      items: passes.map((pass) => ({ ...convertToGuardPass(pass), status: pass.status })),
+      nextCursor,
+    };
   },
 });

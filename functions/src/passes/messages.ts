@@ -9,7 +9,9 @@ export function createPassMessage(pass: Pass, template: NotificationTemplate): N
     complexId,
     kind: 'passes',
     template,
+    // Account deletion finds the staff's copies by `passId`.
     params: {
+      passId,
       address,
       guest: plate ? `${guestName}, ${formatPlate(plate)}` : guestName,
       reason: rejectionReason ?? '',
