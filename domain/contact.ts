@@ -24,9 +24,13 @@ export function isEmail(contact: string): boolean {
   return contact.includes('@');
 }
 
-/** Groups the digits of a phone number; any other text is returned unchanged. */
+/** Groups the digits of a phone number with no-break spaces; any other text is returned unchanged. */
 export function formatContact(contact: string): string {
-  return parsePhoneNumberFromString(contact, { extract: false })?.formatInternational() ?? contact;
+  return (
+    parsePhoneNumberFromString(contact, { extract: false })
+      ?.formatInternational()
+      .replaceAll(' ', '\u00A0') ?? contact
+  );
 }
 
 export const contactSchema = createParsedSchema(normalizeContact, 'invalidContact');

@@ -53,9 +53,7 @@ export function CodeEntry<Values extends FieldValues>({
           size={72}
           isRound
         />
-        <Text isCentered>
-          {t('accounts.code.sentTo', { contact: formatContact(contact).replaceAll(' ', '\u00A0') })}
-        </Text>
+        <Text isCentered>{t('accounts.code.sentTo', { contact: formatContact(contact) })}</Text>
       </Column>
       <FieldFrame label={t('accounts.code.label')} error={fieldState.error?.message}>
         <TextInput

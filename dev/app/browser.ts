@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, initializeAuth, signInWithCustomToken } from 'firebase/auth';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 import { ROUTE_NAMES } from '@/dev/app/routeNames';
 import type { Language } from '@/domain/language';
@@ -16,6 +16,7 @@ export interface PreviewSettings {
   language: Language;
   clockOffsetMs: number;
   portOffset: number;
+  fontScale: number;
   userId: string | null;
   networkState: NetworkState;
 }
@@ -81,6 +82,11 @@ export function createDevDependencies(): AppDependencies {
 
   // The bottom sheet calls this method, which react-native-web has only under its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // A browser always reports a font scale of 1, and layouts that make room for large text read it.
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) =>
+    Object.assign(getDimensions(name), { fontScale: settings?.fontScale ?? 1 });
 
   let networkState = settings?.networkState ?? 'online';
   window.preview = {

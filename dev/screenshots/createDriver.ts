@@ -64,6 +64,7 @@ export async function runScenario(
       language: variant.language,
       clockOffsetMs: readClockOffset(),
       portOffset: Number(process.env.KALITKA_PORT_OFFSET ?? 0),
+      fontScale: variant.fontScale,
       userId: scenario.user,
       networkState,
     };

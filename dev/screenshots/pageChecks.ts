@@ -4,16 +4,19 @@
 export function scaleTexts(fontScale: number): void {
   interface Fiber {
     memoizedProps?: { maxFontSizeMultiplier?: number };
+    stateNode: unknown;
     return: Fiber | null;
+  }
+  function findMaximumScale(fiber: Fiber | null): number | undefined {
+    if (!fiber || fiber.stateNode instanceof Element) return undefined;
+    return fiber.memoizedProps?.maxFontSizeMultiplier ?? findMaximumScale(fiber.return);
   }
   for (const element of document.querySelectorAll<HTMLElement>(
     'div[dir]:not([data-scaled]), input:not([data-scaled]), textarea:not([data-scaled])',
   )) {
     const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
       Fiber | undefined;
-    const maximumScale = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return]
-      .map((owner) => owner?.memoizedProps?.maxFontSizeMultiplier)
-      .find(Boolean);
+    const maximumScale = findMaximumScale(fiber?.return ?? null);
     if (!maximumScale) continue;
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = Math.min(fontScale, maximumScale);

@@ -1,8 +1,8 @@
 export const home = {
-  unreadAlerts_one: 'Важное объявление',
-  unreadAlerts_few: 'Важных объявления',
-  unreadAlerts_many: 'Важных объявлений',
-  unreadAlerts_other: 'Важных объявления',
+  unreadAlerts_one: 'Важная новость',
+  unreadAlerts_few: 'Важные новости',
+  unreadAlerts_many: 'Важных новостей',
+  unreadAlerts_other: 'Важных новости',
   openRequests_one: 'Открытая заявка',
   openRequests_few: 'Открытые заявки',
   openRequests_many: 'Открытых заявок',
