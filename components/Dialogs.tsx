@@ -112,8 +112,13 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-const useStyles = createStyles(() => ({
-  dialog: { borderRadius: radius.sheet, marginHorizontal: spacing.large },
+const useStyles = createStyles((palette) => ({
+  dialog: {
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: radius.sheet,
+    marginHorizontal: spacing.large,
+  },
   dialogContent: { padding: 20, paddingTop: 0 },
   dialogMessage: { marginBottom: spacing.small },
   toastWrapper: { bottom: TOAST_BOTTOM_OFFSET, paddingHorizontal: spacing.small },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Tone } from '@/styles/palette';
-import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import type { IconName } from './Icon';
@@ -20,6 +20,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
 }
 
+const MINIMUM_TITLE_WIDTH = 136;
+
 /** The head of a card: icon tile, title, subtitle and a trailing chip. */
 export function ListRow({
   title,
@@ -29,12 +31,15 @@ export function ListRow({
   leading,
   trailing,
 }: ListRowProps): ReactElement {
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Row isExpanded isWrapping gap={spacing.small}>
-        <Column gap={2} style={styles.texts}>
+        <Column
+          gap={2}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}
+        >
           <Text variant="title">{title}</Text>
           {subtitle ? (
             <Text variant="caption" isSecondary>
@@ -47,5 +52,3 @@ export function ListRow({
     </Row>
   );
 }
-
-const useStyles = createStyles(() => ({ texts: { flexGrow: 1, flexShrink: 1, flexBasis: 136 } }));

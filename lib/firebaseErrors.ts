@@ -8,6 +8,7 @@ interface FirebaseFailure {
 
 const REASONS_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'offline',
+  aborted: 'unavailable',
   'deadline-exceeded': 'unavailable',
   'resource-exhausted': 'unavailable',
   'permission-denied': 'permissionDenied',

@@ -32,7 +32,7 @@ const FIXED_COLORS = {
   onBand: '#FFFFFF',
   bandTile: '#00000026',
   badge: '#C62828',
-  scrim: '#000000',
+  scrim: '#00000099',
   shadow: '#10182829',
   transparent: '#00000000',
   /** For QR codes, number plates and full-screen photos. */

@@ -37,6 +37,7 @@ export function createTheme(role: ThemeRole, scheme: ColorScheme): AppTheme {
       outline: palette.inputBorder,
       outlineVariant: palette.border,
       error: palette.tones.error.text,
+      backdrop: palette.scrim,
       inverseSurface: palette.text,
       inverseOnSurface: palette.card,
       elevation: { ...baseTheme.colors.elevation, level2: palette.card, level3: palette.card },

@@ -37,8 +37,8 @@ export function ComplexContactsScreen(): ReactElement {
   if (email)
     items.push({
       icon: 'email-outline',
-      title: email,
-      subtitle: t('accounts.profile.email'),
+      title: t('accounts.profile.email'),
+      subtitle: email,
       onPress: () => links.composeEmail(email).catch(showError),
     });
   const hasOffice = address !== '' || officeHours !== '';

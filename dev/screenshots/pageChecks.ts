@@ -12,7 +12,7 @@ export function scaleTexts(fontScale: number): void {
     return fiber.memoizedProps?.maxFontSizeMultiplier ?? findMaximumScale(fiber.return);
   }
   for (const element of document.querySelectorAll<HTMLElement>(
-    'div[dir]:not([data-scaled]), input:not([data-scaled]), textarea:not([data-scaled])',
+    '[dir]:not([data-scaled]), input:not([data-scaled]), textarea:not([data-scaled])',
   )) {
     const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
       Fiber | undefined;

@@ -25,7 +25,7 @@ export const memberships = {
     'Управляющая компания проверяет ваши данные. Новости уже доступны, а счета, заявки и пропуска откроются после подтверждения.',
   rejectedTitle: '{{address, address}}: отказано',
   rejectionReason: 'Причина: {{reason}}',
-  account: 'Л/с\u00A0{{accountNumber}}',
+  account: 'Л/\u2060с\u00A0{{accountNumber}}',
   current: 'Текущая',
   switchTo: 'Перейти',
   add: 'Добавить квартиру',

@@ -11,6 +11,10 @@ jest.mock(
 // The app talks to real emulators, whose first call starts a process.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 40_000 });
 
+// The Firestore emulator now and then corrupts a listener's stream, and the SDK then waits a minute
+// before it reconnects. The first failure is still printed.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 // Replies from the emulators arrive at any time, so React's updates cannot be wrapped in act().
 const logError = console.error;
 console.error = (message, ...details) => {
