@@ -5,7 +5,7 @@ export const team = {
   empty: 'Nobody here yet',
   emptyHint: 'Invite staff, guards and partners by e-mail or phone.',
   invite: 'Invite',
-  validUntil: 'until {{day}}',
+  validUntil: 'Valid until {{day}}',
   notDelivered:
     'No message was sent. The invitation still works: ask them to sign in with this contact.',
   cancelInvitation: 'Cancel the invitation',

@@ -45,6 +45,7 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
           {hasErrors && hasWork && (
             <SwitchRow
               label={t('imports.preview.skipErrors')}
+              hint={t('imports.preview.errors', { errorCount: summary.errorCount })}
               value={skipsErrors}
               onChange={setSkipsErrors}
             />
@@ -63,6 +64,7 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
       )}
       {!hasWork && !hasErrors && <Notice tone="info" message={t('imports.preview.nothingToDo')} />}
       <SummaryCard kind={input.kind} summary={summary} />
+      {hasErrors && <RowErrorList summary={summary} onPickFile={flow.pickFile} />}
       {lacksColumn('period') && (
         <PeriodPicker
           value={input.period}
@@ -80,7 +82,6 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
           onChange={(dueDate) => flow.showPreview(draft, { dueDate })}
         />
       )}
-      {hasErrors && <RowErrorList summary={summary} onPickFile={flow.pickFile} />}
     </StepScreen>
   );
 }

@@ -129,8 +129,8 @@ function InvitationCard({ invitation }: { invitation: ListedInvitation }): React
       <ListRow
         icon="email-fast-outline"
         tone="warning"
-        title={formatContact(contact)}
-        subtitle={`${describeRole(invitation, t)} · ${t('team.validUntil', { day: formatDay(getDay(expiresAt, timezone)) })}`}
+        title={describeRole(invitation, t)}
+        subtitle={`${formatContact(contact)}\n${t('team.validUntil', { day: formatDay(getDay(expiresAt, timezone)) })}`}
       />
       {!isDelivered && <Notice tone="warning" message={t('team.notDelivered')} />}
     </Card>

@@ -1,3 +1,5 @@
+import { ACTIVITY_ENTRIES } from '@/domain/activity';
+import { APARTMENTS } from '@/domain/apartment';
 import {
   getApartmentGridContract,
   getMonthSummaryContract,
@@ -5,7 +7,7 @@ import {
   saveApartmentContract,
 } from '@/domain/operations/apartments';
 import { getSetupStatusContract, saveComplexSettingsContract } from '@/domain/operations/complex';
-import type { AccessCases } from '@/test/access/types';
+import { type AccessCases, MEMBERS } from '@/test/access/types';
 
 function createStaffCase(contract, getFields = () => ({})) {
   return {
@@ -16,7 +18,22 @@ function createStaffCase(contract, getFields = () => ({})) {
 }
 
 export const cases: AccessCases = {
-  collections: [],
+  collections: [
+    {
+      collection: APARTMENTS,
+      readers: [...MEMBERS, 'staff'],
+      createRecord: async ({ apartment }) => apartment,
+      listFields: ['complexId'],
+      listReaders: ['staff'],
+    },
+    {
+      collection: ACTIVITY_ENTRIES,
+      readers: ['staff'],
+      createRecord: ({ server, complex }) =>
+        server.database.putRecord(ACTIVITY_ENTRIES, { id: 'entry', complexId: complex.id }),
+      listFields: ['complexId'],
+    },
+  ],
   operations: [
     createStaffCase(saveApartmentContract, ({ apartment }) => ({
       apartmentId: apartment.id,
