@@ -25,7 +25,7 @@ export function EntryLogScreen(): ReactElement {
               guest={entry}
               subtitle={[entry.plate && formatPlate(entry.plate), formatAddress(entry.address)]
                 .filter(Boolean)
-                .join(' · ')}
+                .join('\n')}
               trailing={<Text variant="bodyStrong">{formatTime(entry.at)}</Text>}
             />
           </Card>

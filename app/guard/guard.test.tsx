@@ -87,5 +87,5 @@ test('a taxi is found by part of its plate, let in and logged', async () => {
   await screen.findByText('Valid');
   await tapControl('Log');
 
-  expect(await screen.findByText('A 123 BC 777 · Building 2, apt 48')).toBeOnTheScreen();
+  expect(await screen.findByText('A 123 BC 777 Building 2, apt 48')).toBeOnTheScreen();
 });

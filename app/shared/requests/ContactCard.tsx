@@ -28,13 +28,19 @@ export function ContactCard({
             isCompact
             variant="tonal"
             icon="phone"
-            label={`${t('common.call')} ${formatContact(contactPhone)}`}
+            label={t('common.call')}
             onPress={() => links.callPhone(contactPhone).catch(showError)}
           />
         )
       }
     >
-      <ListRow icon="account-outline" title={contactName} subtitle={formatAddress(address)} />
+      <ListRow
+        icon="account-outline"
+        title={contactName}
+        subtitle={[formatAddress(address), contactPhone && formatContact(contactPhone)]
+          .filter(Boolean)
+          .join('\n')}
+      />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { Driver, Scenario } from '@/dev/screenshots/types';
 import { readPicture } from '@/dev/seed/pictures';
+import { DAY_MS } from '@/domain/time';
 
 function getFieldLabel(
   { t }: Driver,
@@ -21,8 +22,20 @@ export const scenarios: Scenario[] = [
   {
     name: 'meters',
     user: 'resident',
-    runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('meters', () => tapControl(t('home.meters'))),
+    // Home loads the meters for its badge. A click that is not a counted tap makes each fault begin at start-up.
+    runSteps: (driver) =>
+      driver.captureStates('meters', () =>
+        driver.page.getByRole('button', { name: driver.t('home.meters') }).click(),
+      ),
+  },
+  {
+    name: 'meters-closed',
+    user: 'resident',
+    async runSteps({ t, page, tapControl, captureScreen }) {
+      await page.clock.setSystemTime(Date.now() + 16 * DAY_MS);
+      await tapControl(t('home.meters'));
+      await captureScreen('meters-closed');
+    },
   },
   {
     name: 'meters-form',
@@ -59,7 +72,7 @@ export const scenarios: Scenario[] = [
     name: 'meters-adjust',
     user: 'staff',
     async runSteps({ t, tapControl, typeText, captureScreen }) {
-      await tapControl(t('meters.staff.queueTab'));
+      await tapControl(new RegExp(`^${t('meters.staff.queueTab')}`));
 
       await tapControl(t('meters.staff.adjust'));
       await typeText(t('meters.staff.value', { unit: t('meters.units.m3') }), '41,9');
@@ -70,7 +83,7 @@ export const scenarios: Scenario[] = [
     name: 'meters-queue',
     user: 'staff',
     runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('meters-queue', () => tapControl(t('meters.staff.queueTab'))),
+      captureStates('meters-queue', () => tapControl(new RegExp(`^${t('meters.staff.queueTab')}`))),
   },
   {
     name: 'meters-history',

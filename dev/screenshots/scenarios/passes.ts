@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
     name: 'passes-queue',
     user: 'staff',
     runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('passes-queue', () => tapControl(t('passes.title'))),
+      captureStates('passes-queue', () => tapControl(new RegExp(`^${t('passes.title')}`))),
   },
   {
     name: 'passes-staff',
@@ -78,6 +78,16 @@ export const scenarios: Scenario[] = [
     user: 'guard',
     runSteps: ({ t, tapControl, captureStates }) =>
       captureStates('guard-expected', () => tapControl(t('common.tabs.expected'))),
+  },
+  {
+    name: 'guard-search',
+    user: 'guard',
+    async runSteps({ t, tapControl, typeText, waitForText, captureScreen }) {
+      await tapControl(t('common.tabs.expected'));
+      await typeText(t('passes.expected.search'), '000');
+      await waitForText(t('common.nothingFound'));
+      await captureScreen('guard-expected-no-match');
+    },
   },
   {
     name: 'guard-log',
