@@ -116,7 +116,7 @@ function Banner({
       >
         {title}
       </Text>
-      <Text isCentered color={white} style={styles.message}>
+      <Text isCentered color={white} maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {children}

@@ -20,7 +20,7 @@ export const passes = {
     recentGuests: 'Recent guests',
     type: 'How the guest arrives',
     guestName: 'Guest name',
-    guestNamePlaceholder: 'A name, or “Taxi”, “Courier”',
+    guestNamePlaceholder: 'A name, or “Taxi”',
     plate: 'Car plate',
     plateHint: 'Management approves a pass for a car before it works',
     multiUseHint: 'The guest can enter any number of times until it ends',

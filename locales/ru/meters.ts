@@ -21,7 +21,7 @@ export const meters = {
     complete:
       'Все показания за {{period, period}} переданы. Последний день для исправлений — {{day}}.',
     reading: 'Показание: {{meter}}',
-    placeholder: 'Новое показание',
+    placeholder: 'Показание',
     addPhoto: 'Добавить фото: {{meter}}',
     removePhoto: 'Убрать фото: {{meter}}',
     openHistory: 'История: {{meter}}',

@@ -20,7 +20,7 @@ export const passes = {
     recentGuests: 'Недавние гости',
     type: 'Как прибудет гость',
     guestName: 'Имя гостя',
-    guestNamePlaceholder: 'Имя или «Такси», «Курьер»',
+    guestNamePlaceholder: 'Имя или «Такси»',
     plate: 'Номер машины',
     plateHint: 'Пропуск на машину заработает после согласования',
     multiUseHint: 'Гость сможет проходить сколько угодно раз до окончания',
@@ -92,7 +92,7 @@ export const passes = {
   },
   expected: {
     title: 'Гости на сегодня',
-    search: 'Имя или часть номера',
+    search: 'Имя или номер',
     empty: 'Гостей не ждём',
     emptyHint: 'Здесь появятся пропуска, которые жители оформят на сегодня.',
     admit: 'Впустить',

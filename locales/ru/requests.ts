@@ -89,7 +89,7 @@ export const requests = {
       paidService: 'Это платная услуга',
     },
     searchTitle: 'Поиск заявки',
-    searchLabel: 'Номер заявки или квартиры',
+    searchLabel: 'Заявка или квартира',
     searchPrompt: 'Введите номер',
     searchHint: 'Шесть цифр номера заявки или номер квартиры.',
     apartmentEmptyHint: 'Из этой квартиры ещё не обращались.',

@@ -31,25 +31,23 @@ export function MeterCard({
   const { name, formatAmount } = useMeterFormats(meter.kind);
   return (
     <Card>
-      <Row gap={0}>
-        <Column isExpanded>
-          <ListRow
-            icon={METER_ICONS[meter.kind]}
-            title={name}
-            subtitle={t('meters.lastValue', {
-              serial: meter.serial,
-              value: formatAmount(getBaseline(meter, period)),
-            })}
+      <ListRow
+        icon={METER_ICONS[meter.kind]}
+        title={name}
+        subtitle={t('meters.lastValue', {
+          serial: meter.serial,
+          value: formatAmount(getBaseline(meter, period)),
+        })}
+        trailing={
+          <IconButton
+            icon="chart-bar"
+            label={t('meters.form.openHistory', { meter: name })}
+            onPress={() =>
+              navigation.navigate('MeterHistory', { meterId: meter.id, listedMeter: meter })
+            }
           />
-        </Column>
-        <IconButton
-          icon="chart-bar"
-          label={t('meters.form.openHistory', { meter: name })}
-          onPress={() =>
-            navigation.navigate('MeterHistory', { meterId: meter.id, listedMeter: meter })
-          }
-        />
-      </Row>
+        }
+      />
       {children}
     </Card>
   );
