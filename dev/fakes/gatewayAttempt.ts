@@ -10,4 +10,4 @@ export interface GatewayAttempt {
   createdAt: Instant;
 }
 
-export const GATEWAY_ATTEMPTS = defineCollection<GatewayAttempt>('fakeGatewayAttempts');
+export const GATEWAY_ATTEMPTS = defineCollection<GatewayAttempt>('devGatewayAttempts');

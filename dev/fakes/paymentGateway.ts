@@ -3,14 +3,17 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
 import { ATTEMPT_TIMEOUT_MS } from '@/domain/payment';
 import type { Clock } from '@/domain/time';
+import { isAlreadyExistsError } from '@/functions/src/core/firestoreErrors';
 import { findRecord, getReference } from '@/functions/src/core/records';
 import type { PaymentGateway } from '@/functions/src/gateways/paymentGateway';
 
 import { GATEWAY_ATTEMPTS, type GatewayAttempt } from './gatewayAttempt';
 
-export interface AttemptStore {
-  get(paymentId: string): Promise<GatewayAttempt | null> | GatewayAttempt | undefined;
-  set(paymentId: string, attempt: GatewayAttempt): unknown;
+interface AttemptStore {
+  findAttempt(paymentId: string): Promise<GatewayAttempt | null>;
+  /** Does nothing when an attempt with this id exists. */
+  addAttempt(attempt: GatewayAttempt): Promise<unknown>;
+  replaceAttempt(attempt: GatewayAttempt): Promise<unknown>;
 }
 
 export interface FakePaymentGateway extends PaymentGateway {
@@ -25,20 +28,40 @@ export function createFakePaymentGateway(
   functionsUrl: string,
 ): FakePaymentGateway {
   const store: AttemptStore = {
-    get: (paymentId) => findRecord({ firestore }, GATEWAY_ATTEMPTS, paymentId),
-    set: (paymentId, attempt) =>
-      getReference({ firestore }, GATEWAY_ATTEMPTS, paymentId).set(attempt),
+    findAttempt: (paymentId) => findRecord({ firestore }, GATEWAY_ATTEMPTS, paymentId),
+    addAttempt: (attempt) =>
+      getReference({ firestore }, GATEWAY_ATTEMPTS, attempt.id)
+        .create(attempt)
+        .catch((error: unknown) => {
+          if (!isAlreadyExistsError(error)) throw error;
+        }),
+    replaceAttempt: (attempt) =>
+      getReference({ firestore }, GATEWAY_ATTEMPTS, attempt.id).set(attempt),
   };
-  return createPaymentGatewayOnStore(store, clock, functionsUrl);
+  return createGateway(store, clock, functionsUrl);
 }
 
+/** The same gateway for one process, with its attempts in `attempts`. */
 export function createPaymentGatewayOnStore(
+  attempts: Map<string, GatewayAttempt>,
+  clock: Clock,
+  functionsUrl: string,
+): FakePaymentGateway {
+  const store: AttemptStore = {
+    findAttempt: async (paymentId) => attempts.get(paymentId) ?? null,
+    addAttempt: async (attempt) => attempts.has(attempt.id) || attempts.set(attempt.id, attempt),
+    replaceAttempt: async (attempt) => attempts.set(attempt.id, attempt),
+  };
+  return createGateway(store, clock, functionsUrl);
+}
+
+function createGateway(
   store: AttemptStore,
   clock: Clock,
   functionsUrl: string,
 ): FakePaymentGateway {
   async function findAttempt(paymentId: string): Promise<GatewayAttempt | null> {
-    const attempt = await store.get(paymentId);
+    const attempt = await store.findAttempt(paymentId);
     if (!attempt) return null;
     const isExpired = clock.getTime() - attempt.createdAt >= ATTEMPT_TIMEOUT_MS;
     return attempt.status === 'pending' && isExpired ? { ...attempt, status: 'failed' } : attempt;
@@ -46,10 +69,12 @@ export function createPaymentGatewayOnStore(
 
   return {
     async createPayment(amount, paymentId) {
-      if (!(await store.get(paymentId))) {
-        const createdAt = clock.getTime();
-        await store.set(paymentId, { id: paymentId, amount, status: 'pending', createdAt });
-      }
+      await store.addAttempt({
+        id: paymentId,
+        amount,
+        status: 'pending',
+        createdAt: clock.getTime(),
+      });
       return {
         providerRef: getProviderRef(paymentId),
         confirmationUrl: `${functionsUrl}/paymentPage?paymentId=${paymentId}`,
@@ -66,11 +91,11 @@ export function createPaymentGatewayOnStore(
       if (attempt?.status !== 'succeeded' && attempt?.status !== 'refunded') {
         throw new AppError('unavailable', `Payment ${paymentId} has no charge to refund.`);
       }
-      await store.set(paymentId, { ...attempt, status: 'refunded' });
+      await store.replaceAttempt({ ...attempt, status: 'refunded' });
     },
     async decidePayment(paymentId, status) {
       const attempt = await findAttempt(paymentId);
-      if (attempt?.status === 'pending') await store.set(paymentId, { ...attempt, status });
+      if (attempt?.status === 'pending') await store.replaceAttempt({ ...attempt, status });
     },
   };
 }

@@ -6,7 +6,7 @@ import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getRecord } from '@/functions/src/core/records';
 import { sendRefund } from '@/functions/src/payments/refunds';
-import { applyOrderStatus } from '@/functions/src/shop/orderRecords';
+import { advanceOrder, applyOrderStatus } from '@/functions/src/shop/orderRecords';
 
 import { requireParty } from './access';
 import { applyStatusChange } from './events';
@@ -22,24 +22,28 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
           `The ${party} cannot change status ${fromStatus} to ${toStatus}.`,
         );
       }
-      const { orderId } = caller.request;
-      const [request, order] = await Promise.all([
-        getRecord(dependencies, REQUESTS, requestId, transaction),
-        orderId ? getRecord(dependencies, ORDERS, orderId, transaction) : null,
-      ]);
+      const request = await getRecord(dependencies, REQUESTS, requestId, transaction);
       if (request.status !== fromStatus) {
         throw new AppError(
           'requestAlreadyChanged',
           `Request ${requestId} has status ${request.status}, not fromStatus ${fromStatus}.`,
         );
       }
+      const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
+      const abortedOrder =
+        isAborted &&
+        request.orderId &&
+        (await getRecord(dependencies, ORDERS, request.orderId, transaction));
       applyStatusChange(transaction, dependencies, request, {
         actorId: caller.user.id,
         party,
         status: toStatus,
         reason,
       });
-      if (!order) return null;
+      if (!abortedOrder) {
+        if (request.orderId) advanceOrder(transaction, dependencies, request.orderId, toStatus);
+        return null;
+      }
 
       if (toStatus === 'cancelled') {
         notifyAssignee(
@@ -50,10 +54,9 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
           {},
         );
       }
-      const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
-      return applyOrderStatus(transaction, dependencies, order, {
+      return applyOrderStatus(transaction, dependencies, abortedOrder, {
         status: toStatus,
-        refundReason: isAborted ? 'order_cancelled' : null,
+        refundReason: 'order_cancelled',
       });
     });
     if (refundPaymentId) await sendRefund(dependencies, refundPaymentId);

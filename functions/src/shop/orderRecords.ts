@@ -11,7 +11,7 @@ export function getOrderSummary({ sellerName, total, paymentStatus }: Order): Or
   return { sellerName, total, paymentStatus };
 }
 
-/** The only way to change an order: it also updates the fields that its request repeats. */
+/** Changes an order together with the fields that its request repeats. */
 export function updateOrder(
   transaction: Transaction,
   dependencies: ServerDependencies,
@@ -26,9 +26,19 @@ export function updateOrder(
   });
 }
 
+/** Copies a request's next status to its order. No money moves, so the order is not read. */
+export function advanceOrder(
+  transaction: Transaction,
+  dependencies: ServerDependencies,
+  orderId: string,
+  status: RequestStatus,
+): void {
+  transaction.update(getReference(dependencies, ORDERS, orderId), { status });
+}
+
 /**
- * Gives `order` its request's new status. With a `refundReason`, a paid order's payment becomes
- * `refunding` and its id is returned, for `sendRefund` after the commit.
+ * Closes an order that will not be fulfilled. With a `refundReason`, a paid order's payment
+ * becomes `refunding` and its id is returned, for `sendRefund` after the commit.
  */
 export function applyOrderStatus(
   transaction: Transaction,

@@ -40,18 +40,18 @@ export const placeOrder = defineOperation(placeOrderContract, {
         isPaid: false,
       } as const;
       // The catalogue is read outside the transaction, so that simultaneous orders do not lock it.
-      const [sellerName, pricedItems] = await Promise.all([
+      const [sellerName, pricedItems, request] = await Promise.all([
         getSellerName(dependencies, shared),
         Promise.all(items.map((item) => priceItem(dependencies, shared, item))),
+        prepareRequest(transaction, dependencies, {
+          ...shared,
+          contactName: user.name,
+          contactPhone: user.phone,
+          category: 'order',
+          description: '',
+          isEmergency: false,
+        }),
       ]);
-      const request = await prepareRequest(transaction, dependencies, {
-        ...shared,
-        contactName: user.name,
-        contactPhone: user.phone,
-        category: 'order',
-        description: '',
-        isEmergency: false,
-      });
       const order: Order = {
         ...shared,
         id: request.id,
