@@ -51,27 +51,28 @@ function CancelButton({
   const { t } = useTranslation();
   const { askConfirmation, showError, showToast } = useDialogs();
   const changeStatus = useChangeRequestStatus();
-  const textPrefix = orderId ? 'shop.order' : 'requests.detail';
+  const getText = (name: 'cancel' | 'cancelTitle' | 'cancelMessage' | 'cancelled'): string =>
+    t(orderId ? `shop.order.${name}` : `requests.detail.${name}`);
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t(`${textPrefix}.cancelTitle`),
-      message: t(`${textPrefix}.cancelMessage`),
-      confirmLabel: t(`${textPrefix}.cancel`),
+      title: getText('cancelTitle'),
+      message: getText('cancelMessage'),
+      confirmLabel: getText('cancel'),
       cancelLabel: t('requests.detail.keep'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await changeStatus
       .mutateAsync({ requestId, party: 'author', fromStatus, toStatus: 'cancelled', reason: null })
-      .then(() => showToast(t(`${textPrefix}.cancelled`)), showError);
+      .then(() => showToast(getText('cancelled')), showError);
   }
 
   return (
     <Button
       isCompact
       variant="danger"
-      label={t(`${textPrefix}.cancel`)}
+      label={getText('cancel')}
       isLoading={changeStatus.isPending}
       onPress={confirmCancellation}
     />

@@ -28,5 +28,5 @@ export function getStatusKey(
   { orderId }: Pick<Request, 'orderId'>,
   status: RequestStatus,
 ): `${'shop' | 'requests'}.statuses.${RequestStatus}` {
-  return `${orderId ? 'shop' : 'requests'}.statuses.${status}`;
+  return orderId ? `shop.statuses.${status}` : `requests.statuses.${status}`;
 }

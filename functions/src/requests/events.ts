@@ -61,7 +61,8 @@ export function applyStatusChange(
     transaction,
     dependencies,
     request,
-    template ?? `${request.orderId ? 'shop' : 'requests'}.notifications.${status}`,
+    template ??
+      (request.orderId ? `shop.notifications.${status}` : `requests.notifications.${status}`),
     {
       reason: reason ?? '',
     },
