@@ -1,5 +1,8 @@
+import { useEffect } from 'react';
+
 import {
   type ApartmentTile,
+  BUILDING_PAGE_SIZE,
   getApartmentGridContract,
   getMonthSummaryContract,
   type GridSelection,
@@ -43,10 +46,17 @@ export function createMonthSummaryQuery(selection: MonthSelection): QueryDefinit
   };
 }
 
-export function createBuildingsQuery(complexId: string): QueryDefinition<string[]> {
+export function createBuildingsQuery(complexId: string): PagedQuery<string> {
   return {
     queryKey: [APARTMENTS_KEY, complexId, 'buildings'],
-    fetchData: (backend) => callOperation(backend, listBuildingsContract, { complexId }),
+    async fetchPage(backend, cursor) {
+      const lastBuilding = cursor && String(cursor[0]);
+      const items = await callOperation(backend, listBuildingsContract, {
+        complexId,
+        lastBuilding,
+      });
+      return { items, nextCursor: items.length === BUILDING_PAGE_SIZE ? items.slice(-1) : null };
+    },
   };
 }
 
@@ -58,6 +68,11 @@ export function useMonthSummary(selection: MonthSelection): RemoteData<MonthSumm
   return useRemoteData(createMonthSummaryQuery(selection));
 }
 
-export function useBuildings(complexId: string): RemoteData<string[]> {
-  return useRemoteData(createBuildingsQuery(complexId));
+/** Loads page after page, so the first buildings appear without waiting for the rest. */
+export function useBuildings(complexId: string): RemoteList<string> {
+  const buildings = usePagedList(createBuildingsQuery(complexId));
+  useEffect(() => {
+    if (!buildings.error) buildings.loadMore?.();
+  });
+  return buildings;
 }

@@ -57,9 +57,15 @@ export const getMonthSummaryContract = defineQuery<MonthSelection, MonthSummary>
   monthSchema,
 );
 
-export const listBuildingsContract = defineQuery<{ complexId: string }, string[]>(
+/** Each building takes one sequential read, so a call returns only a few. */
+export const BUILDING_PAGE_SIZE = 6;
+
+export const listBuildingsContract = defineQuery<
+  { complexId: string; lastBuilding: string | null },
+  string[]
+>(
   'listBuildings',
-  Joi.object({ complexId: idSchema }),
+  Joi.object({ complexId: idSchema, lastBuilding: addressPartSchema.allow(null) }),
 );
 
 export interface ApartmentTile extends ApartmentDetails {

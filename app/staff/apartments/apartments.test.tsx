@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createApartmentSearchQuery } from '@/api/apartments';
+import { APARTMENTS } from '@/domain/apartment';
 import { BILLS } from '@/domain/bill';
+import { BUILDING_PAGE_SIZE } from '@/domain/operations/apartments';
 import { buildBill } from '@/test/factories/bills';
-import { createHousehold } from '@/test/factories/core';
+import { buildApartment, createHousehold } from '@/test/factories/core';
 import { database } from '@/test/support/clientDatabase';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
 
@@ -49,6 +51,27 @@ test('an added apartment appears in the grid', async () => {
   await tapControl('Save');
 
   expect(await screen.findByLabelText('Building 2, apt 49, No bill')).toBeOnTheScreen();
+});
+
+test('a building past the first page of buildings can be chosen', async () => {
+  const { complex, staff } = await createHousehold(database);
+  const buildings = Array.from({ length: BUILDING_PAGE_SIZE }, (_, index) => String(10 + index));
+  await Promise.all(
+    buildings.map((building) =>
+      database.putRecord(
+        APARTMENTS,
+        buildApartment(complex, { building, accountNumber: building }),
+      ),
+    ),
+  );
+  await renderApp({ user: staff });
+
+  await tapControl('Apartments');
+  await tapControl(`Building ${buildings.at(-1)}`, 'radio');
+
+  expect(
+    await screen.findByLabelText(`Building ${buildings.at(-1)}, apt 48, No bill`),
+  ).toBeOnTheScreen();
 });
 
 test('staff move a resident out', async () => {

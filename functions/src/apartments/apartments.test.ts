@@ -96,7 +96,21 @@ test('buildings are listed once each, in natural order', async () => {
     ['1', '1'],
   ]);
 
-  expect(await callAsStaff(listBuildingsContract)).toEqual(['1', '2', '2 корп. 1', '10']);
+  expect(await callAsStaff(listBuildingsContract, { lastBuilding: null })).toEqual([
+    '1',
+    '2',
+    '2 корп. 1',
+    '10',
+  ]);
+});
+
+test('the list of buildings continues after the last one of a page', async () => {
+  await createApartments([
+    ['1', '1'],
+    ['10', '1'],
+  ]);
+
+  expect(await callAsStaff(listBuildingsContract, { lastBuilding: '2' })).toEqual(['10']);
 });
 
 test("the grid has one building's apartments in natural order", async () => {

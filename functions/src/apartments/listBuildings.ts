@@ -1,13 +1,11 @@
 import { getBuildingKeyRange } from '@/domain/apartment';
-import { listBuildingsContract } from '@/domain/operations/apartments';
+import { BUILDING_PAGE_SIZE, listBuildingsContract } from '@/domain/operations/apartments';
 import { requireStaff } from '@/functions/src/core/access';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
 import { listRecords } from '@/functions/src/core/records';
 
 import { queryApartments } from './apartmentRecords';
-
-const MAXIMUM_BUILDING_COUNT = 200;
 
 /** The building that sorts after `building`, or the first one. It takes one read, however large they are. */
 export async function findNextBuilding(
@@ -24,10 +22,14 @@ export async function findNextBuilding(
 
 export const listBuildings = defineOperation(listBuildingsContract, {
   access: requireStaff,
-  async handle(dependencies, _caller, { complexId }) {
+  async handle(dependencies, _caller, { complexId, lastBuilding }) {
     const buildings: string[] = [];
-    while (buildings.length < MAXIMUM_BUILDING_COUNT) {
-      const building = await findNextBuilding(dependencies, complexId, buildings.at(-1) ?? null);
+    while (buildings.length < BUILDING_PAGE_SIZE) {
+      const building = await findNextBuilding(
+        dependencies,
+        complexId,
+        buildings.at(-1) ?? lastBuilding,
+      );
       if (building === null) break;
       buildings.push(building);
     }

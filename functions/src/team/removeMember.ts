@@ -16,7 +16,7 @@ export const removeMember = defineOperation(removeMemberContract, {
     commitTransaction(dependencies, caller, async (transaction) => {
       const [member, invitations] = await Promise.all([
         findRecord(dependencies, USERS, userId, transaction),
-        listRecords(queryInvitations(dependencies, complexId), transaction),
+        listRecords(queryInvitations(dependencies, complexId)),
       ]);
       if (!member?.roleComplexIds.includes(complexId))
         throw new AppError('notFound', `User ${userId} has no role in complex ${complexId}.`);

@@ -41,7 +41,7 @@ export const cases: AccessCases = {
       number: '9',
       accountNumber: '9',
     })),
-    createStaffCase(listBuildingsContract),
+    createStaffCase(listBuildingsContract, () => ({ lastBuilding: null })),
     createStaffCase(getMonthSummaryContract, () => ({ period: null })),
     createStaffCase(getApartmentGridContract, () => ({
       period: null,
