@@ -32,7 +32,6 @@ export const common = {
   unitAddress: 'Building {{building}}, {{number}}',
   building: 'Building {{building}}',
   reason: 'Reason',
-  otherReason: 'Other reason',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   discard: {

@@ -32,7 +32,6 @@ export const common = {
   unitAddress: 'Дом {{building}}, {{number}}',
   building: 'Дом {{building}}',
   reason: 'Причина',
-  otherReason: 'Другая причина',
   showPassword: 'Показать пароль',
   hidePassword: 'Скрыть пароль',
   discard: {
