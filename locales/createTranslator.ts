@@ -2,6 +2,7 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/domain/language';
 import { formatMoney } from '@/domain/money';
+import { formatReading } from '@/domain/reading';
 
 import { formatAddress, formatDay, formatFullDateTime, formatPeriod } from './formats';
 import { en } from './en';
@@ -15,7 +16,7 @@ declare module 'i18next' {
 
 /**
  * Strings may format a value: `{{amount, money}}`, `{{period, period}}`, `{{day, day}}`,
- * `{{address, address}}`, and `{{at, instant}}`, which needs a `timezone` option.
+ * `{{value, reading}}`, `{{address, address}}`, and `{{at, instant}}`, which needs a `timezone` option.
  */
 export function createTranslator(language: Language): i18n {
   const translator = createInstance();
@@ -28,6 +29,7 @@ export function createTranslator(language: Language): i18n {
   });
   const { formatter } = translator.services;
   formatter?.add('money', (amount, code) => formatMoney(amount, code as Language));
+  formatter?.add('reading', (value, code) => formatReading(value, code as Language));
   formatter?.add('period', (period, code) => formatPeriod(period, code as Language));
   formatter?.add('day', (day, code) => formatDay(day, code as Language));
   formatter?.add('address', (address, code) =>

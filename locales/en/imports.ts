@@ -158,6 +158,7 @@ export const imports = {
 };
 
 export const importsErrors = {
+  importIsRunning: 'Apartments or meters are being imported. Try again in a few minutes.',
   importEmpty: 'The file has no rows to import',
   importFileTooLarge: 'The file is larger than 10\u00A0MB',
   importUnreadable: 'This file cannot be read. Save it as XLSX or CSV (UTF-8).',

@@ -96,13 +96,13 @@ export const meters = {
     adjusted: { title: 'The reading of meter №\u00A0{{serial}} was adjusted', body: '{{reason}}' },
   },
   activity: {
-    added: 'Added meter №\u00A0{{serial}} at {{to}}: {{address, address}}',
-    recorded: 'Entered reading {{to}} for meter №\u00A0{{serial}}: {{address, address}}',
+    added: 'Added meter №\u00A0{{serial}} at {{to, reading}}: {{address, address}}',
+    recorded: 'Entered reading {{to, reading}} for meter №\u00A0{{serial}}: {{address, address}}',
     corrected:
-      'Corrected the reading of meter №\u00A0{{serial}} from {{from}} to {{to}}: {{address, address}}',
-    accepted: 'Accepted reading {{to}} of meter №\u00A0{{serial}}: {{address, address}}',
+      'Corrected the reading of meter №\u00A0{{serial}} from {{from, reading}} to {{to, reading}}: {{address, address}}',
+    accepted: 'Accepted reading {{to, reading}} of meter №\u00A0{{serial}}: {{address, address}}',
     adjusted:
-      'Adjusted the reading of meter №\u00A0{{serial}} from {{from}} to {{to}} ({{reason}}): {{address, address}}',
+      'Adjusted the reading of meter №\u00A0{{serial}} from {{from, reading}} to {{to, reading}} ({{reason}}): {{address, address}}',
     replaced:
       'Replaced meter №\u00A0{{serial}} with №\u00A0{{newSerial}} ({{reason}}): {{address, address}}',
   },

@@ -165,6 +165,7 @@ export const imports = {
 };
 
 export const importsErrors = {
+  importIsRunning: 'Сейчас идёт загрузка квартир или счётчиков. Повторите через несколько минут.',
   importEmpty: 'В файле нет строк для загрузки',
   importFileTooLarge: 'Файл больше 10\u00A0МБ',
   importUnreadable: 'Не удалось прочитать файл. Сохраните его как XLSX или CSV (UTF-8).',

@@ -100,13 +100,13 @@ export const meters = {
     adjusted: { title: 'Показание счётчика №\u00A0{{serial}} скорректировано', body: '{{reason}}' },
   },
   activity: {
-    added: 'Добавлен счётчик №\u00A0{{serial}} с показанием {{to}}: {{address, address}}',
-    recorded: 'Внесено показание {{to}} счётчика №\u00A0{{serial}}: {{address, address}}',
+    added: 'Добавлен счётчик №\u00A0{{serial}} с показанием {{to, reading}}: {{address, address}}',
+    recorded: 'Внесено показание {{to, reading}} счётчика №\u00A0{{serial}}: {{address, address}}',
     corrected:
-      'Показание счётчика №\u00A0{{serial}} исправлено с {{from}} на {{to}}: {{address, address}}',
-    accepted: 'Принято показание {{to}} счётчика №\u00A0{{serial}}: {{address, address}}',
+      'Показание счётчика №\u00A0{{serial}} исправлено с {{from, reading}} на {{to, reading}}: {{address, address}}',
+    accepted: 'Принято показание {{to, reading}} счётчика №\u00A0{{serial}}: {{address, address}}',
     adjusted:
-      'Показание счётчика №\u00A0{{serial}} скорректировано с {{from}} на {{to}} ({{reason}}): {{address, address}}',
+      'Показание счётчика №\u00A0{{serial}} скорректировано с {{from, reading}} на {{to, reading}} ({{reason}}): {{address, address}}',
     replaced:
       'Счётчик №\u00A0{{serial}} заменён на №\u00A0{{newSerial}} ({{reason}}): {{address, address}}',
   },

@@ -7,6 +7,7 @@ import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getComplexRecord, getReference, listRecords } from '@/functions/src/core/records';
+import { assertNoImportLock } from '@/functions/src/imports/importLock';
 
 import {
   buildApartmentRecord,
@@ -33,6 +34,7 @@ export const saveApartment = defineOperation(saveApartmentContract, {
         listAddressCopies(dependencies, apartmentId ? [apartmentId] : [], transaction),
         apartmentId &&
           getComplexRecord(dependencies, APARTMENTS, { id: apartmentId, complexId }, transaction),
+        assertNoImportLock(transaction, dependencies, complexId),
       ]);
       const others = matches.filter(({ id }) => id !== apartment.id);
       if (others.some((other) => other.addressKey === addressKey))

@@ -1,15 +1,21 @@
 import { AppError } from '@/domain/errors';
 import { findMappingProblem, type ImportRun, IMPORTS, type OutcomeCounts } from '@/domain/import';
 import { sumAmounts } from '@/domain/money';
-import { type ImportResult, runImportContract } from '@/domain/operations/imports';
+import {
+  type RunImportInput,
+  type ImportResult,
+  runImportContract,
+} from '@/domain/operations/imports';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findStoredOutput } from '@/functions/src/core/findStoredOutput';
-import { defineOperation } from '@/functions/src/core/operation';
+import { type Caller, defineOperation } from '@/functions/src/core/operation';
 import { recordActivity } from '@/functions/src/core/recordActivity';
 import { findRecord, getReference } from '@/functions/src/core/records';
 
 import { COLUMN_MEMORIES, type ColumnMemory } from './columnMemory';
+import { withImportLock } from './importLock';
 import { countOutcomes, type ImportContext, type ImportPlan, type PlannedRecord } from './plan';
 import { planImport, prepareImport } from './prepareImport';
 import { writeRecords } from './writeRecords';
@@ -25,42 +31,54 @@ const ACTIVITY_DETAILS = {
 
 export const runImport = defineOperation(runImportContract, {
   access: requireStaff,
-  async handle(dependencies, caller, { skipsErrors, ...input }) {
-    const [storedOutput, { context, columnMemory }] = await Promise.all([
-      findStoredOutput<ImportResult>(dependencies, caller),
-      prepareImport(dependencies, caller.user, input),
-    ]);
-    if (storedOutput) return storedOutput;
-    const { importId, table } = context;
-    const problem = findMappingProblem(input.kind, table.columns);
-    if (problem)
-      throw new AppError('importNotMapped', `The columns have the problem ${problem.reason}.`);
-    const [plan, earlierRun] = await Promise.all([
-      planImport(context),
-      findRecord(dependencies, IMPORTS, importId),
-    ]);
-    if (plan.errors.length > 0 && !skipsErrors)
-      throw new AppError(
-        'importHasErrors',
-        `${plan.errors.length} rows have errors and skipsErrors is false.`,
-      );
-
-    const hasWrites = plan.records.some(({ write }) => write);
-    if (hasWrites) await startRun(context, plan, columnMemory);
-    const { finalPlan, counts } = await applyPlan(context, plan);
-    return commitBatch(dependencies, caller, (batch) => {
-      if (hasWrites || earlierRun?.status === 'running') {
-        const run = buildRun(context, finalPlan);
-        batch.set(getReference(dependencies, IMPORTS, importId), {
-          ...run,
-          status: 'finished',
-          storedCount: run.recordCount,
-        });
-      }
-      return { importId, counts, skippedRowCount: finalPlan.errors.length };
-    });
+  handle(dependencies, caller, input) {
+    const importFile = (): Promise<ImportResult> => importRecords(dependencies, caller, input);
+    // A bill's id is its apartment, period and category, so bills cannot be duplicated.
+    return input.kind === 'bills'
+      ? importFile()
+      : withImportLock(dependencies, input.complexId, importFile);
   },
 });
+
+async function importRecords(
+  dependencies: ServerDependencies,
+  caller: Caller,
+  { skipsErrors, ...input }: RunImportInput,
+): Promise<ImportResult> {
+  const [storedOutput, { context, columnMemory }] = await Promise.all([
+    findStoredOutput<ImportResult>(dependencies, caller),
+    prepareImport(dependencies, caller.user, input),
+  ]);
+  if (storedOutput) return storedOutput;
+  const { importId, table } = context;
+  const problem = findMappingProblem(input.kind, table.columns);
+  if (problem)
+    throw new AppError('importNotMapped', `The columns have the problem ${problem.reason}.`);
+  const [plan, earlierRun] = await Promise.all([
+    planImport(context),
+    findRecord(dependencies, IMPORTS, importId),
+  ]);
+  if (plan.errors.length > 0 && !skipsErrors)
+    throw new AppError(
+      'importHasErrors',
+      `${plan.errors.length} rows have errors and skipsErrors is false.`,
+    );
+
+  const hasWrites = plan.records.some(({ write }) => write);
+  if (hasWrites) await startRun(context, plan, columnMemory);
+  const { finalPlan, counts } = await applyPlan(context, plan);
+  return commitBatch(dependencies, caller, (batch) => {
+    if (hasWrites || earlierRun?.status === 'running') {
+      const run = buildRun(context, finalPlan);
+      batch.set(getReference(dependencies, IMPORTS, importId), {
+        ...run,
+        status: 'finished',
+        storedCount: run.recordCount,
+      });
+    }
+    return { importId, counts, skippedRowCount: finalPlan.errors.length };
+  });
+}
 
 /** The run's own records are those that it writes, and the bills that an earlier run of the file wrote. */
 function buildRun(

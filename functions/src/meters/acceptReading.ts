@@ -30,7 +30,7 @@ export const acceptReading = defineOperation(acceptReadingContract, {
         caller.user,
         'meters.activity.accepted',
         reading,
-        { to: reading.valueThousandths / 1000 },
+        { to: reading.valueThousandths },
       );
       return null;
     }),

@@ -21,6 +21,7 @@ import {
   getReference,
   listRecords,
 } from '@/functions/src/core/records';
+import { assertNoImportLock } from '@/functions/src/imports/importLock';
 
 import { getTimezone, recordMeterActivity } from './readings';
 
@@ -34,10 +35,10 @@ export const addMeter = defineOperation(addMeterContract, {
         listRecords(
           getCollection(dependencies, METERS)
             .where('apartmentId', '==', apartmentId)
-
             .where('isActive', '==', true),
           transaction,
         ),
+        assertNoImportLock(transaction, dependencies, complexId),
       ]);
       if (meters.length >= MAXIMUM_METER_COUNT) {
         throw new AppError(
@@ -63,7 +64,7 @@ export const addMeter = defineOperation(addMeterContract, {
         timezone,
       });
       recordMeterActivity(transaction, dependencies, caller.user, 'meters.activity.added', meter, {
-        to: valueThousandths / 1000,
+        to: valueThousandths,
       });
       return { meterId: meter.id };
     }),

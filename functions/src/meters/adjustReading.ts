@@ -55,8 +55,8 @@ export const adjustReading = defineOperation(adjustReadingContract, {
         'meters.activity.adjusted',
         meter,
         {
-          from: getEffectiveValue(reading) / 1000,
-          to: input.valueThousandths / 1000,
+          from: getEffectiveValue(reading),
+          to: input.valueThousandths,
           reason,
         },
       );

@@ -42,7 +42,7 @@ export const recordReading = defineOperation(recordReadingContract, {
         caller.user,
         'meters.activity.recorded',
         meter,
-        { to: input.valueThousandths / 1000 },
+        { to: input.valueThousandths },
       );
       return null;
     }),

@@ -93,7 +93,7 @@ describe('a flagged typo of 1280 for 128', () => {
     await callAsStaff(adjustReadingContract, { readingId, valueThousandths: 128_000 });
 
     expect(await server.database.listRecords(ACTIVITY_ENTRIES)).toMatchObject([
-      { actorId: household.staff.id, params: { from: 1280, to: 128 } },
+      { actorId: household.staff.id, params: { from: 1_280_000, to: 128_000 } },
     ]);
   });
 });

@@ -106,7 +106,6 @@ function writeSubmission(
 
   writeReading(transaction, dependencies, meter, {
     ...reading,
-
     photoUrl: photo?.url ?? replacedReading?.photoUrl ?? null,
     thumbnail: photo?.thumbnail ?? replacedReading?.thumbnail ?? null,
   });
@@ -121,8 +120,8 @@ function writeSubmission(
   }
   if (replacedReading) {
     recordMeterActivity(transaction, dependencies, user, 'meters.activity.corrected', meter, {
-      from: replacedReading.valueThousandths / 1000,
-      to: valueThousandths / 1000,
+      from: replacedReading.valueThousandths,
+      to: valueThousandths,
     });
   }
 }

@@ -11,7 +11,8 @@ import {
   runImportContract,
 } from '@/domain/operations/imports';
 import { COLUMN_MEMORIES } from '@/functions/src/imports/columnMemory';
-import type { AccessCases } from '@/test/access/types';
+import { IMPORT_LOCKS } from '@/functions/src/imports/importLock';
+import { type AccessCases, createServerOnlyCase } from '@/test/access/types';
 import { buildBill } from '@/test/factories/bills';
 import { buildImportInput, buildImportRun, buildTextFile } from '@/test/factories/imports';
 
@@ -29,6 +30,7 @@ function createImportInput({ complex, apartment }) {
 
 export const cases: AccessCases = {
   collections: [
+    createServerOnlyCase(IMPORT_LOCKS),
     {
       collection: IMPORTS,
       readers: ['staff'],
