@@ -30,7 +30,7 @@ export function createBillImportList(complexId: string): ListDefinition<ImportRu
 }
 
 /** A query, not a document read: the rules refuse a document that does not exist yet. */
-export function createImportProgressQuery(
+function createImportProgressQuery(
   complexId: string,
   importId: string,
 ): QueryDefinition<ImportRun[]> {

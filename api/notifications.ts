@@ -35,7 +35,7 @@ export function createInboxList(userId: string): ListDefinition<Notification> {
   };
 }
 
-export function createUnreadQuery({ id, inboxReadAt }: User): QueryDefinition<Notification[]> {
+function createUnreadQuery({ id, inboxReadAt }: User): QueryDefinition<Notification[]> {
   const list = createInboxList(id);
   const unreadList = {
     ...list,

@@ -19,7 +19,7 @@ import { type QueryDefinition, useRemoteData } from './core/queries';
 const TEAM_KEY = 'team';
 
 /** Never fresh, since partners are added and invitations are accepted on other screens and phones. */
-export function createTeamQuery(complexId: string): QueryDefinition<Team> {
+function createTeamQuery(complexId: string): QueryDefinition<Team> {
   return {
     queryKey: [TEAM_KEY, complexId],
     staleTime: 0,

@@ -51,7 +51,7 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps): ReactElement {
+function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();

@@ -3,7 +3,7 @@ import type { FakePhone } from '@/dev/app/standIns';
 type Decision = 'approve' | 'decline';
 
 /** Submits the fake gateway's page as its buttons do. */
-export async function submitPaymentPage(
+async function submitPaymentPage(
   url: string,
   decision: Decision,
   { sendsWebhook = false } = {},

@@ -48,7 +48,7 @@ let stopCurrentApp: (() => Promise<void>) | undefined;
 let tapCount = 0;
 
 /** Kills the app. Its `phone` keeps the stored data for the next `renderApp`. */
-export async function stopApp(): Promise<void> {
+async function stopApp(): Promise<void> {
   await stopCurrentApp?.();
   stopCurrentApp = undefined;
 }

@@ -3,6 +3,7 @@ import { getMembershipId, type Membership, MEMBERSHIPS } from '@/domain/membersh
 import { hasRoleIn, type User } from '@/domain/user';
 
 import type { ServerDependencies } from './dependencies';
+import type { AccessRequirement } from './operation';
 import { findRecord } from './records';
 
 /** Throws `permissionDenied` unless `isAllowed`. */
@@ -36,16 +37,33 @@ export function requireGuardOrStaff(
   return {};
 }
 
-export async function requireMember(
-  dependencies: ServerDependencies,
-  user: User,
-  { apartmentId }: { apartmentId: string },
-): Promise<{ membership: Membership }> {
-  const membership = await findRecord(
-    dependencies,
-    MEMBERSHIPS,
-    getMembershipId(user.id, apartmentId),
+/** A requirement that reads one record, in the same round trip as the caller's profile. */
+export function createRecordRequirement<Input, T, Grant>(
+  readRecord: (dependencies: ServerDependencies, userId: string, input: Input) => Promise<T>,
+  grantAccess: (user: User, record: T) => Grant,
+): AccessRequirement<Input, Grant> {
+  async function checkEarly(
+    dependencies: ServerDependencies,
+    userId: string,
+    userPromise: Promise<User>,
+    input: Input,
+  ): Promise<Grant> {
+    return grantAccess(
+      ...(await Promise.all([userPromise, readRecord(dependencies, userId, input)])),
+    );
+  }
+  return Object.assign(
+    (dependencies: ServerDependencies, user: User, input: Input) =>
+      checkEarly(dependencies, user.id, Promise.resolve(user), input),
+    { checkEarly },
   );
-  assertAccess(membership?.status === 'approved', `an approved member of apartment ${apartmentId}`);
-  return { membership };
 }
+
+export const requireMember = createRecordRequirement(
+  (dependencies, userId, { apartmentId }: { apartmentId: string }) =>
+    findRecord(dependencies, MEMBERSHIPS, getMembershipId(userId, apartmentId)),
+  (_user, membership): { membership: Membership } => {
+    assertAccess(membership?.status === 'approved', 'an approved member of the apartment');
+    return { membership };
+  },
+);

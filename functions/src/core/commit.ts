@@ -31,6 +31,7 @@ export function commitTransaction<Output>(
   return replayOnFailure(dependencies, caller, () =>
     dependencies.firestore.runTransaction(async (transaction) => {
       const output = await applyChanges(transaction);
+      await caller.rateLimitCheck;
       storeOutput(transaction, dependencies, caller, output);
       return output;
     }),
@@ -46,6 +47,7 @@ export function commitBatch<Output>(
   return replayOnFailure(dependencies, caller, async () => {
     const batch = dependencies.firestore.batch();
     const output = await applyChanges(batch);
+    await caller.rateLimitCheck;
     storeOutput(batch, dependencies, caller, output);
     await batch.commit();
     return output;

@@ -2,6 +2,7 @@ import { logger } from 'firebase-functions/logger';
 
 import { savePostContract } from '@/domain/operations/news';
 import { POSTS } from '@/domain/post';
+import { savePost } from '@/functions/src/news/savePost';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
 import { createTestServer } from '@/test/support/server';
 
@@ -47,6 +48,21 @@ describe('a mutation', () => {
       savePostContract,
       input,
       'key',
+    );
+
+    expect(await server.database.listRecords(POSTS)).toHaveLength(2);
+  });
+
+  test('past its rate limit writes nothing, however many calls arrive at once', async () => {
+    const routeOperation = createRouter([
+      { ...savePost, rateLimit: { maximumCount: 2, windowMs: 1000 } },
+    ]);
+    const identity = { uid: household.staff.id, authTime: 1 };
+
+    await Promise.allSettled(
+      ['a', 'b', 'c', 'd'].map((idempotencyKey) =>
+        routeOperation(server.dependencies, identity, { name: 'savePost', input, idempotencyKey }),
+      ),
     );
 
     expect(await server.database.listRecords(POSTS)).toHaveLength(2);

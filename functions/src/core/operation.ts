@@ -8,14 +8,21 @@ export interface Caller {
   user: User;
   /** The id under which `commitTransaction` stores this call's result. Null for a query. */
   resultId: string | null;
+  /** Rejects when the rate limit is exhausted. It is counted while the handler reads, and awaited before any write. */
+  rateLimitCheck?: Promise<void>;
 }
 
 /** Throws `permissionDenied`, or returns what it read, which the handler then finds on `caller`. */
-export type AccessRequirement<Input, Grant> = (
-  dependencies: ServerDependencies,
-  user: User,
-  input: Input,
-) => Grant | Promise<Grant>;
+export interface AccessRequirement<Input, Grant> {
+  (dependencies: ServerDependencies, user: User, input: Input): Grant | Promise<Grant>;
+  /** The same check, for the router: it starts its read before the profile has loaded. */
+  checkEarly?(
+    dependencies: ServerDependencies,
+    userId: string,
+    userPromise: Promise<User>,
+    input: Input,
+  ): Promise<Grant>;
+}
 
 export interface Operation<Input, Output, Grant> {
   contract: Contract<Input, Output>;

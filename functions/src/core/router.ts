@@ -62,18 +62,41 @@ export function createRouter(operations: RoutedOperation[]): Router {
 
     const input = validateInput(operation.contract.schema, rawInput);
     const resultId = isMutation ? `${identity.uid}_${name}_${idempotencyKey}` : null;
-    let caller: Caller;
-    try {
-      const [user] = await Promise.all([
-        authenticateUser(dependencies, identity),
-        operation.rateLimit &&
-          consumeRateLimit(dependencies, `${name}_${identity.uid}`, operation.rateLimit),
-      ]);
-      caller = { ...(await operation.access(dependencies, user, input)), user, resultId };
-    } catch (error) {
-      // A mutation may end its caller's own access, as deleting the account does. Its retry still succeeds.
-      return replayOnFailure(dependencies, { resultId }, () => Promise.reject(error));
+    const rateLimitCheck =
+      operation.rateLimit &&
+      consumeRateLimit(dependencies, `${name}_${identity.uid}`, operation.rateLimit);
+    const [outcome, rateLimitOutcome] = await Promise.allSettled([
+      runOperation(dependencies, operation, identity, { resultId, rateLimitCheck }, input),
+      rateLimitCheck,
+    ]);
+    // Past the limit, a caller learns nothing of the outcome, unless an earlier call committed it.
+    if (rateLimitOutcome.status === 'rejected') {
+      return replayOnFailure(dependencies, { resultId }, () =>
+        Promise.reject(rateLimitOutcome.reason),
+      );
     }
-    return operation.handle(dependencies, caller, input);
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
   };
+}
+
+async function runOperation(
+  dependencies: ServerDependencies,
+  { access, handle }: RoutedOperation,
+  identity: Identity,
+  call: Omit<Caller, 'user'>,
+  input: unknown,
+): Promise<unknown> {
+  let caller: Caller;
+  try {
+    const userPromise = authenticateUser(dependencies, identity);
+    const grant = await (access.checkEarly
+      ? access.checkEarly(dependencies, identity.uid, userPromise, input)
+      : access(dependencies, await userPromise, input));
+    caller = { ...grant, ...call, user: await userPromise };
+  } catch (error) {
+    // A mutation may end its caller's own access, as deleting the account does. Its retry still succeeds.
+    return replayOnFailure(dependencies, call, () => Promise.reject(error));
+  }
+  return handle(dependencies, caller, input);
 }

@@ -12,7 +12,7 @@ export interface RecipientPage {
   nextCursor: string | null;
 }
 
-export const RECIPIENT_PAGE_SIZE = 400;
+const RECIPIENT_PAGE_SIZE = 400;
 /** The most values that a Firestore `in` filter takes. */
 const APARTMENT_PAGE_SIZE = 30;
 

@@ -7,7 +7,8 @@ import { defineOperation } from '@/functions/src/core/operation';
 export const registerPushToken = defineOperation(registerPushTokenContract, {
   access: allowAnyUser,
   rateLimit: { maximumCount: 100, windowMs: DAY_MS },
-  async handle({ pushGateway }, { user }, deviceToken) {
+  async handle({ pushGateway }, { user, rateLimitCheck }, deviceToken) {
+    await rateLimitCheck;
     await pushGateway.registerToken({ ...deviceToken, userId: user.id });
     return null;
   },
