@@ -21,6 +21,8 @@ export interface ListRowProps {
 }
 
 const MINIMUM_TITLE_WIDTH = 136;
+/** Above it, long words need the icon's room. */
+const MAXIMUM_FONT_SCALE_WITH_ICON = 1.5;
 
 /** The head of a card: icon tile, title, subtitle and a trailing chip. */
 export function ListRow({
@@ -34,7 +36,8 @@ export function ListRow({
   const { fontScale } = useWindowDimensions();
   return (
     <Row>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ??
+        (icon && fontScale <= MAXIMUM_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} />)}
       <Row isExpanded isWrapping gap={spacing.small}>
         <Column
           gap={2}

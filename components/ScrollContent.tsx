@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { ScrollView, type ViewStyle } from 'react-native';
+import { ScrollView, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { RemoteData } from '@/domain/remoteData';
 import { spacing } from '@/styles/tokens';
@@ -13,11 +13,12 @@ export const BottomInsetContext = createContext(0);
 
 export function useContentStyle({ hasFab = false } = {}): ViewStyle {
   const bottomInset = useContext(BottomInsetContext);
+  const { fontScale } = useWindowDimensions();
   return {
     flexGrow: 1,
     gap: spacing.gap,
     padding: spacing.page,
-    paddingBottom: spacing.page + bottomInset + (hasFab ? FAB_CLEARANCE : 0),
+    paddingBottom: spacing.page + bottomInset + (hasFab ? FAB_CLEARANCE * fontScale : 0),
   };
 }
 

@@ -8,6 +8,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  icon: '../assets/icon.png',
   platforms: ['ios', 'android', 'web'],
 };
