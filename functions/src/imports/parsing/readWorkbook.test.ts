@@ -67,13 +67,11 @@ test.each([
   ['importUnpackedTooLarge', () => Buffer.alloc(MAXIMUM_UNPACKED_BYTES + 1)],
   ['importTooManyRows', () => '<row><c/></row>'.repeat(200_000)],
 ])('a small archive is refused with %s', async (reason, createContent) => {
-  const bytes = await new JSZip()
-    .file('xl/worksheets/sheet1.xml', createContent())
-    .generateAsync({
-      type: 'nodebuffer',
-      compression: 'DEFLATE',
-      compressionOptions: { level: 1 },
-    });
+  const bytes = await new JSZip().file('xl/worksheets/sheet1.xml', createContent()).generateAsync({
+    type: 'nodebuffer',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
 
   expect((await checkFile('bills', bytes)).errors).toMatchObject([{ reason }]);
 });
