@@ -91,3 +91,9 @@ export function createPersistOptions(
     },
   };
 }
+
+/** Removes the stored cache of every account. */
+export async function removeQueryCaches(valueStore: KeyValueStore): Promise<void> {
+  const cacheKeys = (await valueStore.getAllKeys()).filter((key) => key.endsWith(QUERY_CACHE_KEY));
+  await Promise.all(cacheKeys.map((key) => valueStore.removeItem(key)));
+}

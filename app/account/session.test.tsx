@@ -230,8 +230,9 @@ describe('the phone', () => {
       buildPost(household.complex, { publishedAt: 'not an instant' }),
     );
     const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    await renderApp({ user: household.resident });
+    const { phone } = await renderApp({ user: household.resident });
     await screen.findByText('Something went wrong');
+    await waitUntilCached(phone, household.resident, [post.id]);
     await database.putRecord(POSTS, { ...post, publishedAt: serverClock.getTime() });
 
     await tapControl('Restart');

@@ -2,7 +2,8 @@ import { Component, type ContextType, type ReactElement, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { DependenciesContext } from '@/lib/dependencies';
+import { DependenciesContext, useDependencies } from '@/lib/dependencies';
+import { removeQueryCaches } from '@/lib/queryCache';
 
 import { StandalonePage } from './StandalonePage';
 
@@ -31,6 +32,14 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
 function CrashPage({ onRestart }: { onRestart(): void }): ReactElement {
   const { t } = useTranslation();
+  const { valueStore, reportError } = useDependencies();
+
+  // Cached data may have caused the crash, and would cause it again. Drafts stay.
+  async function restartApp(): Promise<void> {
+    await removeQueryCaches(valueStore).catch(reportError);
+    onRestart();
+  }
+
   return (
     <StandalonePage>
       <EmptyState
@@ -38,7 +47,7 @@ function CrashPage({ onRestart }: { onRestart(): void }): ReactElement {
         tone="error"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
-        action={{ label: t('common.crash.restart'), onPress: onRestart }}
+        action={{ label: t('common.crash.restart'), onPress: restartApp }}
       />
     </StandalonePage>
   );

@@ -25,6 +25,12 @@ const CONTROL_SELECTOR =
   'button, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=link]';
 const FAULTY_STATES = { loading: 'stalled', error: 'failing', empty: 'empty' } as const;
 
+/** A control's label gains a count, as in `Meters, 2`, when its badge loads. */
+function createLabelPattern(label: string): RegExp {
+  const escapedLabel = label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
+  return new RegExp(`^${escapedLabel}(, \\d+)?$`);
+}
+
 /** Runs one scenario in a browser context of its own, like a freshly installed app. */
 export async function runScenario(
   run: ScreenshotRun,
@@ -104,7 +110,9 @@ export async function runScenario(
     dependencies: run.dependencies,
     async tapControl(name) {
       const controls = page.locator(`:is(${CONTROL_SELECTOR}):not([aria-hidden="true"] *):visible`);
-      const exactMatches = controls.and(page.getByLabel(name, { exact: true }));
+      const exactMatches = controls.and(
+        page.getByLabel(typeof name === 'string' ? createLabelPattern(name) : name),
+      );
       const matches = controls.filter({ hasText: name }).or(controls.and(page.getByLabel(name)));
       await matches.first().waitFor();
       tapCount += 1;
