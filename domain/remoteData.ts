@@ -5,6 +5,7 @@ export interface RemoteData<T> {
   data: T | undefined;
   /** Why `data` is missing or may be outdated. Offline, it has the reason `offline`. */
   error: Error | null;
+  /** Zero until this query has been answered, as when `data` is the list row that was tapped. */
   updatedAt: Instant;
   refresh(): Promise<unknown>;
 }

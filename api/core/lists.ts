@@ -29,8 +29,8 @@ export interface ListDefinition<T extends StoredRecord> extends RecordFilter<T> 
   queryKey: QueryKey;
 }
 
-export interface PagedQuery<T> {
-  queryKey: QueryKey;
+export interface PagedQuery<T> extends Pick<QueryDefinition<T>, 'queryKey' | 'meta'> {
+  refetchInterval?: number;
   fetchPage(backend: Backend, cursor: Cursor | null): Promise<Page<T>>;
 }
 
@@ -83,10 +83,10 @@ export function createLiveQuery<T extends StoredRecord>(
 }
 
 /** A list that is read page by page and changes only when it is refreshed or invalidated. */
-export function usePagedList<T>({ queryKey, fetchPage }: PagedQuery<T>): RemoteList<T> {
+export function usePagedList<T>({ fetchPage, ...options }: PagedQuery<T>): RemoteList<T> {
   const { backend } = useDependencies();
   const result = useInfiniteQuery({
-    queryKey,
+    ...options,
     queryFn: ({ pageParam }) => fetchPage(backend, pageParam),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -53,7 +53,10 @@ export function useRemoteData<T>({
   const isListening = options.enabled !== false && !hasReason(result.error, 'permissionDenied');
   useEffect(() => (isListening ? startListener() : undefined), [keyHash, isListening]);
 
-  return useRemoteState(result, result.data);
+  // React Query drops `placeholderData` after an error, but the tapped row is still worth showing.
+  const { placeholderData } = options;
+  const listedData = placeholderData instanceof Function ? undefined : placeholderData;
+  return useRemoteState(result, result.data === undefined ? listedData : result.data);
 }
 
 /** Turns a query's result into `RemoteData`. Data that the server now refuses is not shown. */
@@ -70,7 +73,7 @@ export function useRemoteState<T>(
   return {
     data: hasReason(error, 'permissionDenied', 'notFound') ? undefined : data,
     error: isOnline ? error : OFFLINE_ERROR,
-    updatedAt: convertToClockTime(dataUpdatedAt, clock),
+    updatedAt: dataUpdatedAt && convertToClockTime(dataUpdatedAt, clock),
     // Offline, a refetch is paused and its promise would keep a refresh indicator spinning.
     refresh: () => (isOnline ? refetch() : Promise.resolve()),
   };
