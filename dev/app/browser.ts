@@ -89,18 +89,19 @@ export function createDevDependencies(): AppDependencies {
     Object.assign(getDimensions(name), { fontScale: settings?.fontScale ?? 1 });
 
   let networkState = settings?.networkState ?? 'online';
+  let isStartUpState = true;
   window.preview = {
     phone,
     routeNames: ROUTE_NAMES,
     setNetwork(state) {
       networkState = state;
+      isStartUpState = false;
       phone.setOnline(state !== 'offline');
     },
   };
-  // The session loads in every state, so that a screen can be seen loading, failing or empty.
+  // The session loads in every start-up state, so that a first screen can be seen loading, failing or empty.
   const faultyBackend = addNetworkFaults(services.backend, (collectionName) =>
-    networkState !== 'offline' &&
-    ['users', 'memberships', 'complexes'].includes(collectionName ?? '')
+    isStartUpState && ['users', 'memberships', 'complexes'].includes(collectionName ?? '')
       ? 'online'
       : networkState,
   );

@@ -6,7 +6,12 @@ import { readClockOffset } from '@/dev/services/environment';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { createTranslator } from '@/locales/createTranslator';
 
-import { findInaccessibleControls, getVisibleRouteNames, scaleTexts } from './pageChecks';
+import {
+  findClippedTexts,
+  findInaccessibleControls,
+  getVisibleRouteNames,
+  scaleTexts,
+} from './pageChecks';
 import type { Driver, Scenario } from './types';
 import type { Variant } from './variants';
 
@@ -144,20 +149,23 @@ export async function runScenario(
       run.screenshotCount += 1;
       for (const routeName of await page.evaluate(getVisibleRouteNames))
         run.uncapturedRoutes?.delete(routeName);
-      for (const problem of await page.evaluate(findInaccessibleControls))
-        run.problems.add(`${variant.name}/${name}: ${problem}`);
+      const problems = [
+        ...(await page.evaluate(findInaccessibleControls)),
+        ...(await page.evaluate(findClippedTexts)),
+      ];
+      for (const problem of problems) run.problems.add(`${variant.name}/${name}: ${problem}`);
     },
-    async captureStates(name, openScreen) {
+    async captureStates(name, openScreen, { isFaultFromStart = false } = {}) {
       if (tapCount > 0) await startApp();
       await openScreen();
-      const lastTapIndex = tapCount;
+      const faultTapIndex = isFaultFromStart ? 0 : tapCount;
       await driver.captureScreen(name);
       await driver.setNetwork('offline');
       await driver.captureScreen(`${name}-offline`);
       // The fault begins with the tap that opens the screen, or at start-up for a first screen.
       for (const [suffix, state] of Object.entries(FAULTY_STATES)) {
-        await startApp(lastTapIndex === 0 ? state : 'online');
-        scheduledFault = { tapIndex: lastTapIndex, state };
+        await startApp(faultTapIndex === 0 ? state : 'online');
+        scheduledFault = { tapIndex: faultTapIndex, state };
         await openScreen();
         scheduledFault = null;
         await driver.captureScreen(`${name}-${suffix}`);

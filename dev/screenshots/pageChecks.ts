@@ -50,6 +50,67 @@ export function findInaccessibleControls(): string[] {
   );
 }
 
+/** Visible texts that a container cuts off, amounts that are shortened or wrap, and words that break in two. */
+export function findClippedTexts(): string[] {
+  const TOLERANCE = 2;
+  const UNBREAKABLE_PATTERN =
+    /(?<![\p{L}\d@._/-])\p{L}{2,20}(?![\p{L}\d@_/-])|\d[\d\u00A0.,]*\u00A0₽/gu;
+
+  function isCutOff(element: Element, text: DOMRect): boolean {
+    const { overflowX, overflowY, textOverflow, webkitLineClamp } = getComputedStyle(element);
+    const box = element.getBoundingClientRect();
+    const isOutside =
+      text.left >= box.right ||
+      text.right <= box.left ||
+      text.top >= box.bottom ||
+      text.bottom <= box.top;
+    const hasEllipsis = textOverflow === 'ellipsis' || webkitLineClamp !== 'none';
+    if (hasEllipsis) {
+      const isShortened = text.right > box.right + TOLERANCE;
+      return isShortened && /^[^\p{L}]*₽$/u.test(element.textContent);
+    }
+    if (overflowX !== 'visible' && isOutside) return false;
+    if (
+      overflowX === 'hidden' &&
+      (text.left < box.left - TOLERANCE || text.right > box.right + TOLERANCE)
+    )
+      return true;
+    if (
+      overflowY === 'hidden' &&
+      (text.top < box.top - TOLERANCE || text.bottom > box.bottom + TOLERANCE)
+    )
+      return true;
+    // What a scroll view hides can be scrolled to.
+    return (
+      overflowX === 'visible' &&
+      element.parentElement !== null &&
+      isCutOff(element.parentElement, text)
+    );
+  }
+
+  function findBrokenWord(node: Node): string | undefined {
+    return [...(node.textContent ?? '').matchAll(UNBREAKABLE_PATTERN)].find((match) => {
+      const range = new Range();
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    })?.[0];
+  }
+
+  return [...document.querySelectorAll('[dir]:not([aria-hidden="true"] *)')].flatMap((element) =>
+    [...element.childNodes]
+      .filter((node) => node instanceof Text && /[\p{L}\d]/u.test(node.data))
+      .flatMap((node) => {
+        const range = new Range();
+        range.selectNodeContents(node);
+        const description = `"${node.textContent?.slice(0, 40)}"`;
+        if (isCutOff(element, range.getBoundingClientRect())) return [`${description} is clipped`];
+        const brokenWord = findBrokenWord(node);
+        return brokenWord ? [`${description} breaks inside "${brokenWord}"`] : [];
+      }),
+  );
+}
+
 export function getVisibleRouteNames(): string[] {
   return [...document.querySelectorAll<HTMLElement>('[data-testid^="screen-"]')]
     .filter((element) => element.offsetWidth > 0 && !element.closest('[aria-hidden="true"]'))

@@ -30,8 +30,12 @@ export interface Driver {
   setNetwork(state: NetworkState): Promise<void>;
   /** Waits until nothing is loading, unless the network is stalled, and saves a screenshot. */
   captureScreen(name: string): Promise<void>;
-  /** Restarts the app for each of the full, offline, loading, error and empty states, runs `openScreen` and saves a screenshot. */
-  captureStates(name: string, openScreen: () => Promise<void>): Promise<void>;
+  /** Restarts the app for each of the full, offline, loading, error and empty states, runs `openScreen` and saves a screenshot. A fault begins with the last tap, or with `isFaultFromStart` at start-up, before any data is cached. */
+  captureStates(
+    name: string,
+    openScreen: () => Promise<void>,
+    options?: { isFaultFromStart?: boolean },
+  ): Promise<void>;
 }
 
 /** It starts on the user's first screen. Every variant runs on one seeded database, so it leaves the seeded records as they are. */
