@@ -1,6 +1,7 @@
 import { where } from 'firebase/firestore';
 
 import { type Bill, BILLS, OUTSTANDING_BILL_STATUSES } from '@/domain/bill';
+import { type Kopecks, sumAmounts } from '@/domain/money';
 import type { RemoteData, RemoteList } from '@/domain/remoteData';
 import { useMembership } from '@/lib/session';
 
@@ -47,6 +48,12 @@ export function useOutstandingBills(): RemoteData<Bill[]> {
     remote.data &&
     [...remote.data].sort((left, right) => left.dueDate.localeCompare(right.dueDate));
   return { ...remote, data };
+}
+
+/** The sum of the outstanding bills of any apartment in which the user is an approved member. */
+export function useAmountDue(apartmentId: string): Kopecks | undefined {
+  const bills = useRemoteData(createOutstandingBillsQuery(apartmentId)).data;
+  return bills && sumAmounts(bills.map((bill) => bill.total));
 }
 
 export function useBill(listedBill: Bill): RemoteData<Bill> {

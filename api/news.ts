@@ -131,8 +131,13 @@ function useReader(): Reader {
   return { userId: useSession().user.id, complexId: useComplex().id };
 }
 
+/** Its `refresh` refetches every mounted query, since the feed is the list that Home pulls down. */
 export function useFeed(): RemoteList<FeedPost> {
-  return usePagedList(createFeedQuery(useReader()));
+  const queryClient = useQueryClient();
+  return {
+    ...usePagedList(createFeedQuery(useReader())),
+    refresh: () => queryClient.refetchQueries({ type: 'active' }),
+  };
 }
 
 export function usePinnedAlerts(): RemoteData<FeedPost[]> {

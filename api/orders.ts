@@ -9,7 +9,7 @@ import { type Order, ORDERS } from '@/domain/order';
 import type { RemoteData, RemoteList } from '@/domain/remoteData';
 import { CLOSED_REQUEST_STATUSES, type Request } from '@/domain/request';
 
-import { type ListDefinition, useLiveList } from './core/lists';
+import { type ListDefinition, PAGE_SIZE, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
 import { createRecordQuery, useRemoteData } from './core/queries';
 import { useOwnPartnerId } from './partners';
@@ -43,6 +43,12 @@ export function createPartnerOrderList(
 
 export function usePartnerOrders(stage: OrderStage): RemoteList<Order> {
   return useLiveList(createPartnerOrderList(useOwnPartnerId(), stage));
+}
+
+/** Counts the live first page of the stage's list, so a full page reads `20+`. */
+export function usePartnerOrderCount(stage: OrderStage): number | string | undefined {
+  const orderCount = usePartnerOrders(stage).data?.length;
+  return orderCount === PAGE_SIZE ? `${PAGE_SIZE}+` : orderCount;
 }
 
 /** The order of a request that has one. They share their id. */

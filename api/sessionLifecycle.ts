@@ -1,50 +1,17 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
 import { useEffect, useRef } from 'react';
 
 import { hasReason } from '@/domain/errors';
 import { isActiveMembership } from '@/domain/membership';
-import { removePushTokenContract } from '@/domain/operations/notifications';
 import type { RemoteData } from '@/domain/remoteData';
 import { useAccountStorage } from '@/lib/accountStorage';
 import type { Backend } from '@/lib/backend';
-import { type AppDependencies, type PushNotifications, useDependencies } from '@/lib/dependencies';
+import { useDependencies } from '@/lib/dependencies';
 import { SESSION_KEY } from '@/lib/queryCache';
 import type { Account } from '@/lib/session';
 
-import { callOperation } from './core/operations';
-
-async function findPushToken(pushNotifications: PushNotifications): Promise<string | null> {
-  return (await pushNotifications.getPermission()) === 'granted'
-    ? pushNotifications.getToken()
-    : null;
-}
-
-/** When the server cannot be told, `usePushTokenInvalidation` makes the token dead instead. */
-async function removePushToken({
-  backend,
-  createId,
-  pushNotifications,
-}: AppDependencies): Promise<void> {
-  const token = await findPushToken(pushNotifications);
-  if (token)
-    await callOperation(backend, removePushTokenContract, { token }, createId()).catch(
-      () => undefined,
-    );
-}
-
-/** Keeps a signed-out phone from getting the last account's pushes. As a query, it waits for a connection. */
-export function usePushTokenInvalidation(): void {
-  const { pushNotifications } = useDependencies();
-  useQuery({
-    queryKey: ['pushTokenInvalidation'],
-    async queryFn() {
-      if (await findPushToken(pushNotifications)) await pushNotifications.invalidateToken();
-      return null;
-    },
-    staleTime: Infinity,
-  });
-}
+import { removePushToken } from './push';
 
 /** Stops this phone's pushes, erases the account's cache and drafts, and ends the session. */
 export function useSignOut(): () => Promise<void> {
@@ -63,11 +30,9 @@ async function signOutIfOutdated({ auth }: Backend, sessionsValidAfter: number):
   if (token && Number(token.claims.auth_time) < sessionsValidAfter) await signOut(auth);
 }
 
-/** Ends a session that the server no longer accepts, and drops the cache of a role or an apartment that the user has lost. */
-export function useSessionUpkeep({ data: account, error }: RemoteData<Account>): void {
+/** Ends a session that the server no longer accepts. */
+export function useSessionValidation({ data: account, error }: RemoteData<Account>): void {
   const { backend, reportError } = useDependencies();
-  const queryClient = useQueryClient();
-
   const isRefused = hasReason(error, 'permissionDenied', 'notFound');
   const sessionsValidAfter = account?.user.sessionsValidAfter ?? 0;
   useEffect(() => {
@@ -75,7 +40,11 @@ export function useSessionUpkeep({ data: account, error }: RemoteData<Account>):
       reportError,
     );
   }, [backend, isRefused, reportError, sessionsValidAfter]);
+}
 
+/** Removes the cached queries of a role or an apartment that the user has lost. */
+export function useCacheEviction(account: Account | undefined): void {
+  const queryClient = useQueryClient();
   const roleJson =
     account &&
     JSON.stringify([account.user.role, account.user.roleComplexIds, account.user.partnerId]);

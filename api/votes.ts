@@ -95,6 +95,13 @@ export function useVotedVoteIds(): string[] | undefined {
   }).data;
 }
 
+/** The number of open votes in which the resident has not voted from this apartment. */
+export function useUnansweredVoteCount(): number | undefined {
+  const openVotes = useCurrentVotes('open').data;
+  const votedVoteIds = useVotedVoteIds();
+  return votedVoteIds && openVotes?.filter(({ id }) => !votedVoteIds.includes(id)).length;
+}
+
 export function useVote(voteId: string, listedVote?: Vote): RemoteData<Vote> {
   return useRemoteData({
     ...createRecordQuery([VOTES_KEY, 'vote', voteId], VOTES, voteId),

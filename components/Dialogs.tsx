@@ -7,23 +7,15 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
-import { ButtonRow } from './Button';
+import { type Confirmation, ConfirmationDialog } from './ConfirmationDialog';
 import { describeError } from './describeError';
-import { Column } from './Stack';
+import { useMotion } from './motion';
 import { Text } from './Text';
-
-export interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
 
 interface Dialogs {
   /** Resolves to true when the user confirms. */
@@ -48,6 +40,7 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const { isReduced } = useMotion();
   const [toast, setToast] = useState<string | null>(null);
   const [question, setQuestion] = useState<
     (Confirmation & { resolve(isConfirmed: boolean): void }) | null
@@ -71,35 +64,13 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
     <DialogsContext value={dialogs}>
       {children}
       <Portal>
-        {question && (
-          <Dialog visible onDismiss={() => closeQuestion(false)} style={styles.dialog}>
-            <Column style={styles.dialogContent}>
-              <Text variant="section">{question.title}</Text>
-              <Text isSecondary style={styles.dialogMessage}>
-                {question.message}
-              </Text>
-              <ButtonRow
-                buttons={[
-                  {
-                    label: question.cancelLabel ?? t('common.cancel'),
-                    variant: 'tonal',
-                    onPress: () => closeQuestion(false),
-                  },
-                  {
-                    label: question.confirmLabel,
-                    variant: question.isDestructive ? 'danger' : 'primary',
-                    onPress: () => closeQuestion(true),
-                  },
-                ]}
-              />
-            </Column>
-          </Dialog>
-        )}
+        {question && <ConfirmationDialog confirmation={question} onAnswer={closeQuestion} />}
         {toast !== null && (
           <Snackbar
             key={toast}
             visible
             duration={TOAST_DURATION_MS}
+            theme={{ animation: { scale: isReduced ? 0 : 1 } }}
             onDismiss={() => setToast(null)}
             wrapperStyle={styles.toastWrapper}
             style={styles.toast}
@@ -112,15 +83,7 @@ export function DialogsProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-const useStyles = createStyles((palette) => ({
-  dialog: {
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: radius.sheet,
-    marginHorizontal: spacing.large,
-  },
-  dialogContent: { padding: 20, paddingTop: 0 },
-  dialogMessage: { marginBottom: spacing.small },
+const useStyles = createStyles(() => ({
   toastWrapper: { bottom: TOAST_BOTTOM_OFFSET, paddingHorizontal: spacing.small },
   toast: { borderRadius: radius.card },
 }));

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { RemoteList } from '@/domain/remoteData';
 import { usePalette } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { useMotion } from './motion';
 import { MissingData, StaleDataNote, useRefreshControl } from './RemoteStates';
 import { useContentStyle } from './ScrollContent';
 import { Column } from './Stack';
@@ -33,6 +35,7 @@ export function RecordList<T extends { id: string }>({
   hasFab,
 }: RecordListProps<T>): ReactElement {
   const palette = usePalette();
+  const { layoutTransition } = useMotion();
   const contentStyle = useContentStyle({ hasFab });
   const refreshControl = useRefreshControl(list.refresh);
   const isStale = list.error !== null && list.data !== undefined;
@@ -54,7 +57,7 @@ export function RecordList<T extends { id: string }>({
   }
 
   return (
-    <FlatList
+    <Animated.FlatList
       data={list.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderRow(item, index)}
@@ -70,6 +73,7 @@ export function RecordList<T extends { id: string }>({
       ListFooterComponent={
         list.isLoadingMore ? <ActivityIndicator color={palette.primary} /> : null
       }
+      itemLayoutAnimation={layoutTransition}
       onEndReached={() => list.loadMore?.()}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { Tone } from '@/styles/palette';
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { useMotion } from './motion';
 import { Text } from './Text';
 
 export interface StatusChipProps {
@@ -14,15 +15,16 @@ export interface StatusChipProps {
   icon?: IconName;
 }
 
-/** A changed label fades in, unless the system asks for reduced motion. */
+/** A changed label fades in. */
 export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement {
   const styles = useStyles();
   const colors = usePalette().tones[tone];
+  const { fadeIn } = useMotion();
   const [initialLabel] = useState(label);
   return (
     <Animated.View
       key={label}
-      entering={label === initialLabel ? undefined : FadeIn}
+      entering={label === initialLabel ? undefined : fadeIn}
       style={[styles.chip, { backgroundColor: colors.fill }]}
     >
       {icon && <Icon name={icon} size={14} color={colors.text} />}

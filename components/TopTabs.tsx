@@ -8,13 +8,14 @@ import { ScrollView } from 'react-native';
 import { createStyles, usePalette } from '@/styles/theme';
 import { size, spacing } from '@/styles/tokens';
 
+import { useMotion } from './motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface TopTab {
   name: string;
   label: string;
-  count?: number;
+  count?: number | string;
   content: ReactElement;
 }
 
@@ -22,10 +23,11 @@ const Tabs = createMaterialTopTabNavigator();
 
 /** Swipeable tabs that continue the app bar. A tab is mounted when it is first shown. */
 export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
+  const { isReduced } = useMotion();
   return (
     <Tabs.Navigator
       backBehavior="none"
-      screenOptions={{ lazy: true }}
+      screenOptions={{ lazy: true, animationEnabled: !isReduced }}
       tabBar={(props) => <TopTabBar {...props} />}
     >
       {tabs.map(({ name, label, count, content }) => (

@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsentDraftCount } from '@/api/drafts';
-import { useSignOut } from '@/api/sessionLifecycle';
-import { Button } from '@/components/Button';
-import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { MenuGroup, type MenuItem } from '@/components/MenuGroup';
 import { Screen } from '@/components/Screen';
@@ -21,6 +17,7 @@ import { PermissionBanner } from './inbox/PermissionBanner';
 import { useInboxAction } from './inbox/useInboxAction';
 import { PendingInvitations } from './invitations/PendingInvitations';
 import { ModeSwitcher } from './ModeSwitcher';
+import { SignOutButton } from './SignOutButton';
 
 export function MoreScreen(): ReactElement {
   const { t, i18n } = useTranslation();
@@ -111,42 +108,5 @@ export function MoreScreen(): ReactElement {
         </Sheet>
       )}
     </Screen>
-  );
-}
-
-function SignOutButton(): ReactElement {
-  const { t } = useTranslation();
-  const { askConfirmation, showError } = useDialogs();
-  const signOut = useSignOut();
-  const draftCount = useUnsentDraftCount();
-  const [isSigningOut, setIsSigningOut] = useState(false);
-
-  async function confirmSignOut(): Promise<void> {
-    const message =
-      draftCount > 0
-        ? t('accounts.more.signOutDrafts', { count: draftCount })
-        : t('accounts.more.signOutMessage');
-    if (
-      !(await askConfirmation({
-        title: t('accounts.more.signOutTitle'),
-        message,
-        confirmLabel: t('common.signOut'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    setIsSigningOut(true);
-    await signOut().catch(showError);
-    setIsSigningOut(false);
-  }
-
-  return (
-    <Button
-      variant="danger"
-      icon="logout"
-      label={t('common.signOut')}
-      isLoading={isSigningOut}
-      onPress={confirmSignOut}
-    />
   );
 }

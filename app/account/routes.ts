@@ -10,9 +10,10 @@ import { FeedbackScreen } from './FeedbackScreen';
 import { InboxScreen } from './inbox/InboxScreen';
 import { NotificationSettingsScreen } from './inbox/NotificationSettingsScreen';
 import { PrivacyScreen } from './PrivacyScreen';
-import { ChangeContactScreen, ContactCodeScreen } from './profile/ChangeContactScreens';
+import { ChangeContactScreen } from './profile/ChangeContactScreen';
 import { ChangeNameScreen } from './profile/ChangeNameScreen';
 import { ChangePasswordScreen } from './profile/ChangePasswordScreen';
+import { ContactCodeScreen } from './profile/ContactCodeScreen';
 import { DeleteAccountScreen } from './profile/DeleteAccountScreen';
 import { ProfileScreen } from './profile/ProfileScreen';
 

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '@/api/accounts';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
-import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { useFormats } from '@/components/formats';
 import { contactSchema } from '@/domain/contact';
 import { nameSchema } from '@/domain/operations/accounts';
 
-import { ContactField, NewPasswordFields, newPasswordKeys } from './fields';
+import { ContactField, NameField, NewPasswordFields, newPasswordKeys } from './fields';
 
 const formSchema = Joi.object({ name: nameSchema, contact: contactSchema, ...newPasswordKeys });
 
@@ -43,14 +42,7 @@ export function RegisterScreen(): ReactElement {
       submission={submission}
       submitLabel={t('accounts.getCode')}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('accounts.name')}
-        hint={t('accounts.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField control={form.control} />
       <ContactField control={form.control} hint={t('accounts.contactHint')} />
       <NewPasswordFields control={form.control} label={t('accounts.password')} />
       <Button

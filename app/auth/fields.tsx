@@ -28,6 +28,24 @@ export function ContactField<Values extends FieldValues>({
   );
 }
 
+export function NameField<Values extends FieldValues>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      control={control}
+      name={'name' as Path<Values>}
+      label={t('accounts.name')}
+      hint={t('accounts.nameHint')}
+      autoComplete="name"
+      autoCapitalize="words"
+    />
+  );
+}
+
 /** The schema keys of `NewPasswordFields`. */
 export const newPasswordKeys = {
   password: newPasswordSchema,

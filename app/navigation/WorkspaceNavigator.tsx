@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigationContainerRef } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
-import { useNotificationTaps, usePushRegistration } from '@/api/notifications';
+import { useNotificationTaps, usePushRegistration } from '@/api/push';
 import { OpenMessageContext } from '@/app/account/inbox/openMessage';
 import type { NotificationLink, NotificationMessage } from '@/domain/notification';
 import { findLinkSelection, type Session, useSession } from '@/lib/session';
@@ -14,7 +14,7 @@ import { PartnerNavigator, PartnerTabs } from './PartnerNavigator';
 import { ResidentNavigator, ResidentTabs } from './ResidentNavigator';
 import { StaffNavigator, StaffTabs } from './StaffNavigator';
 
-type Destination = Pick<NotificationLink, 'screen' | 'params'>;
+type ScreenLink = Pick<NotificationLink, 'screen' | 'params'>;
 
 const NAVIGATORS = {
   onboarding: { Stack: OnboardingNavigator, tabNames: [] },
@@ -36,13 +36,14 @@ export function WorkspaceNavigator(): ReactElement {
   const session = useSession();
   const navigatorName = getNavigatorName(session);
   const { Stack } = NAVIGATORS[navigatorName];
-  const [destination, setDestination] = useState<Destination | null>(null);
+  const [pendingLink, setPendingLink] = useState<ScreenLink | null>(null);
+  const clearPendingLink = useCallback(() => setPendingLink(null), []);
   usePushRegistration();
 
   function openMessage(message: NotificationMessage | null): void {
     const selection = message && findLinkSelection(session, message);
     if (selection) session.changeSelection(selection);
-    setDestination(selection ? { ...message.link } : { screen: 'Inbox' });
+    setPendingLink(selection ? { ...message.link } : { screen: 'Inbox' });
   }
   useNotificationTaps(openMessage);
 
@@ -51,8 +52,8 @@ export function WorkspaceNavigator(): ReactElement {
       <WorkspaceRoot
         key={`${navigatorName}/${session.complex?.id}/${session.membership?.id}`}
         navigatorName={navigatorName}
-        destination={destination}
-        onArrive={setDestination}
+        pendingLink={pendingLink}
+        onLinkOpened={clearPendingLink}
       >
         <Stack />
       </WorkspaceRoot>
@@ -62,25 +63,25 @@ export function WorkspaceNavigator(): ReactElement {
 
 interface WorkspaceRootProps {
   navigatorName: keyof typeof NAVIGATORS;
-  destination: Destination | null;
-  onArrive(destination: null): void;
+  pendingLink: ScreenLink | null;
+  onLinkOpened(): void;
   children: ReactElement;
 }
 
-/** Opens `destination` once its navigator is ready, which after a switch or a cold start takes a moment. */
+/** Opens `pendingLink` once its navigator is ready, which after a switch or a cold start takes a moment. */
 function WorkspaceRoot({
   navigatorName,
-  destination,
-  onArrive,
+  pendingLink,
+  onLinkOpened,
   children,
 }: WorkspaceRootProps): ReactElement {
   const navigationRef = useNavigationContainerRef<ReactNavigation.RootParamList>();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady || !destination) return;
+    if (!isReady || !pendingLink) return;
     const { Stack, tabNames } = NAVIGATORS[navigatorName];
-    const { screen, params } = destination;
+    const { screen, params } = pendingLink;
     if ((tabNames as string[]).includes(screen))
       navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params }));
     else if (Stack.routeNames.includes(screen))
@@ -89,8 +90,8 @@ function WorkspaceRoot({
           ? StackActions.popTo(screen)
           : CommonActions.navigate(screen, params),
       );
-    onArrive(null);
-  }, [destination, isReady, navigationRef, navigatorName, onArrive]);
+    onLinkOpened();
+  }, [pendingLink, isReady, navigationRef, navigatorName, onLinkOpened]);
 
   return (
     <NavigationRoot ref={navigationRef} onReady={() => setIsReady(true)}>

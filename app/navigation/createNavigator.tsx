@@ -5,6 +5,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
+import { useMotion } from '@/components/motion';
 import { TabBar } from '@/components/TabBar';
 
 import type { ScreenMap } from './types';
@@ -12,7 +13,7 @@ import type { ScreenMap } from './types';
 const Stack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator();
 
-export interface TabDefinition {
+interface TabDefinition {
   labelKey: ParseKeys;
   icon: IconName;
   screen: ComponentType;
@@ -23,8 +24,9 @@ export type Navigator = (() => ReactElement) & { routeNames: string[] };
 /** A stack that opens on the first of `screens`. Each screen draws its own app bar. */
 export function createStack<Routes>(screens: ScreenMap<Routes>): Navigator {
   function StackNavigator(): ReactElement {
+    const animation = useMotion().isReduced ? 'none' : 'default';
     return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {Object.entries<ComponentType>(screens as Record<string, ComponentType>).map(
           ([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type OrderStage, usePartnerOrders } from '@/api/orders';
+import { type OrderStage, usePartnerOrderCount, usePartnerOrders } from '@/api/orders';
 import { useOwnPartner } from '@/api/partners';
 import { useInboxAction } from '@/app/account/inbox/useInboxAction';
 import { RequestStatusChip } from '@/app/shared/requests/RequestChips';
@@ -25,8 +25,8 @@ import { OrderActions } from './OrderActions';
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const counts = {
-    new: usePartnerOrders('new').data?.length,
-    inProgress: usePartnerOrders('inProgress').data?.length,
+    new: usePartnerOrderCount('new'),
+    inProgress: usePartnerOrderCount('inProgress'),
     closed: undefined,
   };
   return (

@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/api/session';
-import { useSessionUpkeep, useSignOut } from '@/api/sessionLifecycle';
+import { useCacheEviction, useSessionValidation, useSignOut } from '@/api/sessionLifecycle';
 import { WorkspaceNavigator } from '@/app/navigation/WorkspaceNavigator';
 import { Button } from '@/components/Button';
 import { MissingData } from '@/components/RemoteStates';
@@ -46,7 +46,8 @@ function SessionRoot({ userId }: { userId: string }): ReactElement | null {
     useAccountStorage().values,
     'selection',
   );
-  useSessionUpkeep(account);
+  useSessionValidation(account);
+  useCacheEviction(account.data);
 
   const session = useMemo<Session | undefined>(
     () =>

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { usePushTokenInvalidation } from '@/api/sessionLifecycle';
+import { usePushTokenInvalidation } from '@/api/push';
 import { AuthNavigator } from '@/app/navigation/AuthNavigator';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
 import { useOwnQueryClient } from '@/lib/useOwnQueryClient';

@@ -5,6 +5,7 @@ export const home = {
   openRequests_other: 'Open requests',
   activeVotes_one: 'Active vote',
   activeVotes_other: 'Active votes',
+  amountDue: '{{amount, money}} due',
   newRequest: 'New request',
   meters: 'Meters',
   newPass: 'New pass',

@@ -18,5 +18,3 @@ export const inbox = {
     account: 'Apartments and access',
   },
 };
-
-export const inboxErrors = {};

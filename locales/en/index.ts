@@ -6,13 +6,13 @@ import { complex, complexErrors } from './complex';
 import { drafts, draftsErrors } from './drafts';
 import { reports, reportsErrors } from './reports';
 import { imports, importsErrors } from './imports';
-import { inbox, inboxErrors } from './inbox';
+import { inbox } from './inbox';
 import { memberships, membershipsErrors } from './memberships';
 import { meters, metersErrors } from './meters';
 import { news, newsErrors } from './news';
 import { passes, passesErrors } from './passes';
 import { payments, paymentsErrors } from './payments';
-import { privacy, privacyErrors } from './privacy';
+import { privacy } from './privacy';
 import { requests, requestsErrors } from './requests';
 import { shop, shopErrors } from './shop';
 import { team, teamErrors } from './team';
@@ -49,13 +49,11 @@ export const en = {
     ...draftsErrors,
     ...reportsErrors,
     ...importsErrors,
-    ...inboxErrors,
     ...membershipsErrors,
     ...metersErrors,
     ...newsErrors,
     ...passesErrors,
     ...paymentsErrors,
-    ...privacyErrors,
     ...requestsErrors,
     ...shopErrors,
     ...teamErrors,

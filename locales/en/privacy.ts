@@ -25,5 +25,3 @@ export const privacy = {
     body: 'You can change your name and contacts, and delete your account, under More, in your profile. Payments, readings, votes and the record of requests then stay without your name. For a copy of your data, write to {{email}}.',
   },
 };
-
-export const privacyErrors = {};

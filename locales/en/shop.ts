@@ -40,6 +40,8 @@ export const shop = {
     empty: 'Your cart is empty',
     emptyHint: 'Choose something from a partner or from the paid services.',
     full: 'The cart is full. Place this order first.',
+    clear: 'Clear the cart',
+    clearTitle: 'Clear the cart?',
     replaceTitle: 'Start a new cart?',
     replaceMessage: 'Your cart has items from “{{seller}}”. They will be removed.',
     replace: 'Start a new one',

@@ -39,6 +39,7 @@ export const votes = {
     closeTitle: 'Close the vote now?',
     closeMessage:
       'Nobody else will be able to vote, and everyone will see the results. It cannot be reopened.',
+    closed: 'The vote is closed',
     closeConfirm: 'Close the vote',
   },
   form: {
@@ -61,6 +62,7 @@ export const votes = {
     open: 'Open the vote',
     schedule: 'Schedule',
     opened: 'The vote is open',
+    deleted: 'The vote is deleted',
     deleteTitle: 'Delete this vote?',
     deleteMessage: 'Residents have not been told about it yet.',
   },

@@ -11,6 +11,7 @@ export const home = {
   activeVotes_few: 'Активных опроса',
   activeVotes_many: 'Активных опросов',
   activeVotes_other: 'Активных опроса',
+  amountDue: 'К оплате {{amount, money}}',
   newRequest: 'Заявка',
   meters: 'Счётчики',
   newPass: 'Пропуск',

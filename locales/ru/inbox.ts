@@ -18,5 +18,3 @@ export const inbox = {
     account: 'Квартиры и доступ',
   },
 };
-
-export const inboxErrors = {};

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useComplexSearch, useLinkApartment } from '@/api/memberships';
 import { PendingInvitations } from '@/app/account/invitations/PendingInvitations';
+import { useMoreAction } from '@/app/account/useMoreAction';
 import type { RouteProps } from '@/app/navigation/types';
 import { useDialogs } from '@/components/Dialogs';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -16,6 +17,7 @@ import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { linkApartmentContract } from '@/domain/operations/memberships';
+import { useDependencies } from '@/lib/dependencies';
 import { useSession } from '@/lib/session';
 
 export function LinkApartmentScreen({ route }: RouteProps<'LinkApartment'>): ReactElement {
@@ -23,7 +25,9 @@ export function LinkApartmentScreen({ route }: RouteProps<'LinkApartment'>): Rea
   const navigation = useNavigation();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.name === 'LinkApartment');
   const { showToast } = useDialogs();
+  const { playHaptic } = useDependencies();
   const session = useSession();
+  const moreAction = useMoreAction();
   const linkApartment = useLinkApartment();
   const form = useSchemaForm(linkApartmentContract.schema, {
     complexId: '',
@@ -44,6 +48,7 @@ export function LinkApartmentScreen({ route }: RouteProps<'LinkApartment'>): Rea
 
   const submission = useSubmission(form, async (input) => {
     await linkApartment.mutateAsync(input);
+    playHaptic('success');
     showToast(t('memberships.link.sent'));
     // As the first screen, it is replaced when the membership arrives.
     if (!isFirstScreen) navigation.goBack();
@@ -54,17 +59,7 @@ export function LinkApartmentScreen({ route }: RouteProps<'LinkApartment'>): Rea
   return (
     <FormScreen
       title={t('memberships.link.title')}
-      actions={
-        isFirstScreen
-          ? [
-              {
-                icon: 'account-circle-outline',
-                label: t('common.tabs.more'),
-                onPress: () => navigation.navigate('More'),
-              },
-            ]
-          : []
-      }
+      actions={isFirstScreen ? [moreAction] : []}
       submission={submission}
       submitLabel={t('memberships.link.submit')}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPermission } from '@/api/notifications';
+import { useNotificationPermission } from '@/api/push';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useDependencies } from '@/lib/dependencies';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeName } from '@/api/accounts';
+import { NameField } from '@/app/auth/fields';
 import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
-import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { changeNameContract } from '@/domain/operations/accounts';
@@ -28,14 +28,7 @@ export function ChangeNameScreen(): ReactElement {
       submission={submission}
       submitLabel={t('common.save')}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('accounts.name')}
-        hint={t('accounts.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField control={form.control} />
     </FormScreen>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsubmittedMeterCount } from '@/api/meters';
 import { usePinnedAlerts } from '@/api/news';
 import { useOpenRequestCount } from '@/api/requests';
 import { useActiveVoteCount } from '@/api/votes';
@@ -14,6 +13,7 @@ import { IconGrid } from '@/components/IconGrid';
 import { SummaryTiles } from '@/components/SummaryTiles';
 
 import { ApartmentScreen } from './ApartmentScreen';
+import { useSharedShortcuts } from './useSharedShortcuts';
 
 export function HomeScreen(): ReactElement {
   return (
@@ -66,6 +66,7 @@ function HomeSummary(): ReactElement {
 function HomeShortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shortcuts = useSharedShortcuts();
   return (
     <Card>
       <IconGrid
@@ -75,23 +76,13 @@ function HomeShortcuts(): ReactElement {
             label: t('home.newRequest'),
             onPress: () => navigation.navigate('NewRequest'),
           },
-          {
-            icon: 'gauge',
-            label: t('home.meters'),
-            badgeCount: useUnsubmittedMeterCount(),
-            onPress: () => navigation.navigate('Meters'),
-          },
+          shortcuts.meters,
           {
             icon: 'qrcode',
             label: t('home.newPass'),
             onPress: () => navigation.navigate('NewPass'),
           },
-          {
-            icon: 'vote-outline',
-            label: t('home.votes'),
-            badgeCount: useActiveVoteCount(),
-            onPress: () => navigation.navigate('Votes'),
-          },
+          shortcuts.votes,
         ]}
       />
     </Card>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,10 @@ import { PostCard } from '@/app/shared/PostCard';
 import { RecordList } from '@/components/RecordList';
 import { Text } from '@/components/Text';
 
-/** Pinned alerts, then the news, newest first. Pulling down refreshes everything on Home. */
+/** Pinned alerts, then the news, newest first. */
 export function NewsFeed({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const feed = useFeed();
   const alerts = usePinnedAlerts().data ?? [];
   const posts = feed.data?.filter((post) => !alerts.some((alert) => alert.id === post.id));
@@ -31,7 +29,7 @@ export function NewsFeed({ header }: { header: ReactNode }): ReactElement {
 
   return (
     <RecordList
-      list={{ ...feed, data: posts, refresh: () => queryClient.refetchQueries({ type: 'active' }) }}
+      list={{ ...feed, data: posts }}
       header={
         <>
           {header}

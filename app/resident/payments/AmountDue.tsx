@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOutstandingBills } from '@/api/bills';
+import { useAmountDue, useOutstandingBills } from '@/api/bills';
 import { Button } from '@/components/Button';
 import { useFormats } from '@/components/formats';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { sumAmounts } from '@/domain/money';
+import { useMembership } from '@/lib/session';
 import { usePalette } from '@/styles/theme';
 
 import { PaymentSheet } from './PaymentSheet';
@@ -19,11 +19,11 @@ export function AmountDueFigure(): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormats();
   const { onBand } = usePalette();
-  const bills = useOutstandingBills().data;
+  const amountDue = useAmountDue(useMembership().apartmentId);
   return (
     <Column gap={0}>
       <Text variant="caption" color={onBand} maxFontSizeMultiplier={1.3}>
-        {t(bills?.length === 0 ? 'payments.nothingToPay' : 'payments.amountDue')}
+        {t(amountDue === 0 ? 'payments.nothingToPay' : 'payments.amountDue')}
       </Text>
       <Text
         variant="amount"
@@ -32,7 +32,7 @@ export function AmountDueFigure(): ReactElement {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
       >
-        {bills ? formatMoney(sumAmounts(bills.map((bill) => bill.total))) : '–'}
+        {amountDue === undefined ? '–' : formatMoney(amountDue)}
       </Text>
     </Column>
   );

@@ -19,14 +19,14 @@ import type { PaymentTarget } from './paymentTarget';
 interface PaymentSheetProps {
   /** What the resident can pay, as it was when the sheet opened. The first is preselected. */
   targets: PaymentTarget[];
-  /** Opens the gateway's page at once, for a screen that has already shown the total. */
-  startsAtOnce?: boolean;
+  /** For a screen that has already shown the total. */
+  opensGatewayOnMount?: boolean;
   onClose(): void;
 }
 
 export function PaymentSheet({
   targets,
-  startsAtOnce = false,
+  opensGatewayOnMount = false,
   onClose,
 }: PaymentSheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -44,8 +44,10 @@ export function PaymentSheet({
       { onSuccess: ({ paymentId }) => setTarget({ ...target, pendingPaymentId: paymentId }) },
     );
   }
-  const openAtOnce = useEffectEvent(() => startsAtOnce && openGatewayPage());
-  useEffect(() => void openAtOnce(), []);
+  const handleMount = useEffectEvent(() => {
+    if (opensGatewayOnMount) openGatewayPage();
+  });
+  useEffect(() => handleMount(), []);
   if (!target) return null;
 
   const otherTargets = remainingTargets.filter(({ id }) => id !== target.id);

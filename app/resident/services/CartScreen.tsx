@@ -8,6 +8,7 @@ import { ItemPicture } from '@/app/shared/shop/Pictures';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
+import { useDialogs } from '@/components/Dialogs';
 import { EmptyState } from '@/components/EmptyState';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
@@ -53,10 +54,26 @@ function FilledCart({ cart }: { cart: Cart }): ReactElement {
   const { formatMoney } = useFormats();
   const catalogItems = useCartCatalogItems(cart);
   const changes = useCartChanges(cart);
+  const { askConfirmation } = useDialogs();
+  const { saveCart } = useCart();
+
+  async function confirmClearing(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('shop.cart.clearTitle'),
+      message: t('shop.cart.replaceMessage', { seller: cart.sellerName }),
+      confirmLabel: t('common.clear'),
+      isDestructive: true,
+    });
+    if (isConfirmed) saveCart(null);
+  }
+
   return (
     <Screen
       title={t('shop.cart.title')}
       subtitle={cart.sellerName}
+      actions={[
+        { icon: 'trash-can-outline', label: t('shop.cart.clear'), onPress: confirmClearing },
+      ]}
       footer={
         <>
           <DetailRow

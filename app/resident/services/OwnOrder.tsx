@@ -46,9 +46,12 @@ function OwnOrderActions({
   const replaceCart = useReplaceCart();
   const { partnerId, sellerName, items, total, paymentId, paymentStatus } = order;
   // A total that differs from checkout's is shown first, and the resident decides whether to pay.
-  const [sheet, setSheet] = useState<{ target: PaymentTarget; startsAtOnce: boolean } | null>(
+  const [sheet, setSheet] = useState<{
+    target: PaymentTarget;
+    opensGatewayOnMount: boolean;
+  } | null>(
     isAwaitingPayment(order) && checkoutTotal === total
-      ? { target: getOrderTarget(order), startsAtOnce: true }
+      ? { target: getOrderTarget(order), opensGatewayOnMount: true }
       : null,
   );
   const isRepriced = checkoutTotal !== undefined && checkoutTotal !== total;
@@ -76,7 +79,7 @@ function OwnOrderActions({
                 ? t('payments.continuePayment')
                 : t('payments.payAmount', { amount: formatMoney(total) })
             }
-            onPress={() => setSheet({ target: getOrderTarget(order), startsAtOnce: false })}
+            onPress={() => setSheet({ target: getOrderTarget(order), opensGatewayOnMount: false })}
           />
         </Notice>
       )}
@@ -93,7 +96,7 @@ function OwnOrderActions({
       {sheet && (
         <PaymentSheet
           targets={[sheet.target]}
-          startsAtOnce={sheet.startsAtOnce}
+          opensGatewayOnMount={sheet.opensGatewayOnMount}
           onClose={() => setSheet(null)}
         />
       )}

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useCart } from '@/api/cart';
-import { useUnsubmittedMeterCount } from '@/api/meters';
 import { usePartners } from '@/api/partners';
-import { useActiveVoteCount } from '@/api/votes';
+import { useSharedShortcuts } from '@/app/resident/home/useSharedShortcuts';
 import { PartnerLogo } from '@/app/shared/shop/Pictures';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { Card } from '@/components/Card';
@@ -81,25 +80,16 @@ export function ServicesScreen(): ReactElement {
 function HomeServices(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shortcuts = useSharedShortcuts();
   const complex = useComplex();
   return (
     <Card>
       <Text variant="section">{t('shop.myHome')}</Text>
       <IconGrid
         items={[
-          {
-            icon: 'gauge',
-            label: t('home.meters'),
-            badgeCount: useUnsubmittedMeterCount(),
-            onPress: () => navigation.navigate('Meters'),
-          },
+          shortcuts.meters,
           { icon: 'qrcode', label: t('shop.passes'), onPress: () => navigation.navigate('Passes') },
-          {
-            icon: 'vote-outline',
-            label: t('home.votes'),
-            badgeCount: useActiveVoteCount(),
-            onPress: () => navigation.navigate('Votes'),
-          },
+          shortcuts.votes,
           {
             icon: 'toolbox-outline',
             label: t('shop.paidServices'),

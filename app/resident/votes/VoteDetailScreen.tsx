@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCastBallot, useVote, useVoterState } from '@/api/votes';
 import type { RouteProps } from '@/app/navigation/types';
-import { ResultBars, TurnoutCard, useVotePhase, VoteSummary } from '@/app/shared/votes/VoteParts';
+import { ResultBars, TurnoutCard } from '@/app/shared/votes/VoteResults';
+import { useVotePhase, VoteSummary } from '@/app/shared/votes/VoteSummary';
 import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/Dialogs';
 import { MenuGroup } from '@/components/MenuGroup';

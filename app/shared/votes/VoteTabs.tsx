@@ -9,7 +9,8 @@ import { TopTabs } from '@/components/TopTabs';
 import type { RemoteList } from '@/domain/remoteData';
 import type { Vote } from '@/domain/vote';
 
-import { ResultBar, VoteHeading } from './VoteParts';
+import { ResultBar } from './VoteResults';
+import { VoteHeading } from './VoteSummary';
 
 interface VoteListProps {
   onOpen(vote: Vote): void;

@@ -16,6 +16,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { postContentSchema } from '@/domain/operations/news';
 import { getPostImage, type Post } from '@/domain/post';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
 const formSchema = postContentSchema.keys({ photos: Joi.array() });
@@ -32,6 +33,7 @@ export function PostFormScreen({ route }: RouteProps<'PostForm'>): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation, showError, showToast } = useDialogs();
+  const { playHaptic } = useDependencies();
   const savePost = useSavePost(post?.id ?? null);
   const deletePost = useDeletePost();
   const form = useSchemaForm(formSchema, getDefaultValues(post));
@@ -46,6 +48,7 @@ export function PostFormScreen({ route }: RouteProps<'PostForm'>): ReactElement 
     form,
     async (draft) => {
       await savePost.mutateAsync(draft);
+      playHaptic('success');
       closeForm(t(post ? 'common.saved' : 'news.form.published'));
     },
     { alertEndInPast: 'alertEndsAt' },

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCloseVote, useVote, useVoteProgress } from '@/api/votes';
 import type { RouteProps } from '@/app/navigation/types';
-import { ResultBars, TurnoutCard, useVotePhase, VoteSummary } from '@/app/shared/votes/VoteParts';
+import { ResultBars, TurnoutCard } from '@/app/shared/votes/VoteResults';
+import { useVotePhase, VoteSummary } from '@/app/shared/votes/VoteSummary';
 import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/Dialogs';
 import { Notice } from '@/components/Notice';
@@ -15,7 +16,7 @@ import { useComplex } from '@/lib/session';
 export function StaffVoteDetailScreen({ route }: RouteProps<'StaffVoteDetail'>): ReactElement {
   const { listedVote } = route.params;
   const { t } = useTranslation();
-  const { askConfirmation, showError } = useDialogs();
+  const { askConfirmation, showError, showToast } = useDialogs();
   const vote = useVote(listedVote.id, listedVote).data ?? listedVote;
   const progress = useVoteProgress(vote.id);
   const closeVote = useCloseVote();
@@ -29,7 +30,10 @@ export function StaffVoteDetailScreen({ route }: RouteProps<'StaffVoteDetail'>):
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    closeVote.mutate({ complexId: vote.complexId, voteId: vote.id }, { onError: showError });
+    closeVote.mutate(
+      { complexId: vote.complexId, voteId: vote.id },
+      { onSuccess: () => showToast(t('votes.staff.closed')), onError: showError },
+    );
   }
 
   return (

@@ -19,6 +19,7 @@ import { Notice } from '@/components/Notice';
 import { type VoteContent, voteContentSchema } from '@/domain/operations/votes';
 import { getDay, getDayEnd, shiftDay } from '@/domain/time';
 import { MAXIMUM_OPTION_COUNT, MINIMUM_OPTION_COUNT, VOTE_KINDS } from '@/domain/vote';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
@@ -30,6 +31,7 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
   const navigation = useNavigation();
   const { askConfirmation, showError, showToast } = useDialogs();
   const { id: complexId, name, timezone } = useComplex();
+  const { playHaptic } = useDependencies();
   const now = useCurrentTime();
   const saveVote = useSaveVote();
   const deleteVote = useDeleteVote();
@@ -48,12 +50,17 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
   const { control } = form;
   const opensAt = useWatch({ control, name: 'opensAt' });
 
+  function closeForm(message: string): void {
+    showToast(message);
+    navigation.goBack();
+  }
+
   const submission = useSubmission(
     form,
     async (content) => {
       await saveVote.mutateAsync({ ...content, complexId, voteId: vote?.id ?? null });
-      showToast(t(content.opensAt === null ? 'votes.form.opened' : 'common.saved'));
-      navigation.goBack();
+      playHaptic('success');
+      closeForm(t(content.opensAt === null ? 'votes.form.opened' : 'common.saved'));
     },
     { voteEndsBeforeStart: 'closesAt' },
   );
@@ -67,13 +74,27 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
     });
     if (!isConfirmed) return;
     form.reset();
-    deleteVote.mutate({ complexId, voteId }, { onSuccess: navigation.goBack, onError: showError });
+    deleteVote.mutate(
+      { complexId, voteId },
+      { onSuccess: () => closeForm(t('votes.form.deleted')), onError: showError },
+    );
   }
 
   return (
     <FormScreen
       title={t(vote ? 'votes.form.editTitle' : 'votes.form.createTitle')}
       subtitle={name}
+      actions={
+        vote
+          ? [
+              {
+                icon: 'trash-can-outline',
+                label: t('common.delete'),
+                onPress: () => confirmDeletion(vote.id),
+              },
+            ]
+          : []
+      }
       submission={submission}
       submitLabel={t(opensAt === null ? 'votes.form.open' : 'votes.form.schedule')}
     >
@@ -111,14 +132,6 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
         hint={t('votes.form.onePerApartmentHint')}
       />
       <Notice tone="info" message={t('votes.form.fixedHint')} />
-      {vote && (
-        <Button
-          label={t('common.delete')}
-          variant="danger"
-          isLoading={deleteVote.isPending}
-          onPress={() => confirmDeletion(vote.id)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -3,10 +3,8 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmContact, useRequestCode } from '@/api/accounts';
-import { CodeForm } from '@/app/auth/CodeForm';
+import { useRequestCode } from '@/api/accounts';
 import type { RouteProps } from '@/app/navigation/types';
-import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField, TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -63,20 +61,4 @@ export function ChangeContactScreen({ route }: RouteProps<'ChangeContact'>): Rea
       <PasswordField control={form.control} name="password" label={t('accounts.currentPassword')} />
     </FormScreen>
   );
-}
-
-export function ContactCodeScreen({ route }: RouteProps<'ContactCode'>): ReactElement {
-  const { codeRequest } = route.params;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showToast } = useDialogs();
-  const confirmContact = useConfirmContact();
-
-  async function confirmCode(code: string): Promise<void> {
-    await confirmContact.mutateAsync({ contact: codeRequest.contact, code });
-    showToast(t('accounts.profile.contactSaved'));
-    navigation.navigate('Profile', undefined, { pop: true });
-  }
-
-  return <CodeForm codeRequest={codeRequest} onSubmit={confirmCode} />;
 }

@@ -1,101 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
-import { useFormats } from '@/components/formats';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { useMotion } from '@/components/motion';
 import { Column, Row } from '@/components/Stack';
-import { StatusChip } from '@/components/StatusChip';
-import { Text, type TextProps } from '@/components/Text';
-import { countDaysBetween, getDay } from '@/domain/time';
-import {
-  getPercentage,
-  getVotePhase,
-  type Turnout,
-  type Vote,
-  type VotePhase,
-} from '@/domain/vote';
-import { useDependencies } from '@/lib/dependencies';
-import { useCurrentTime } from '@/lib/useCurrentTime';
-import type { Tone } from '@/styles/palette';
+import { Text } from '@/components/Text';
+import { getPercentage, type Turnout, type Vote } from '@/domain/vote';
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
-
-const PHASE_TONES: Record<VotePhase, Tone> = {
-  scheduled: 'warning',
-  open: 'info',
-  closed: 'neutral',
-};
-
-/** The phase at the time of this render. The component also renders again as time passes. */
-export function useVotePhase(vote: Vote): VotePhase {
-  const { clock } = useDependencies();
-  return getVotePhase(vote, Math.max(useCurrentTime(), clock.getTime()));
-}
-
-interface VoteHeadingProps {
-  vote: Vote;
-  hasVoted?: boolean;
-  questionVariant: TextProps['variant'];
-}
-
-/** The status chip, the deadline, the question and the kind. */
-export function VoteHeading({ vote, hasVoted, questionVariant }: VoteHeadingProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDateTime, formatDay, formatTime, timezone } = useFormats();
-  const phase = useVotePhase(vote);
-  const closingDay = getDay(vote.closesAt, timezone);
-  const remainingDayCount = countDaysBetween(getDay(useCurrentTime(), timezone), closingDay);
-  const deadlines: Record<VotePhase, string> = {
-    scheduled: formatDateTime(vote.opensAt),
-    open:
-      remainingDayCount > 0
-        ? t('votes.closesInDays', { count: remainingDayCount })
-        : t('votes.closesToday', { time: formatTime(vote.closesAt) }),
-    closed: formatDay(closingDay),
-  };
-  return (
-    <>
-      <Row isSpread isWrapping>
-        {hasVoted ? (
-          <StatusChip tone="success" label={t('votes.youVoted')} />
-        ) : (
-          <StatusChip tone={PHASE_TONES[phase]} label={t(`votes.phases.${phase}`)} />
-        )}
-        <Text variant="caption" isSecondary>
-          {deadlines[phase]}
-        </Text>
-      </Row>
-      <Text variant={questionVariant}>{vote.question}</Text>
-      <Text variant="caption" isSecondary>
-        {t(`votes.kinds.${vote.kind}`)} ·{' '}
-        {t(vote.onePerApartment ? 'votes.onePerApartment' : 'votes.onePerResident')}
-      </Text>
-    </>
-  );
-}
-
-/** The card at the top of a vote's screen. */
-export function VoteSummary({
-  vote,
-  hasVoted,
-  children,
-}: {
-  vote: Vote;
-  hasVoted?: boolean;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <Card>
-      <VoteHeading vote={vote} hasVoted={hasVoted} questionVariant="section" />
-      {vote.description ? <Text selectable>{vote.description}</Text> : null}
-      {children}
-    </Card>
-  );
-}
 
 interface ResultBarProps {
   label: string;
@@ -147,7 +63,7 @@ export function ResultBars({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Animated.View entering={FadeIn} style={styles.results}>
+    <Animated.View entering={useMotion().fadeIn} style={styles.results}>
       {optionCounts.map((count, index) => (
         <ResultBar
           key={index}
