@@ -1,7 +1,7 @@
 import { signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 
 import { AppError } from '@/domain/errors';
-import { FEEDBACK } from '@/domain/feedback';
+import { FEEDBACK, type Feedback } from '@/domain/feedback';
 import {
   changeNameContract,
   changePasswordContract,
@@ -58,17 +58,28 @@ export function useVerifyCode(): Mutation<CodeAction & { contact: string; code: 
   );
 }
 
-export function useSignInWithEmail(): Mutation<{ contact: string; password: string }> {
+interface Credentials {
+  contact: string;
+  password: string;
+}
+
+export async function signInWithEmail(
+  backend: Backend,
+  { contact, password }: Credentials,
+  idempotencyKey: string,
+): Promise<null> {
+  assertOnline();
+  await backend.callFunction('startSignIn', { contact });
+  await signInWithEmailAndPassword(backend.auth, contact, password).catch((error) =>
+    Promise.reject(convertFirebaseError(error)),
+  );
+  return callOperation(backend, finishSignInContract, {}, idempotencyKey);
+}
+
+export function useSignInWithEmail(): Mutation<Credentials> {
   const { backend } = useDependencies();
-  return useIdempotentMutation(
-    async ({ contact, password }: { contact: string; password: string }, idempotencyKey) => {
-      assertOnline();
-      await backend.callFunction('startSignIn', { contact });
-      await signInWithEmailAndPassword(backend.auth, contact, password).catch((error) =>
-        Promise.reject(convertFirebaseError(error)),
-      );
-      return callOperation(backend, finishSignInContract, {}, idempotencyKey);
-    },
+  return useIdempotentMutation((credentials: Credentials, idempotencyKey) =>
+    signInWithEmail(backend, credentials, idempotencyKey),
   );
 }
 
@@ -101,30 +112,33 @@ export function useDeleteAccount(): Mutation<{ password: string }> {
   return useOperation(deleteAccountContract);
 }
 
+/** A direct write never settles without a connection, so it has a timeout. */
+export function sendFeedback(backend: Backend, feedback: Feedback): Promise<null> {
+  assertOnline();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AppError('offline', `The write took over ${FEEDBACK_TIMEOUT_MS} ms.`)),
+      FEEDBACK_TIMEOUT_MS,
+    );
+    backend
+      .mergeRecord(FEEDBACK, feedback.id, feedback)
+      .then(() => resolve(null), reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** The document's id is the idempotency key, so a message that is sent again is stored once. */
 export function useSendFeedback(): Mutation<string> {
   const { backend, clock, device } = useDependencies();
   const userId = useSession().user.id;
-  return useIdempotentMutation((text: string, id) => {
-    assertOnline();
-    const feedback = {
+  return useIdempotentMutation((text: string, id) =>
+    sendFeedback(backend, {
       id,
       userId,
       text,
       appVersion: device.appVersion.slice(0, 40),
       device: device.model.slice(0, 120),
       at: clock.getTime(),
-    };
-    // A direct write never settles without a connection.
-    return new Promise<null>((resolve, reject) => {
-      const timer = setTimeout(
-        () => reject(new AppError('offline', `The write took over ${FEEDBACK_TIMEOUT_MS} ms.`)),
-        FEEDBACK_TIMEOUT_MS,
-      );
-      backend
-        .mergeRecord(FEEDBACK, id, feedback)
-        .then(() => resolve(null), reject)
-        .finally(() => clearTimeout(timer));
-    });
-  });
+    }),
+  );
 }

@@ -14,7 +14,7 @@ import { useComplex } from '@/lib/session';
 
 import { createLiveQuery, type ListDefinition, useLiveList } from './core/lists';
 import { callOperation, type Mutation, useIdempotentMutation } from './core/operations';
-import { useRemoteData } from './core/queries';
+import { type QueryDefinition, useRemoteData } from './core/queries';
 import { type FormPhoto, uploadPhotos } from './photos';
 
 const CATALOG_KEY = 'catalog';
@@ -44,20 +44,25 @@ export function useCatalog(
 }
 
 /** The current state of the cart's items, hidden ones included. */
-export function useCartCatalogItems({ partnerId, items }: Cart): RemoteData<CatalogItem[]> {
-  const list = createCatalogList({ complexId: useComplex().id, partnerId }, 'all');
-  const itemIds = items.map((item) => item.itemId);
-  return useRemoteData(
-    createLiveQuery(
-      {
-        ...list,
-        queryKey: [...list.queryKey, itemIds],
-        filters: [...list.filters, where('id', 'in', itemIds)],
-        order: [],
-      },
-      MAXIMUM_ORDER_ITEM_COUNT,
-    ),
+export function createCartItemsQuery(
+  owner: CatalogOwner,
+  itemIds: string[],
+): QueryDefinition<CatalogItem[]> {
+  const list = createCatalogList(owner, 'all');
+  return createLiveQuery(
+    {
+      ...list,
+      queryKey: [...list.queryKey, itemIds],
+      filters: [...list.filters, where('id', 'in', itemIds)],
+      order: [],
+    },
+    MAXIMUM_ORDER_ITEM_COUNT,
   );
+}
+
+export function useCartCatalogItems({ partnerId, items }: Cart): RemoteData<CatalogItem[]> {
+  const itemIds = items.map((item) => item.itemId);
+  return useRemoteData(createCartItemsQuery({ complexId: useComplex().id, partnerId }, itemIds));
 }
 
 export type CatalogItemDraft = CatalogItemContent & { photos: FormPhoto[] };

@@ -39,7 +39,7 @@ interface Reader {
 const NEWS_KEY = 'news';
 const EXPECTED_ALERT_COUNT = 5;
 
-function createPostList(complexId: string): ListDefinition<Post> {
+export function createPostList(complexId: string): ListDefinition<Post> {
   return {
     queryKey: [NEWS_KEY, complexId, 'posts'],
     collection: POSTS,

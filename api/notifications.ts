@@ -10,7 +10,7 @@ import { useSession } from '@/lib/session';
 
 import { createLiveQuery, type ListDefinition, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
-import { useRemoteData } from './core/queries';
+import { type QueryDefinition, useRemoteData } from './core/queries';
 
 export function createInboxList(userId: string): ListDefinition<Notification> {
   return {
@@ -30,22 +30,33 @@ function createUnreadList({ id, inboxReadAt }: User): ListDefinition<Notificatio
   };
 }
 
+export function createUnreadCountQuery(user: User): QueryDefinition<number> {
+  const { queryKey, filters } = createUnreadList(user);
+  return {
+    queryKey: [...queryKey, 'count'],
+    meta: { isPersisted: false },
+    fetchData: (backend) =>
+      backend.countRecords(NOTIFICATIONS, [...filters, orderBy('createdAt', 'desc')]),
+  };
+}
+
 export function useInbox(): RemoteList<Notification> {
   return useLiveList(createInboxList(useSession().user.id));
 }
 
 /** Firestore cannot listen to a count, so each new unread message triggers a `count()`. */
 export function useUnreadCount(): number {
-  const list = createUnreadList(useSession().user);
-  const meta = { isPersisted: false };
-  const newestId = useRemoteData({ ...createLiveQuery(list, 1), meta }).data?.[0]?.id;
-  const count = useRemoteData<number>({
-    queryKey: [...list.queryKey, 'count', newestId],
+  const { user } = useSession();
+  const newestId = useRemoteData({
+    ...createLiveQuery(createUnreadList(user), 1),
+    meta: { isPersisted: false },
+  }).data?.[0]?.id;
+  const countQuery = createUnreadCountQuery(user);
+  const count = useRemoteData({
+    ...countQuery,
+    queryKey: [...countQuery.queryKey, newestId],
     enabled: newestId !== undefined,
     placeholderData: keepPreviousData,
-    meta,
-    fetchData: (backend) =>
-      backend.countRecords(NOTIFICATIONS, [...list.filters, orderBy('createdAt', 'desc')]),
   }).data;
   return newestId === undefined ? 0 : (count ?? 0);
 }

@@ -41,7 +41,7 @@ export function ChoiceChips<Value>({
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(choice.value)}
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[styles.chip, isWrapping && styles.outlined, isSelected && styles.selected]}
       >
         {choice.icon && (
           <Icon name={choice.icon} size={18} color={isSelected ? color : palette.secondaryText} />
@@ -88,6 +88,7 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
+  outlined: { borderColor: palette.inputBorder },
   selected: { backgroundColor: palette.container, borderColor: palette.primary },
   label: { fontSize: 14 },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.page },

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text isSecondary isCentered>
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.button} {...action} />}
     </Column>
   );
 }
@@ -43,4 +43,5 @@ const useStyles = createStyles(() => ({
     paddingVertical: spacing.large,
   },
   title: { marginTop: spacing.small },
+  button: { marginTop: spacing.small, paddingHorizontal: spacing.large },
 }));

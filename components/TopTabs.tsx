@@ -3,10 +3,10 @@ import {
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyles, usePalette } from '@/styles/theme';
-import { size, spacing } from '@/styles/tokens';
+import { radius, size, spacing } from '@/styles/tokens';
 
 import { useMotion } from './motion';
 import { Text } from './Text';
@@ -64,11 +64,12 @@ function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): 
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={styles.tab}
           >
             <Text variant="label" color={onBand} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
+            {isSelected && <View style={styles.indicator} />}
           </Touchable>
         );
       })}
@@ -81,12 +82,20 @@ const useStyles = createStyles((palette) => ({
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    minHeight: size.touchTarget + 2,
+    minHeight: size.touchTarget + spacing.tiny,
+    paddingBottom: spacing.tiny,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.small,
-    borderBottomWidth: 3,
-    borderBottomColor: palette.band,
   },
-  selectedTab: { borderBottomColor: palette.onBand },
+  // Inset from the edge: there, a white line would merge with the light page.
+  indicator: {
+    position: 'absolute',
+    left: spacing.small,
+    right: spacing.small,
+    bottom: spacing.tiny,
+    height: 3,
+    borderRadius: radius.round,
+    backgroundColor: palette.onBand,
+  },
 }));

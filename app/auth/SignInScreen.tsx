@@ -75,6 +75,7 @@ export function SignInScreen({ route }: RouteProps<'SignIn'>): ReactElement {
           </Text>
         </Column>
         <Column gap={spacing.page} style={styles.form}>
+          <Text variant="section">{t('accounts.signInTitle')}</Text>
           <ContactField control={form.control} />
           <PasswordField
             control={form.control}

@@ -3,13 +3,10 @@ import { type AccountRoutes, accountScreens } from '@/app/account/routes';
 import { CheckPassScreen } from '@/app/guard/CheckPassScreen';
 import { EntryLogScreen } from '@/app/guard/EntryLogScreen';
 import { ExpectedGuestsScreen } from '@/app/guard/ExpectedGuestsScreen';
-import { type GuardModeRoutes, guardModeScreens } from '@/app/guard/routes';
 
 import { createStack, createTabs } from './createNavigator';
 
 export type GuardTab = 'CheckPass' | 'ExpectedGuests' | 'EntryLog' | 'More';
-
-export type GuardRoutes = GuardModeRoutes & AccountRoutes;
 
 export const GuardTabs = createTabs<GuardTab>({
   CheckPass: { labelKey: 'common.tabs.checkPass', icon: 'qrcode-scan', screen: CheckPassScreen },
@@ -22,8 +19,7 @@ export const GuardTabs = createTabs<GuardTab>({
   More: { labelKey: 'common.tabs.more', icon: 'dots-horizontal', screen: MoreScreen },
 });
 
-export const GuardNavigator = createStack<{ Tabs: undefined } & GuardRoutes>({
+export const GuardNavigator = createStack<{ Tabs: undefined } & AccountRoutes>({
   Tabs: GuardTabs,
-  ...guardModeScreens,
   ...accountScreens,
 });

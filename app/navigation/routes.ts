@@ -1,5 +1,5 @@
 import type { AuthRoutes } from './AuthNavigator';
-import type { GuardRoutes, GuardTab } from './GuardNavigator';
+import type { GuardTab } from './GuardNavigator';
 import type { OnboardingRoutes } from './OnboardingNavigators';
 import type { PartnerRoutes, PartnerTab } from './PartnerNavigator';
 import type { ResidentRoutes, ResidentTab } from './ResidentNavigator';
@@ -7,12 +7,7 @@ import type { StaffRoutes, StaffTab } from './StaffNavigator';
 
 export type TabName = ResidentTab | StaffTab | GuardTab | PartnerTab;
 
-type AppRoutes = AuthRoutes &
-  OnboardingRoutes &
-  ResidentRoutes &
-  StaffRoutes &
-  GuardRoutes &
-  PartnerRoutes;
+type AppRoutes = AuthRoutes & OnboardingRoutes & ResidentRoutes & StaffRoutes & PartnerRoutes;
 
 declare global {
   namespace ReactNavigation {

@@ -35,7 +35,7 @@ function SalesTiles(): ReactElement {
       tiles={[
         {
           value: sales && formatMoney(sales.total),
-          label: t('shop.sales.month', { count: sales?.orderCount ?? 0 }),
+          label: sales ? t('shop.sales.month', { count: sales.orderCount }) : t('shop.sales.title'),
         },
         { value: rating && `★ ${rating}`, label: t('shop.sales.rating') },
       ]}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { type OrderStage, usePartnerOrderCount, usePartnerOrders } from '@/api/orders';
 import { useOwnPartner } from '@/api/partners';
@@ -8,12 +9,12 @@ import { useInboxAction } from '@/app/account/inbox/useInboxAction';
 import { RequestStatusChip } from '@/app/shared/requests/RequestChips';
 import { OrderComment, OrderLines, OrderPaymentChip } from '@/app/shared/shop/OrderParts';
 import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
-import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { TopTabs } from '@/components/TopTabs';
 import type { Order } from '@/domain/order';
@@ -81,17 +82,17 @@ function PartnerOrderCard({ order }: { order: Order }): ReactElement {
         subtitle={formatAddress(order.address)}
         trailing={<OrderPaymentChip status={paymentStatus} />}
       />
+      <Divider />
       <OrderLines items={order.items} />
+      {isOpen && preferredTime !== null && (
+        <DetailRow label={t('shop.checkout.preferredTime')} value={formatDateTime(preferredTime)} />
+      )}
       {isOpen && <OrderComment order={order} />}
       <Row isWrapping gap={spacing.small}>
         {status !== 'new' && <RequestStatusChip request={{ orderId: order.id, status }} />}
-        {isOpen && preferredTime !== null ? (
-          <StatusChip tone="info" icon="clock-outline" label={formatDateTime(preferredTime)} />
-        ) : (
-          <Text variant="caption" isSecondary>
-            {formatDateTime(order.createdAt)}
-          </Text>
-        )}
+        <Text variant="caption" isSecondary>
+          {formatDateTime(order.createdAt)}
+        </Text>
       </Row>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PAGE_SIZE } from '@/api/core/lists';
 import { ORDERS } from '@/domain/order';
 import { CATALOG_ITEMS, PARTNERS } from '@/domain/partner';
 import { createHousehold } from '@/test/factories/core';
@@ -29,6 +30,14 @@ test('a partner lists only its own paid orders', async () => {
 
   expect(await screen.findAllByText(/^Order №/)).toHaveLength(1);
   expect(screen.getByText('Order № 100001')).toBeOnTheScreen();
+});
+
+test('a tab with more orders than a page does not claim an exact count', async () => {
+  await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createOrder()));
+
+  await renderApp({ user: shop.operator });
+
+  expect(await screen.findByRole('tab', { name: 'New 20+' })).toBeOnTheScreen();
 });
 
 test('a partner accepts an order, calls the customer and refunds it', async () => {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
@@ -8,6 +7,7 @@ import { JpegImage } from '@/components/JpegImage';
 import { Column, Row } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { UnreadDot } from '@/components/UnreadDot';
 import type { Post } from '@/domain/post';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
@@ -25,14 +25,7 @@ export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): 
   const { formatDate, formatDateTime } = useFormats();
   const dateRow = (
     <Row gap={6}>
-      {isUnread && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('news.unread')}
-          style={[styles.unreadDot, isPinned && styles.unreadAlertDot]}
-        />
-      )}
+      {isUnread && <UnreadDot label={t('news.unread')} isAlert={isPinned} />}
       <Text variant="caption" isSecondary>
         {isPinned ? formatDateTime(post.publishedAt) : formatDate(post.publishedAt)}
       </Text>
@@ -64,6 +57,4 @@ const useStyles = createStyles((palette) => ({
   alertCard: { backgroundColor: palette.alertCard, borderColor: palette.alertBorder },
   excerpt: { fontSize: 14, lineHeight: 20 },
   thumbnail: { width: 76, height: 76, borderRadius: radius.card },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: palette.primary },
-  unreadAlertDot: { backgroundColor: palette.tones.error.text },
 }));

@@ -7,6 +7,11 @@ import { settlePayment } from '@/functions/src/payments/settlePayment';
 
 import type { Driver } from './types';
 
+/** Matches `Pay 1,130.00 ₽`, and neither `Pay` nor `Payment history`. */
+export function createPayButtonPattern(t: Driver['t']): RegExp {
+  return new RegExp(`^${t('payments.pay')} \\d`);
+}
+
 /** Makes the payer come back from the gateway's page without a decision. */
 export async function skipPaymentPage({ page }: Driver): Promise<void> {
   await page.evaluate('window.preview.phone.visitPaymentPage = () => Promise.resolve(); null');

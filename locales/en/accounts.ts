@@ -8,6 +8,7 @@ export const accounts = {
   passwordHint: 'At least {{length}} characters',
   name: 'Name',
   nameHint: 'As the management company knows you',
+  signInTitle: 'Sign in',
   signIn: 'Sign in',
   register: 'Register',
   forgotPassword: 'Forgot password',

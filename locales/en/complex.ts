@@ -38,5 +38,3 @@ export const complex = {
     emptyHint: 'Changes to roles, residents, bills and readings appear here, with who made them.',
   },
 };
-
-export const complexErrors = {};

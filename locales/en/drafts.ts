@@ -8,5 +8,3 @@ export const drafts = {
   discardMessage: 'It will be removed from the phone and will not be sent.',
   queued: 'Saved. It will be sent when you are online.',
 };
-
-export const draftsErrors = {};

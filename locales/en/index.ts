@@ -2,8 +2,8 @@ import { accounts, accountsErrors } from './accounts';
 import { apartments, apartmentsErrors } from './apartments';
 import { bills, billsErrors } from './bills';
 import { common, commonErrors } from './common';
-import { complex, complexErrors } from './complex';
-import { drafts, draftsErrors } from './drafts';
+import { complex } from './complex';
+import { drafts } from './drafts';
 import { reports, reportsErrors } from './reports';
 import { imports, importsErrors } from './imports';
 import { inbox } from './inbox';
@@ -45,8 +45,6 @@ export const en = {
     ...apartmentsErrors,
     ...billsErrors,
     ...commonErrors,
-    ...complexErrors,
-    ...draftsErrors,
     ...reportsErrors,
     ...importsErrors,
     ...membershipsErrors,

@@ -92,6 +92,7 @@ export const shop = {
     },
   },
   sales: {
+    title: 'This month',
     month_one: 'This month, {{count}}\u00A0order',
     month_other: 'This month, {{count}}\u00A0orders',
     rating: 'Average rating',

@@ -8,6 +8,7 @@ export const accounts = {
   passwordHint: 'Не короче {{length}} символов',
   name: 'Имя и фамилия',
   nameHint: 'Так вас узнает управляющая компания',
+  signInTitle: 'Вход',
   signIn: 'Войти',
   register: 'Регистрация',
   forgotPassword: 'Забыли пароль?',

@@ -38,5 +38,3 @@ export const complex = {
     emptyHint: 'Здесь видно, кто и когда менял роли, жителей, счета и показания.',
   },
 };
-
-export const complexErrors = {};

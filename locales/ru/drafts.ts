@@ -8,5 +8,3 @@ export const drafts = {
   discardMessage: 'Он исчезнет с телефона и не будет отправлен.',
   queued: 'Сохранено. Отправим, когда появится связь.',
 };
-
-export const draftsErrors = {};

@@ -92,6 +92,7 @@ export const shop = {
     },
   },
   sales: {
+    title: 'За месяц',
     month_one: 'За месяц, {{count}}\u00A0заказ',
     month_few: 'За месяц, {{count}}\u00A0заказа',
     month_many: 'За месяц, {{count}}\u00A0заказов',

@@ -80,7 +80,7 @@ function MembershipCard({ membership }: { membership: Membership }): ReactElemen
   const buttons: ButtonProps[] = [
     {
       label: t('memberships.leave'),
-      variant: 'tonal',
+      variant: 'danger',
       isLoading: leaveApartment.isPending,
       onPress: confirmLeaving,
     },
@@ -98,7 +98,7 @@ function MembershipCard({ membership }: { membership: Membership }): ReactElemen
         title={formatAddress(membership)}
         subtitle={[complexName, t('memberships.account', { accountNumber })]
           .filter(Boolean)
-          .join(' · ')}
+          .join('\n')}
         trailing={
           isCurrent && status === 'approved' ? (
             <StatusChip tone="info" label={t('memberships.current')} />

@@ -9,8 +9,9 @@ import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { StatusChip } from '@/components/StatusChip';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { UnreadDot } from '@/components/UnreadDot';
 import type { Notification, NotificationKind } from '@/domain/notification';
 import { useSession } from '@/lib/session';
 import { renderNotification } from '@/locales/renderNotification';
@@ -27,6 +28,9 @@ const KIND_ICONS: Record<NotificationKind, IconName> = {
   account: 'home-account',
 };
 
+/** An alert's message opens the whole post. */
+const ALERT_LINE_COUNT = 3;
+
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +38,7 @@ export function InboxScreen(): ReactElement {
   const { inboxReadAt } = useSession().user;
   const inbox = useInbox();
   const { mutate: markInboxRead } = useMarkInboxRead();
-  // Messages keep their "New" chip for this visit, although they are marked read at once.
+  // Messages keep their unread dot for this visit, although they are marked read at once.
   const [previousReadAt] = useState(inboxReadAt);
   const newestCreatedAt = inbox.data?.[0]?.createdAt ?? 0;
   useEffect(() => {
@@ -78,17 +82,22 @@ function MessageCard({
   const { formatTime, timezone } = useFormats();
   const openMessage = useOpenMessage();
   const complex = useSession().complexes.find(({ id }) => id === notification.complexId);
+  const isAlert = notification.kind === 'alerts';
   const { title, body } = renderNotification(notification, t, complex?.timezone ?? timezone);
   return (
     <Card onPress={() => openMessage(notification)}>
       <ListRow
         icon={KIND_ICONS[notification.kind]}
-        tone={notification.kind === 'alerts' ? 'error' : undefined}
+        tone={isAlert ? 'error' : undefined}
         title={title}
-        subtitle={formatTime(notification.createdAt)}
-        trailing={isNew && <StatusChip tone="info" label={t('inbox.new')} />}
       />
-      <Text>{body}</Text>
+      <Text numberOfLines={isAlert ? ALERT_LINE_COUNT : undefined}>{body}</Text>
+      <Row gap={6}>
+        {isNew && <UnreadDot label={t('inbox.new')} isAlert={isAlert} />}
+        <Text variant="caption" isSecondary>
+          {formatTime(notification.createdAt)}
+        </Text>
+      </Row>
     </Card>
   );
 }

@@ -55,7 +55,28 @@ test('the bell opens the inbox, whose message opens its screen', async () => {
   expect(await screen.findByTestId('screen-PostDetail')).toBeOnTheScreen();
 });
 
-test('when they are refused, More has a banner that opens the system settings', async () => {
+test('the bell counts every unread message, and one that arrives later', async () => {
+  await Promise.all(Array.from({ length: 11 }, () => createAlertNotification(household.resident)));
+  await renderApp({ user: household.resident });
+  await screen.findByLabelText('Notifications, 11');
+
+  await createAlertNotification(household.resident);
+
+  expect(await screen.findByLabelText('Notifications, 12')).toBeOnTheScreen();
+});
+
+test('opening the inbox clears the count on the bell', async () => {
+  await createAlertNotification(household.resident);
+  await renderApp({ user: household.resident });
+
+  await tapControl('Notifications, 1');
+  await screen.findByText('Important: Gas check');
+  await tapControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
+test('when notifications are refused, More has a banner that opens the system settings', async () => {
   const phone = Object.assign(createPhone(), { notificationPermission: 'denied' });
   await renderApp({ user: household.resident, phone });
 

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { JpegImage } from '@/components/JpegImage';
+import { PHOTOS } from '@/domain/photo';
 import { POST_READS, POSTS } from '@/domain/post';
 import { createHousehold } from '@/test/factories/core';
 import { buildPost } from '@/test/factories/news';
@@ -36,6 +38,24 @@ test('an alert past its end date is listed with the news, without the marker', a
 
   expect(await screen.findByText('Lift repair')).toBeOnTheScreen();
   expect(screen.queryByText('Alert')).toBeNull();
+});
+
+test('the feed shows a thumbnail without reading the photo', async () => {
+  const { complex, resident } = await createHousehold(database);
+  const { thumbnail } = buildPhotoContent();
+  const post = await database.putRecord(
+    POSTS,
+    buildPost(complex, { imageUrl: 'photos/rink', thumbnail }),
+  );
+  const { backend } = await renderApp({
+    user: resident,
+    wrapBackend: (realBackend) => ({ ...realBackend, getRecord: jest.fn(realBackend.getRecord) }),
+  });
+
+  await screen.findByText(post.title);
+
+  expect(screen.UNSAFE_getByType(JpegImage).props.base64).toBe(thumbnail);
+  expect(backend.getRecord).not.toHaveBeenCalledWith(PHOTOS, 'rink');
 });
 
 test('staff publish a post with an image', async () => {

@@ -37,6 +37,19 @@ test('the payment page of the earliest bill is two taps from Home, and the next 
   expect(getTapCount()).toBe(2);
 });
 
+test.each([
+  ['approve', 'success'],
+  ['decline', 'error'],
+])('the decision "%s" plays the %s haptic', async (decision, expectedHaptic) => {
+  const { phone } = await renderApp({ user: household.resident });
+  setPaymentDecision(phone, decision);
+
+  await tapControl('Pay');
+  await tapControl('Pay 6,712.16 ₽');
+
+  await waitFor(() => expect(phone.haptics).toEqual([expectedHaptic]));
+});
+
 test('a payer who left the page continues the same attempt', async () => {
   const { phone } = await renderApp({ user: household.resident });
   await tapControl('Pay');

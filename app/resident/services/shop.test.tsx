@@ -99,6 +99,32 @@ test('an unpaid order says so and can be paid', async () => {
   expect(await screen.findByText('Share PDF')).toBeOnTheScreen();
 });
 
+test('an unpaid order is cancelled even after its payment page was left open', async () => {
+  await openOrder({ isPaid: false });
+  await tapControl('Pay 780.00 ₽');
+  await screen.findByText(/bank’s secure page/);
+  await tapControl('Pay 780.00 ₽');
+  await screen.findByText(/has not confirmed/);
+  await tapControl('Close');
+
+  await tapControl('Cancel order');
+  await screen.findByText('Cancel this order?');
+  await tapControl('Cancel order');
+
+  expect(await screen.findByText('Order again')).toBeOnTheScreen();
+  expect(screen.queryByText(/This order is not paid yet/)).toBeNull();
+});
+
+test('the cart is cleared after a question', async () => {
+  await addWaterToCart();
+  await tapControl('Cart · 390.00 ₽');
+
+  await tapControl('Clear the cart');
+  await tapControl('Clear');
+
+  expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});
+
 test('a cancelled order shows its refund and can be ordered again', async () => {
   await openOrder();
 

@@ -34,18 +34,19 @@ export function ResultBar({
   const ballots = t('votes.ballots', { count });
   const description = [label, `${percentage}%`, ballots, isOwnChoice && t('votes.yourChoice')];
   return (
-    <Column accessible aria-label={description.filter(Boolean).join(', ')} gap={6}>
+    <Column accessible aria-label={description.filter(Boolean).join(', ')} gap={spacing.tiny}>
       <Row gap={spacing.small}>
         <Row isExpanded gap={spacing.tiny}>
           <Text variant="bodyStrong">{label}</Text>
           {isOwnChoice && <Icon name="check-circle" size={18} color={palette.primary} />}
         </Row>
-        <Text variant="caption" isSecondary>
-          {count}
-        </Text>
+
         <Text variant="bodyStrong">{percentage}%</Text>
       </Row>
       <PercentageBar percentage={percentage} isMuted={!isLeading} />
+      <Text variant="caption" isSecondary>
+        {ballots}
+      </Text>
     </Column>
   );
 }
@@ -114,7 +115,7 @@ function PercentageBar({
 
 const useStyles = createStyles((palette) => ({
   results: {
-    gap: spacing.page,
+    gap: spacing.gap,
     borderTopWidth: 1,
     borderTopColor: palette.border,
     paddingTop: spacing.gap,

@@ -60,6 +60,7 @@ export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): Rea
         list={useStaffPayments(filter)}
         header={
           <ChoiceChips
+            isWrapping
             choices={STAFF_PAYMENT_FILTERS.map((value) => ({
               value,
               label: t(`payments.staff.filters.${value}`),

@@ -50,10 +50,19 @@ export const scenarios: Scenario[] = [
   {
     name: 'link-apartment',
     user: 'newcomer',
-    async runSteps({ t, tapControl, typeText, waitForText, captureScreen }) {
+    async runSteps({ t, tapControl, typeText, waitForText, setNetwork, captureScreen }) {
       await captureScreen('link-apartment');
       await tapControl(t('memberships.link.complex'));
       await captureScreen('link-apartment-complexes');
+      await setNetwork('offline');
+      await captureScreen('link-apartment-complexes-offline');
+      await typeText(t('common.search'), 'Дубрава');
+      await waitForText(t('common.loadFailed'));
+      await captureScreen('link-apartment-complexes-error');
+      await setNetwork('online');
+      await waitForText(t('common.nothingFound'));
+      await captureScreen('link-apartment-complexes-empty');
+      await typeText(t('common.search'), 'Бер');
       await tapControl('Берёзовая роща');
       await typeText(t('memberships.link.building'), '2');
       await typeText(t('memberships.link.number'), '48');
@@ -66,7 +75,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'home-pending',
     user: 'applicant',
-    runSteps: ({ captureScreen }) => captureScreen('home-pending'),
+    runSteps: ({ captureStates }) => captureStates('home-pending', () => Promise.resolve()),
   },
   {
     name: 'home-switcher',
@@ -124,16 +133,13 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'queue-residents',
+    name: 'more-staff',
     user: 'staff',
     async runSteps({ t, tapControl, captureScreen }) {
       await tapControl(t('common.tabs.more'));
       await captureScreen('more-staff');
-      await tapControl(t('common.tabs.queue'));
-      await tapControl(t('memberships.queue.tab'));
-      await captureScreen('queue-residents');
-      await tapControl(t('common.reject'));
-      await captureScreen('queue-residents-reject');
+      await tapControl(t('common.signOut'));
+      await captureScreen('more-sign-out');
     },
   },
 ];

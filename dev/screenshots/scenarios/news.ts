@@ -7,9 +7,13 @@ export const scenarios: Scenario[] = [
     runSteps: ({ captureStates }) => captureStates('home', () => Promise.resolve()),
   },
   {
-    name: 'home-long-text',
+    name: 'news-alert',
     user: 'neighbour',
-    runSteps: ({ captureScreen }) => captureScreen('home-long-text'),
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('news-alert', async () => {
+        await tapControl(t('inbox.title'));
+        await tapControl('горячей воды');
+      }),
   },
   {
     name: 'news-post',

@@ -1,4 +1,9 @@
-import { decideOpenPayment, removeRecords, skipPaymentPage } from '@/dev/screenshots/paymentSteps';
+import {
+  createPayButtonPattern,
+  decideOpenPayment,
+  removeRecords,
+  skipPaymentPage,
+} from '@/dev/screenshots/paymentSteps';
 import type { Scenario } from '@/dev/screenshots/types';
 import { BILLS } from '@/domain/bill';
 import { PAYMENTS } from '@/domain/payment';
@@ -8,7 +13,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'payments',
     user: 'resident',
-    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+    async runSteps({ t, tapControl, setNetwork, captureScreen, captureStates }) {
       const openBills = (): Promise<void> => tapControl(t('common.tabs.payments'));
       await captureStates('payments', openBills);
       await captureStates('payments-history', async () => {
@@ -18,19 +23,24 @@ export const scenarios: Scenario[] = [
       await openBills();
       await tapControl(t('payments.statuses.unpaid'));
       await captureScreen('payments-bill');
+      await setNetwork('offline');
+      await captureScreen('payments-bill-offline');
+      await setNetwork('online');
       await tapControl(t('common.back'));
       await tapControl(t('payments.history.title'));
       await tapControl(t('payments.categories.utilities'));
       await captureScreen('payments-receipt');
+      await setNetwork('offline');
+      await captureScreen('payments-receipt-offline');
     },
   },
   {
-    name: 'payments-long-text',
+    name: 'payments-overdue',
     user: 'neighbour',
     async runSteps({ t, tapControl, captureScreen, setNetwork }) {
       await tapControl(t('common.tabs.payments'));
-      await captureScreen('payments-long-text');
-      await tapControl(t('payments.payAmount', { amount: '' }));
+      await captureScreen('payments-overdue');
+      await tapControl(createPayButtonPattern(t));
       await setNetwork('offline');
       await captureScreen('payments-sheet-offline');
     },
@@ -48,7 +58,7 @@ export const scenarios: Scenario[] = [
         await skipPaymentPage(driver);
         await tapControl(t('payments.pay'));
         await captureScreen('payments-sheet-choice');
-        await tapControl(new RegExp(`^${t('payments.pay')} \\d`));
+        await tapControl(createPayButtonPattern(t));
         await waitForText(t('payments.sheet.pendingHint'));
         await captureScreen('payments-sheet-processing');
         await decideOpenPayment(driver, 'failed');

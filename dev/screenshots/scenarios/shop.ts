@@ -6,7 +6,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'shop',
     user: 'resident',
-    async runSteps({ t, dependencies, tapControl, captureScreen, captureStates, waitForText }) {
+    async runSteps({
+      t,
+      dependencies,
+      tapControl,
+      captureScreen,
+      captureStates,
+      waitForText,
+      setNetwork,
+    }) {
       await captureStates('shop-services', () => tapControl(t('common.tabs.services')));
       await captureStates('shop-paid-services', async () => {
         await tapControl(t('common.tabs.services'));
@@ -25,6 +33,9 @@ export const scenarios: Scenario[] = [
       await tapControl(t('shop.cart.add'));
       await tapControl(`${t('shop.cart.title')} ·`);
       await captureScreen('shop-cart');
+      await setNetwork('offline');
+      await captureScreen('shop-cart-offline');
+      await setNetwork('online');
 
       const pump = getReference(dependencies, CATALOG_ITEMS, 'pump');
       try {
@@ -56,12 +67,15 @@ export const scenarios: Scenario[] = [
     name: 'shop-partner',
     user: 'partner',
     async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      async function openAcceptedOrder(): Promise<void> {
+        await tapControl(t('shop.orders.stages.inProgress'));
+        await tapControl(t('shop.statuses.accepted'));
+      }
       await captureStates('shop-partner-orders', () => Promise.resolve());
       await tapControl(t('shop.orders.stages.closed'));
       await captureScreen('shop-partner-closed');
-      await tapControl(t('shop.orders.stages.inProgress'));
-      await tapControl(t('shop.statuses.accepted'));
-      await captureScreen('shop-partner-order');
+      await captureStates('shop-partner-order', openAcceptedOrder);
+      await openAcceptedOrder();
       await tapControl(t('shop.refund.open'));
       await captureScreen('shop-partner-refund');
     },

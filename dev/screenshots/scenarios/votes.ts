@@ -22,11 +22,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'votes-results',
     user: 'neighbour',
-    async runSteps({ t, tapControl, captureScreen }) {
-      await tapControl(new RegExp(`^${t('home.votes')}`));
-      await tapControl('шлагбаум');
-      await captureScreen('votes-results');
-    },
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('votes-results', async () => {
+        await tapControl(new RegExp(`^${t('home.votes')}`));
+        await tapControl('шлагбаум');
+      }),
   },
   {
     name: 'votes-staff',
@@ -37,10 +37,11 @@ export const scenarios: Scenario[] = [
         await tapControl(t('home.manage.votes'));
       }
       await captureStates('votes-staff', openVotes);
+      await captureStates('votes-staff-turnout', async () => {
+        await openVotes();
+        await tapControl('шлагбаум');
+      });
       await openVotes();
-      await tapControl('шлагбаум');
-      await captureScreen('votes-staff-turnout');
-      await tapControl(t('common.back'));
       await tapControl(t('votes.form.createTitle'));
       await tapControl(t('votes.form.addOption'));
       await captureScreen('votes-form');
