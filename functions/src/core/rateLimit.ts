@@ -3,7 +3,8 @@ import { AppError } from '@/domain/errors';
 import { type Instant, MINUTE_MS } from '@/domain/time';
 
 import type { ServerDependencies } from './dependencies';
-import { findRecord, getReference } from './records';
+import { isAlreadyExistsError, isPreconditionError } from './firestoreErrors';
+import { getReference } from './records';
 
 export interface RateLimit {
   maximumCount: number;
@@ -25,23 +26,38 @@ export function createRateLimitError(counterId: string, remainingMs: number): Ap
   });
 }
 
-/** Counts one use of `counterId`, or throws `rateLimited`. The window starts at the first use. */
+/**
+ * Counts one use of `counterId`, or throws `rateLimited`. The window starts at the first use. The write
+ * has a precondition and takes no lock, since simultaneous transactions on one counter wait for seconds.
+ */
 export async function consumeRateLimit(
   dependencies: ServerDependencies,
   counterId: string,
-  { maximumCount, windowMs }: RateLimit,
+  limit: RateLimit,
 ): Promise<void> {
-  await dependencies.firestore.runTransaction(async (transaction) => {
-    const now = dependencies.clock.getTime();
-    const counter = await findRecord(dependencies, RATE_LIMIT_COUNTERS, counterId, transaction);
-    const { count, windowEndsAt } =
-      counter && counter.windowEndsAt > now ? counter : { count: 0, windowEndsAt: now + windowMs };
-    if (count >= maximumCount) throw createRateLimitError(counterId, windowEndsAt - now);
-    transaction.set(getReference(dependencies, RATE_LIMIT_COUNTERS, counterId), {
-      id: counterId,
-      count: count + 1,
-      windowEndsAt,
-      deleteAt: new Date(windowEndsAt),
-    });
-  });
+  const reference = getReference(dependencies, RATE_LIMIT_COUNTERS, counterId);
+  const snapshot = await reference.get();
+  const storedCounter = snapshot.data();
+  const now = dependencies.clock.getTime();
+  const { count, windowEndsAt } =
+    storedCounter && storedCounter.windowEndsAt > now
+      ? storedCounter
+      : { count: 0, windowEndsAt: now + limit.windowMs };
+  if (count >= limit.maximumCount) throw createRateLimitError(counterId, windowEndsAt - now);
+
+  const counter = {
+    id: counterId,
+    count: count + 1,
+    windowEndsAt,
+    deleteAt: new Date(windowEndsAt),
+  };
+  try {
+    await (snapshot.exists
+      ? reference.update(counter, { lastUpdateTime: snapshot.updateTime })
+      : reference.create(counter));
+  } catch (error) {
+    if (!isPreconditionError(error) && !isAlreadyExistsError(error)) throw error;
+    // Another call was counted in between, so the retries end at `limit.maximumCount`.
+    await consumeRateLimit(dependencies, counterId, limit);
+  }
 }
