@@ -10,24 +10,24 @@ import { useRemoteData } from './core/queries';
 /** A photo in a form: one just picked, or one that the record already has. */
 export type FormPhoto = PhotoContent | PhotoReference;
 
-/** Uploads the photos that have no path yet, under keys derived from the parent mutation's key. */
-export function uploadPhotos(
+/**
+ * Uploads the photos that have no path yet, under keys derived from the parent mutation's key. They go
+ * one at a time: sharing a slow connection, all of them would run into the timeout of a call.
+ */
+export async function uploadPhotos(
   backend: Backend,
   photos: FormPhoto[],
   idempotencyKey: string,
 ): Promise<string[]> {
-  return Promise.all(
-    photos.map(async (photo, index) => {
-      if ('url' in photo) return photo.url;
-      const { photoUrl } = await callOperation(
-        backend,
-        uploadPhotoContract,
-        photo,
-        `${idempotencyKey}-${index}`,
-      );
-      return photoUrl;
-    }),
-  );
+  const photoUrls: string[] = [];
+  for (const [index, photo] of photos.entries()) {
+    const { photoUrl } =
+      'url' in photo
+        ? { photoUrl: photo.url }
+        : await callOperation(backend, uploadPhotoContract, photo, `${idempotencyKey}-${index}`);
+    photoUrls.push(photoUrl);
+  }
+  return photoUrls;
 }
 
 /** The full-size JPEG in base64. It is too large for the stored cache, so it stays in memory. */
