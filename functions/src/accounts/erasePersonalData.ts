@@ -1,7 +1,4 @@
-import type { BulkWriter, DocumentReference } from 'firebase-admin/firestore';
-
 import { ACTIVITY_ENTRIES } from '@/domain/activity';
-import type { Collection, StoredRecord } from '@/domain/collection';
 import { FEEDBACK } from '@/domain/feedback';
 import { INVITATIONS } from '@/domain/invitation';
 import { BROADCASTS, NOTIFICATIONS } from '@/domain/notification';
@@ -14,8 +11,9 @@ import { REQUEST_EVENTS, REQUESTS } from '@/domain/request';
 import { listContacts, type User } from '@/domain/user';
 import { OPERATION_RESULTS } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
-import { getCollection } from '@/functions/src/core/records';
 import { PUSH_TOKENS } from '@/functions/src/gateways/pushGateway';
+
+import { createEraser, type Eraser } from './eraser';
 
 /** Stands where a record that stays had the user's name. */
 const ERASED_NAME = '—';
@@ -48,12 +46,15 @@ export async function erasePersonalData(
 }
 
 async function eraseRequests(eraser: Eraser, userId: string): Promise<void> {
-  for (const { id: requestId } of await eraser.findRecords(REQUESTS, { userId })) {
-    await eraser.deleteRecords(REQUEST_EVENTS, { requestId, type: 'comment' });
-    await eraser.updateRecords(REQUEST_EVENTS, { requestId }, { photos: [] });
-    await eraser.deleteRecords(PHOTOS, { parentId: requestId });
-    await eraseMessages(eraser, 'link.params.requestId', requestId);
-  }
+  const requests = await eraser.findRecords(REQUESTS, { userId });
+  await Promise.all(
+    requests.map(async ({ id: requestId }) => {
+      await eraser.deleteRecords(REQUEST_EVENTS, { requestId, type: 'comment' });
+      await eraser.updateRecords(REQUEST_EVENTS, { requestId }, { photos: [] });
+      await eraser.deleteRecords(PHOTOS, { parentId: requestId });
+      await eraseMessages(eraser, 'link.params.requestId', requestId);
+    }),
+  );
   await eraser.updateRecords(
     REQUESTS,
     { userId },
@@ -62,10 +63,13 @@ async function eraseRequests(eraser: Eraser, userId: string): Promise<void> {
 }
 
 async function erasePasses(eraser: Eraser, userId: string): Promise<void> {
-  for (const { id: passId } of await eraser.findRecords(PASSES, { userId })) {
-    await eraser.deleteRecords(PASS_ENTRIES, { passId });
-    await eraseMessages(eraser, 'params.passId', passId);
-  }
+  const passes = await eraser.findRecords(PASSES, { userId });
+  await Promise.all(
+    passes.map(async ({ id: passId }) => {
+      await eraser.deleteRecords(PASS_ENTRIES, { passId });
+      await eraseMessages(eraser, 'params.passId', passId);
+    }),
+  );
   await eraser.deleteRecords(PASSES, { userId });
 }
 
@@ -85,43 +89,4 @@ async function erasePhotos(eraser: Eraser, userId: string): Promise<void> {
 async function eraseMessages(eraser: Eraser, fieldPath: string, value: string): Promise<void> {
   await eraser.deleteRecords(BROADCASTS, { [`message.${fieldPath}`]: value });
   await eraser.deleteRecords(NOTIFICATIONS, { [fieldPath]: value });
-}
-
-/** Field paths and the values that they must equal, or are set to. */
-type Fields = Record<string, unknown>;
-
-interface Eraser {
-  findRecords(collection: Collection<StoredRecord>, filter: Fields): Promise<DocumentReference[]>;
-  updateRecords(
-    collection: Collection<StoredRecord>,
-    filter: Fields,
-    changes: Fields,
-  ): Promise<unknown>;
-  deleteRecords(collection: Collection<StoredRecord>, filter: Fields): Promise<unknown>;
-}
-
-function createEraser(dependencies: ServerDependencies, writer: BulkWriter): Eraser {
-  async function findRecords(
-    collection: Collection<StoredRecord>,
-    filter: Fields,
-  ): Promise<DocumentReference[]> {
-    let query = getCollection(dependencies, collection).select();
-    for (const [field, value] of Object.entries(filter)) query = query.where(field, '==', value);
-    return (await query.get()).docs.map(({ ref }) => ref);
-  }
-  async function writeRecords(
-    collection: Collection<StoredRecord>,
-    filter: Fields,
-    writeRecord: (reference: DocumentReference) => Promise<unknown>,
-  ): Promise<unknown> {
-    const writes = (await findRecords(collection, filter)).map(writeRecord);
-    return Promise.all([...writes, writer.flush()]);
-  }
-  return {
-    findRecords,
-    updateRecords: (collection, filter, changes) =>
-      writeRecords(collection, filter, (reference) => writer.update(reference, changes)),
-    deleteRecords: (collection, filter) =>
-      writeRecords(collection, filter, (reference) => writer.delete(reference)),
-  };
 }
