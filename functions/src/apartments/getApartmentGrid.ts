@@ -1,7 +1,8 @@
-import { getBuildingKeyRange } from '@/domain/apartment';
+import { type Apartment, getBuildingKeyRange } from '@/domain/apartment';
 import { getApartmentGridContract, GRID_PAGE_SIZE } from '@/domain/operations/apartments';
 import { getPaymentStanding } from '@/domain/paymentStanding';
 import { requireStaff } from '@/functions/src/core/access';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
 import { listRecords } from '@/functions/src/core/records';
 
@@ -9,24 +10,30 @@ import { listApartmentRecords, queryApartments } from './apartmentRecords';
 import { findNextBuilding } from './listBuildings';
 import { selectMonthBills } from './monthBills';
 
+/** One more than a page: the extra apartment starts the next page. Without `building`, of the first one. */
+async function listPageApartments(
+  dependencies: ServerDependencies,
+  input: { complexId: string; building: string | null; cursor: string | null },
+): Promise<Apartment[]> {
+  const building = input.building ?? (await findNextBuilding(dependencies, input.complexId, null));
+  if (building === null) return [];
+  const { start, end } = getBuildingKeyRange(building);
+  return listRecords(
+    queryApartments(dependencies, input.complexId)
+      .orderBy('sortKey')
+      .startAt(input.cursor ?? start)
+      .endBefore(end)
+      .limit(GRID_PAGE_SIZE + 1),
+  );
+}
+
 export const getApartmentGrid = defineOperation(getApartmentGridContract, {
   access: requireStaff,
-  async handle(dependencies, _caller, { cursor, ...input }) {
-    const [month, building] = await Promise.all([
+  async handle(dependencies, _caller, input) {
+    const [month, apartments] = await Promise.all([
       selectMonthBills(dependencies, input),
-      input.building ?? findNextBuilding(dependencies, input.complexId, null),
+      listPageApartments(dependencies, input),
     ]);
-    if (building === null) return { tiles: [], nextCursor: null };
-
-    const { start, end } = getBuildingKeyRange(building);
-    // One more than a page: the extra apartment starts the next page.
-    const apartments = await listRecords(
-      queryApartments(dependencies, input.complexId)
-        .orderBy('sortKey')
-        .startAt(cursor ?? start)
-        .endBefore(end)
-        .limit(GRID_PAGE_SIZE + 1),
-    );
     const [nextApartment] = apartments.splice(GRID_PAGE_SIZE);
     const bills = await listApartmentRecords(
       month.bills,
