@@ -34,7 +34,3 @@ export function canTakeRole(
 ): boolean {
   return user.role === 'resident' || (user.role === role && user.partnerId === partnerId);
 }
-
-export function listConfirmedContacts({ email, phone }: User): string[] {
-  return [phone, email].filter((contact) => contact !== null);
-}

@@ -2,7 +2,7 @@ import type { Address } from './apartment';
 import { defineCollection } from './collection';
 import { getNameKeys } from './nameSearch';
 import type { Instant } from './time';
-import type { User } from './user';
+import { listContacts, type User } from './user';
 
 export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'revoked';
 
@@ -33,10 +33,12 @@ export function isActiveMembership({ status }: Membership): boolean {
 }
 
 /** The fields that a membership copies from its user's profile. */
-export function getResidentFields({
-  name,
-  phone,
-  email,
-}: User): Pick<Membership, 'userName' | 'userNameKeys' | 'userContact'> {
-  return { userName: name, userNameKeys: getNameKeys(name), userContact: phone ?? email ?? '' };
+export function getResidentFields(
+  user: User,
+): Pick<Membership, 'userName' | 'userNameKeys' | 'userContact'> {
+  return {
+    userName: user.name,
+    userNameKeys: getNameKeys(user.name),
+    userContact: listContacts(user)[0] ?? '',
+  };
 }

@@ -32,7 +32,7 @@ export function hasRoleIn(user: User, role: Role, complexId: string): boolean {
   return user.role === role && user.roleComplexIds.includes(complexId);
 }
 
-/** The contacts that the user has confirmed with a code. */
+/** The contacts that the user has confirmed with a code, the phone first. */
 export function listContacts({ email, phone }: Pick<User, 'email' | 'phone'>): string[] {
-  return [email, phone].filter((contact) => contact !== null);
+  return [phone, email].filter((contact) => contact !== null);
 }

@@ -10,7 +10,7 @@ import { AppError } from '@/domain/errors';
 
 import type { ServerDependencies } from './dependencies';
 
-type Database = Pick<ServerDependencies, 'firestore'>;
+export type Database = Pick<ServerDependencies, 'firestore'>;
 
 /** The write methods that a transaction and a batch share. */
 export interface Writer {

@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
-import { canTakeRole, INVITATIONS, listConfirmedContacts } from '@/domain/invitation';
+import { canTakeRole, INVITATIONS } from '@/domain/invitation';
 import { answerInvitationContract } from '@/domain/operations/team';
-import { USERS } from '@/domain/user';
+import { listContacts, USERS } from '@/domain/user';
 import { allowAnyUser, assertAccess } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
@@ -23,7 +23,7 @@ export const answerInvitation = defineOperation(answerInvitationContract, {
           `Invitation ${invitationId} is cancelled, answered or expired.`,
         );
       assertAccess(
-        listConfirmedContacts(user).includes(invitation.contact),
+        listContacts(user).includes(invitation.contact),
         `the holder of the contact of invitation ${invitationId}`,
       );
       transaction.delete(getReference(dependencies, INVITATIONS, invitationId));

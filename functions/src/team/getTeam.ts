@@ -1,6 +1,7 @@
-import { listConfirmedContacts, TEAM_ROLES } from '@/domain/invitation';
+import { TEAM_ROLES } from '@/domain/invitation';
 import { getTeamContract } from '@/domain/operations/team';
 import { PARTNERS } from '@/domain/partner';
+import { listContacts } from '@/domain/user';
 import { requireStaff } from '@/functions/src/core/access';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getCollection, listRecords } from '@/functions/src/core/records';
@@ -32,7 +33,7 @@ export const getTeam = defineOperation(getTeamContract, {
           .map((user) => ({
             id: user.id,
             name: user.name,
-            contact: listConfirmedContacts(user)[0] ?? '',
+            contact: listContacts(user)[0] ?? '',
             role,
             partnerName: partners.find(({ id }) => id === user.partnerId)?.name ?? null,
           })),

@@ -1,5 +1,6 @@
-import { INVITATIONS, listConfirmedContacts } from '@/domain/invitation';
+import { INVITATIONS } from '@/domain/invitation';
 import { listOwnInvitationsContract } from '@/domain/operations/team';
+import { listContacts } from '@/domain/user';
 import { allowAnyUser } from '@/functions/src/core/access';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getCollection } from '@/functions/src/core/records';
@@ -13,7 +14,7 @@ export const listOwnInvitations = defineOperation(listOwnInvitationsContract, {
   handle: (dependencies, { user }) =>
     listValidInvitations(
       getCollection(dependencies, INVITATIONS)
-        .where('contact', 'in', listConfirmedContacts(user))
+        .where('contact', 'in', listContacts(user))
         .limit(MAXIMUM_INVITATION_COUNT),
       dependencies.clock.getTime(),
     ),

@@ -1,7 +1,9 @@
+import { Filter } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
-import { INVITATIONS, listConfirmedContacts } from '@/domain/invitation';
+import { INVITATIONS } from '@/domain/invitation';
 import { removeMemberContract } from '@/domain/operations/team';
-import { USERS } from '@/domain/user';
+import { listContacts, USERS } from '@/domain/user';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
@@ -14,13 +16,21 @@ export const removeMember = defineOperation(removeMemberContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, userId }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const [member, invitations] = await Promise.all([
-        findRecord(dependencies, USERS, userId, transaction),
-        listRecords(queryInvitations(dependencies, complexId)),
-      ]);
+      const member = await findRecord(dependencies, USERS, userId, transaction);
       if (!member?.roleComplexIds.includes(complexId))
         throw new AppError('notFound', `User ${userId} has no role in complex ${complexId}.`);
-      if (await isLastStaffMember(dependencies, member, complexId, transaction))
+      const [isLastStaff, invitations] = await Promise.all([
+        isLastStaffMember(dependencies, member, complexId, transaction),
+        listRecords(
+          queryInvitations(dependencies, complexId).where(
+            Filter.or(
+              Filter.where('invitedBy', '==', userId),
+              Filter.where('contact', 'in', listContacts(member)),
+            ),
+          ),
+        ),
+      ]);
+      if (isLastStaff)
         throw new AppError(
           'cannotRemoveLastStaff',
           `User ${userId} is the last staff member of complex ${complexId}.`,
@@ -33,11 +43,9 @@ export const removeMember = defineOperation(removeMemberContract, {
           ? { roleComplexIds }
           : { roleComplexIds, role: 'resident', partnerId: null },
       );
-      // An open invitation from or to the member would be a way back in.
-      for (const { id, invitedBy, contact } of invitations) {
-        if (invitedBy === userId || listConfirmedContacts(member).includes(contact))
-          transaction.delete(getReference(dependencies, INVITATIONS, id));
-      }
+      // An open invitation from or to the member could restore the role.
+      for (const { id } of invitations)
+        transaction.delete(getReference(dependencies, INVITATIONS, id));
       recordActivity(transaction, dependencies, caller.user, {
         complexId,
         subject: 'role',

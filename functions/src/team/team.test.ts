@@ -181,6 +181,24 @@ test("a removed staff member's invitations are cancelled", async () => {
   expect(await server.database.listRecords(INVITATIONS)).toEqual([]);
 });
 
+test('an open invitation to a removed member is cancelled', async () => {
+  const guard = await createRoleHolder(server.database, complex, 'guard');
+  await server.database.putRecord(INVITATIONS, buildInvitation(complex, guard.phone));
+
+  await removeMember(guard);
+
+  expect(await server.database.listRecords(INVITATIONS)).toEqual([]);
+});
+
+test("removing a member keeps other people's invitations", async () => {
+  const guard = await createRoleHolder(server.database, complex, 'guard');
+  await inviteContact('+79160001122');
+
+  await removeMember(guard);
+
+  expect(await server.database.listRecords(INVITATIONS)).toHaveLength(1);
+});
+
 test('the last staff member cannot be removed', async () => {
   await createRoleHolder(server.database, complex, 'guard');
 

@@ -6,10 +6,7 @@ import type { InvitationDetails, ListedInvitation } from '@/domain/operations/te
 import type { Instant } from '@/domain/time';
 import { type User, USERS } from '@/domain/user';
 import { createStableId } from '@/functions/src/core/createStableId';
-import type { ServerDependencies } from '@/functions/src/core/dependencies';
-import { getCollection, listRecords } from '@/functions/src/core/records';
-
-type Database = Pick<ServerDependencies, 'firestore'>;
+import { type Database, getCollection, listRecords } from '@/functions/src/core/records';
 
 export function queryTeam(database: Database, complexId: string): Query<User> {
   return getCollection(database, USERS).where('roleComplexIds', 'array-contains', complexId);
