@@ -82,6 +82,7 @@ const useStyles = createStyles((palette) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: palette.border,

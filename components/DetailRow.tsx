@@ -10,17 +10,21 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
-const MINIMUM_LABEL_WIDTH = 96;
+/** The average width of a letter at 100% text. */
+const LETTER_WIDTH = 9;
+/** A longer label wraps beside its value. */
+const MAXIMUM_UNWRAPPED_LENGTH = 12;
 
 /** A label on the left and its value on the right, or below when they do not fit. */
 export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const labelWidth = Math.min(label.length, MAXIMUM_UNWRAPPED_LENGTH) * LETTER_WIDTH * fontScale;
   return (
     <Row isWrapping accessible style={{ rowGap: 0, alignItems: 'flex-start' }}>
       <Text
         variant={isTotal ? 'title' : 'body'}
         isSecondary={!isTotal}
-        style={{ flexGrow: 1, flexBasis: MINIMUM_LABEL_WIDTH * fontScale }}
+        style={{ flexGrow: 1, flexBasis: labelWidth }}
       >
         {label}
       </Text>

@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useIsViewportShort } from './useIsViewportShort';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -20,9 +21,13 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isShort = useIsViewportShort();
   return (
-    <Column style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={104} isRound />
+    <Column
+      gap={isShort ? spacing.tiny : spacing.gap}
+      style={[styles.container, isShort && styles.short]}
+    >
+      <IconTile icon={icon} tone={tone} size={isShort ? 56 : 104} isRound />
       <Text variant="section" isCentered style={styles.title}>
         {title}
       </Text>
@@ -42,6 +47,7 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.large,
   },
+  short: { paddingHorizontal: 0, paddingVertical: 0 },
   title: { marginTop: spacing.small },
   button: { marginTop: spacing.small, paddingHorizontal: spacing.large },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
@@ -17,10 +17,17 @@ export interface IconGridItem {
   onPress(): void;
 }
 
-/** The width that the longest one-word label needs at 100% text. */
-const MINIMUM_CELL_WIDTH = 78;
+/** The average width of a label's letter at 100% text. */
+const LETTER_WIDTH = 7.2;
+/** With a margin around the icon tile. */
+const MINIMUM_CELL_WIDTH = 62;
 
-/** Shortcuts inside a card. It has fewer columns on a narrow screen and with large text. */
+function getRequiredWidth({ label }: IconGridItem, fontScale: number): number {
+  const longestWordLength = Math.max(...label.split(' ').map((word) => word.length));
+  return Math.max(MINIMUM_CELL_WIDTH, longestWordLength * LETTER_WIDTH * fontScale);
+}
+
+/** Shortcuts inside a card. When equal columns would break a word, one row gets unequal cells, or the grid fewer columns. */
 export function IconGrid({
   items,
   columnCount = 4,
@@ -30,16 +37,26 @@ export function IconGrid({
 }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const fitsColumns = (width - 3 * spacing.page) / columnCount >= MINIMUM_CELL_WIDTH * fontScale;
-  const cellWidth = `${100 / (fitsColumns ? columnCount : 2)}%` as const;
+  const gridWidth = width - 2 * (spacing.page + spacing.tiny);
+  const requiredWidths = items.map((item) => getRequiredWidth(item, fontScale));
+  const totalRequiredWidth = requiredWidths.reduce((sum, cellWidth) => sum + cellWidth, 0);
+
+  function getCellStyle(index: number): ViewStyle {
+    if (Math.max(...requiredWidths) <= gridWidth / columnCount)
+      return { width: `${100 / columnCount}%` };
+    if (items.length <= columnCount && totalRequiredWidth <= gridWidth)
+      return { flex: requiredWidths[index] };
+    return { width: Math.max(...requiredWidths) <= gridWidth / 2 ? '50%' : '100%' };
+  }
+
   return (
     <View style={styles.grid}>
-      {items.map(({ icon, label, badgeCount, onPress }) => (
+      {items.map(({ icon, label, badgeCount, onPress }, index) => (
         <Touchable
           key={label}
           label={badgeCount ? `${label}, ${badgeCount}` : label}
           onPress={onPress}
-          style={[styles.cell, { width: cellWidth }]}
+          style={[styles.cell, getCellStyle(index)]}
         >
           <View>
             <IconTile icon={icon} size={52} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/styles/palette';
 import { spacing } from '@/styles/tokens';
@@ -34,10 +34,12 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const picture =
+    leading ??
+    (icon && fontScale <= MAXIMUM_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} />);
   return (
     <Row>
-      {leading ??
-        (icon && fontScale <= MAXIMUM_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} />)}
+      {picture && <View style={{ alignSelf: 'flex-start' }}>{picture}</View>}
       <Row isExpanded isWrapping gap={spacing.small}>
         <Column
           gap={2}

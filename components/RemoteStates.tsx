@@ -33,15 +33,12 @@ export function StaleDataNote({ remote }: { remote: RemoteData<unknown> }): Reac
   const { formatDate, formatDateTime, formatTime } = useFormats();
   if (!remote.error || remote.data === undefined) return null;
   const cause = hasReason(remote.error, 'offline') ? t('errors.offline') : t('common.notRefreshed');
-  const isToday = formatDate(remote.updatedAt) === t('common.today');
-  const time = isToday ? formatTime(remote.updatedAt) : formatDateTime(remote.updatedAt);
-  return (
-    <Notice
-      tone="neutral"
-      icon="cloud-off-outline"
-      message={t('common.lastUpdated', { cause, time })}
-    />
-  );
+  const { updatedAt } = remote;
+  const time =
+    formatDate(updatedAt) === t('common.today') ? formatTime(updatedAt) : formatDateTime(updatedAt);
+  // `updatedAt` is 0 for a tapped row whose own query has never been answered.
+  const message = updatedAt === 0 ? cause : t('common.lastUpdated', { cause, time });
+  return <Notice tone="neutral" icon="cloud-off-outline" message={message} />;
 }
 
 export function useRefreshControl(

@@ -15,6 +15,9 @@ export interface SummaryTile {
   onPress?(): void;
 }
 
+/** A longer value, such as a six-digit sum, gets a wider tile. */
+const MAXIMUM_NARROW_VALUE_LENGTH = 11;
+
 /** Figures in the app bar's band. */
 export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement {
   const styles = useStyles();
@@ -22,6 +25,10 @@ export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement 
   return (
     <Row gap={spacing.small} style={styles.row}>
       {tiles.map(({ value = '–', label, onPress }, index) => {
+        const style = [
+          styles.tile,
+          String(value).length > MAXIMUM_NARROW_VALUE_LENGTH && styles.wide,
+        ];
         const content = (
           <>
             <Text
@@ -40,11 +47,11 @@ export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement 
           </>
         );
         return onPress ? (
-          <Touchable key={index} label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
+          <Touchable key={index} label={`${value} ${label}`} onPress={onPress} style={style}>
             {content}
           </Touchable>
         ) : (
-          <View key={index} accessible aria-label={`${value} ${label}`} style={styles.tile}>
+          <View key={index} accessible aria-label={`${value} ${label}`} style={style}>
             {content}
           </View>
         );
@@ -63,5 +70,6 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.bandTile,
     overflow: 'hidden',
   },
+  wide: { flex: 1.5 },
   label: { fontSize: 12, lineHeight: 16 },
 }));

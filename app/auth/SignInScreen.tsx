@@ -18,6 +18,7 @@ import { useFormats } from '@/components/formats';
 import { ErrorNotice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsViewportShort } from '@/components/useIsViewportShort';
 import { contactSchema, formatContact, isEmail } from '@/domain/contact';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import { passwordSchema } from '@/domain/operations/accounts';
@@ -35,6 +36,7 @@ export function SignInScreen({ route }: RouteProps<'SignIn'>): ReactElement {
   const styles = useStyles();
   const { onBand } = usePalette();
   const insets = useSafeAreaInsets();
+  const isShort = useIsViewportShort();
   const navigation = useNavigation();
   const { language } = useFormats();
   const otherLanguage = language === 'ru' ? 'en' : 'ru';
@@ -65,8 +67,8 @@ export function SignInScreen({ route }: RouteProps<'SignIn'>): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        <Column gap={spacing.tiny} style={styles.hero}>
-          <Image source={appIcon} alt="" style={styles.logo} />
+        <Column gap={spacing.tiny} style={[styles.hero, isShort && styles.shortHero]}>
+          {!isShort && <Image source={appIcon} alt="" style={styles.logo} />}
           <Text variant="amount" role="heading" color={onBand}>
             {t('common.appName')}
           </Text>
@@ -134,6 +136,7 @@ const useStyles = createStyles((palette) => ({
     paddingBottom: 32,
     backgroundColor: palette.band,
   },
+  shortHero: { paddingTop: spacing.page, paddingBottom: spacing.page },
   logo: { width: 68, height: 68, borderRadius: 18, marginBottom: spacing.gap },
   tagline: { fontSize: 16 },
   form: { flexGrow: 1, padding: spacing.large },

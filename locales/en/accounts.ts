@@ -19,7 +19,7 @@ export const accounts = {
   code: {
     title: 'Enter the code',
     label: 'Code',
-    sentTo: 'We sent a 6-digit code to {{contact}}. It is valid for 10 minutes.',
+    sentTo: 'We sent a 6-digit code to {{contact}}. It is valid for 10\u00A0minutes.',
     confirm: 'Confirm',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',

@@ -31,10 +31,10 @@ export const memberships = {
   add: 'Add an apartment',
   empty: 'No apartments yet',
   emptyHint: 'Link your apartment to see its bills and send requests.',
-  leave: 'Leave',
-  leaveTitle: 'Leave {{address, address}}?',
+  leave: 'Unlink',
+  leaveTitle: 'Unlink {{address, address}}?',
   leaveMessage: 'You will lose access to its bills and requests, and your passes will be revoked.',
-  left: 'You have left the apartment',
+  left: 'The apartment is unlinked',
   queue: {
     tab: 'Residents',
     empty: 'Nobody is waiting',

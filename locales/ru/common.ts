@@ -26,7 +26,7 @@ export const common = {
   nothingFound: 'Ничего не нашлось',
   nothingFoundHint: 'Проверьте написание или сократите запрос.',
   loadFailed: 'Не удалось загрузить',
-  lastUpdated: '{{cause}} · обновлено {{time}}',
+  lastUpdated: '{{cause}} · обновлено\u00A0{{time}}',
   notRefreshed: 'Не удалось обновить',
   apartmentAddress: 'Дом {{building}}, кв. {{number}}',
   unitAddress: 'Дом {{building}}, {{number}}',

@@ -40,6 +40,18 @@ test('an alert past its end date is listed with the news, without the marker', a
   expect(screen.queryByText('Alert')).toBeNull();
 });
 
+test('a post that is first opened offline names no time of a last update', async () => {
+  const { complex, resident } = await createHousehold(database);
+  const post = await database.putRecord(POSTS, buildPost(complex));
+  const { setOnline } = await renderApp({ user: resident });
+  await screen.findByText(post.title);
+  setOnline(false);
+
+  await tapControl(new RegExp(post.title));
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
 test('the feed shows a thumbnail without reading the photo', async () => {
   const { complex, resident } = await createHousehold(database);
   const { thumbnail } = buildPhotoContent();

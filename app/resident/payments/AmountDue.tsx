@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAmountDue, useOutstandingBills } from '@/api/bills';
+import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
-import { useFormats } from '@/components/formats';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMembership } from '@/lib/session';
-import { usePalette } from '@/styles/theme';
+import { createStyles, usePalette } from '@/styles/theme';
 
 import { PaymentSheet } from './PaymentSheet';
 import { getBillTarget, type PaymentTarget } from './paymentTarget';
@@ -17,7 +17,6 @@ import { getBillTarget, type PaymentTarget } from './paymentTarget';
 /** The sum of the outstanding bills, for an app bar's band. */
 export function AmountDueFigure(): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormats();
   const { onBand } = usePalette();
   const amountDue = useAmountDue(useMembership().apartmentId);
   return (
@@ -25,15 +24,7 @@ export function AmountDueFigure(): ReactElement {
       <Text variant="caption" color={onBand} maxFontSizeMultiplier={1.3}>
         {t(amountDue === 0 ? 'payments.nothingToPay' : 'payments.amountDue')}
       </Text>
-      <Text
-        variant="amount"
-        color={onBand}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-      >
-        {amountDue === undefined ? '–' : formatMoney(amountDue)}
-      </Text>
+      <Amount value={amountDue} color={onBand} />
     </Column>
   );
 }
@@ -41,6 +32,7 @@ export function AmountDueFigure(): ReactElement {
 /** Home's band: the figure opens the bills, and Pay opens the payment sheet. */
 export function AmountDue(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const bills = useOutstandingBills().data ?? [];
   const [targets, setTargets] = useState<PaymentTarget[] | null>(null);
@@ -49,7 +41,7 @@ export function AmountDue(): ReactElement {
       <Touchable
         label={null}
         onPress={() => navigation.navigate('Tabs', { screen: 'Payments' })}
-        style={{ flexGrow: 1, maxWidth: '100%' }}
+        style={styles.figure}
       >
         <AmountDueFigure />
       </Touchable>
@@ -59,10 +51,16 @@ export function AmountDue(): ReactElement {
           variant="onBand"
           isCompact
           onPress={() => setTargets(bills.map(getBillTarget))}
-          style={{ minWidth: 68 }}
+          style={styles.payButton}
         />
       )}
       {targets && <PaymentSheet targets={targets} onClose={() => setTargets(null)} />}
     </Row>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // The figure takes the free space of a shared line, and the button fills a line of its own.
+  figure: { flexGrow: 1000, maxWidth: '100%' },
+  payButton: { flexGrow: 1, minWidth: 68 },
+}));

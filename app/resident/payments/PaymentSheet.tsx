@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePayOnGatewayPage } from '@/api/payments';
 import { describeSubject, getSubjectIcon } from '@/app/shared/payments/paymentText';
+import { Amount } from '@/components/Amount';
 import { Button, type ButtonProps } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
@@ -109,7 +110,7 @@ interface PaymentSummaryProps {
 
 function PaymentSummary({ target, targets, onSelect }: PaymentSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress, formatMoney } = useFormats();
+  const { formatAddress } = useFormats();
   const membership = useMembership();
   const hasChoice = targets.length > 1;
   return (
@@ -129,9 +130,7 @@ function PaymentSummary({ target, targets, onSelect }: PaymentSummaryProps): Rea
         />
       ) : (
         <>
-          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(target.total)}
-          </Text>
+          <Amount value={target.total} />
           <DetailRow
             label={t('payments.receipt.subject')}
             value={describeSubject(target.subject, t)}

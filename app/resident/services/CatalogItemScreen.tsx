@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCart } from '@/api/cart';
 import type { RouteProps } from '@/app/navigation/types';
 import { FullPhoto } from '@/app/shared/Photos';
+import { Amount } from '@/components/Amount';
 import { Card } from '@/components/Card';
-import { useFormats } from '@/components/formats';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Row } from '@/components/Stack';
@@ -22,7 +22,6 @@ export function CatalogItemScreen({ route }: RouteProps<'CatalogItem'>): ReactEl
   const { seller, item } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMoney } = useFormats();
   const { cart } = useCart();
   const image = getItemImage(item);
   return (
@@ -40,7 +39,7 @@ export function CatalogItemScreen({ route }: RouteProps<'CatalogItem'>): ReactEl
           {image && <FullPhoto photo={image} style={styles.image} />}
           <Text variant="heading">{item.title}</Text>
           <Row isSpread isWrapping>
-            <Text variant="amount">{formatMoney(item.price)}</Text>
+            <Amount value={item.price} />
             <StatusChip tone="info" label={t(item.isService ? 'shop.service' : 'shop.goods')} />
           </Row>
           {item.description ? <Text selectable>{item.description}</Text> : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { Amount } from '@/components/Amount';
 import { Button, type ButtonVariant } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
@@ -31,7 +32,6 @@ const STATUS_ICONS: Record<PaymentStatus, IconName> = {
 /** The status icon, the status and the amount, centred. */
 export function PaymentHeading({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormats();
   const { status, amount } = payment;
   return (
     <Column gap={spacing.tiny} aria-live="polite" style={{ alignItems: 'center' }}>
@@ -41,9 +41,7 @@ export function PaymentHeading({ payment }: { payment: Payment }): ReactElement 
       <Text variant="section" isCentered style={{ marginTop: spacing.tiny }}>
         {t(status === 'failed' ? 'payments.declined' : `payments.paymentStatuses.${status}`)}
       </Text>
-      <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(amount)}
-      </Text>
+      <Amount value={amount} />
     </Column>
   );
 }

@@ -62,6 +62,10 @@ export const scenarios: Scenario[] = [
       await setNetwork('online');
       await waitForText(t('common.nothingFound'));
       await captureScreen('link-apartment-complexes-empty');
+      await setNetwork('stalled');
+      await typeText(t('common.search'), 'Сосны');
+      await captureScreen('link-apartment-complexes-loading');
+      await setNetwork('online');
       await typeText(t('common.search'), 'Бер');
       await tapControl('Берёзовая роща');
       await typeText(t('memberships.link.building'), '2');

@@ -15,7 +15,7 @@ export const scenarios: Scenario[] = [
     user: 'resident',
     async runSteps({ t, tapControl, setNetwork, captureScreen, captureStates }) {
       const openBills = (): Promise<void> => tapControl(t('common.tabs.payments'));
-      await captureStates('payments', openBills);
+      await captureStates('payments', openBills, { isFaultFromStart: true });
       await captureStates('payments-history', async () => {
         await openBills();
         await tapControl(t('payments.history.title'));

@@ -10,8 +10,8 @@ export const scenarios: Scenario[] = [
         await openVotes();
         await tapControl(t('votes.closedTab'));
       });
+      await captureStates('votes', openVotes, { isFaultFromStart: true });
       await openVotes();
-      await captureScreen('votes');
       await tapControl('шлагбаум');
       await tapControl('Мне всё равно');
       await captureScreen('votes-ballot');

@@ -26,7 +26,7 @@ const SEEDED_VOTES: (Partial<Vote> & { closesInDays: number; optionCounts: numbe
     optionCounts: [2, 6, 3],
   },
   {
-    question: 'Нужна ли велопарковка у дома 3?',
+    question: 'Нужна ли велопарковка у дома\u00A03?',
     options: ['Да', 'Нет'],
     closesInDays: 24,
     optionCounts: [0, 0],
