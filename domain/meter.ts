@@ -1,7 +1,8 @@
 import type { Address, Apartment } from './apartment';
 import { defineCollection } from './collection';
-import { getPeriod, type Instant, type Period } from './time';
+import { convertToLatinLookalikes } from './lookalikes';
 import type { Reading, Thousandths } from './reading';
+import { getPeriod, type Instant, type Period } from './time';
 
 export const METER_KINDS = [
   'cold_water',
@@ -99,6 +100,11 @@ export function buildMeterRecords(details: MeterDetails): { meter: Meter; readin
     submittedAt: now,
   });
   return { meter, reading: { ...reading, id: `${id}_opening`, type: 'opening' } };
+}
+
+/** Identifies a meter within an apartment, whatever the case, alphabet and spaces of its serial number. */
+export function getMeterKey({ kind, serial }: Pick<Meter, 'kind' | 'serial'>): string {
+  return `${kind}|${convertToLatinLookalikes(serial.replace(/\s/g, ''))}`;
 }
 
 export function getReadingId(meterId: string, period: Period): string {

@@ -21,7 +21,9 @@ export function sumAmounts(amounts: Kopecks[]): Kopecks {
   return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
-const CURRENCY_PATTERN = /₽|руб(лей|ля|ль)?\.?|р\.?|rub/gi;
+const CURRENCY = '(?:₽|руб(?:лей|ля|ль)?\\.?|р\\.?|rub)';
+/** Only before or after the number: without its `р.`, `100р.50` would be 10,050 roubles. */
+const CURRENCY_PATTERN = new RegExp(`^([-−–+]?) ?${CURRENCY}|${CURRENCY}$`, 'i');
 const AMOUNT_PATTERNS = [
   /^(\d+)(?:[.,](\d{1,2}))?$/,
   /^(\d{1,3}(?:[ ']\d{3})+)(?:[.,](\d{1,2}))?$/,
@@ -32,7 +34,7 @@ const MAXIMUM_ROUBLE_DIGITS = 9;
 
 /** Reads roubles as people type them. Null for text that is no amount or, like `1,234`, could be two. */
 export function parseMoney(text: string): Kopecks | null {
-  const signedText = text.replace(CURRENCY_PATTERN, '').replace(/\s+/g, ' ').trim();
+  const signedText = text.replace(/\s+/g, ' ').trim().replace(CURRENCY_PATTERN, '$1').trim();
   const unsignedText = signedText.replace(/^[-−–+] ?/, '');
   const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(unsignedText)).find(Boolean);
   const roubles = match?.[1]?.replace(/\D/g, '');

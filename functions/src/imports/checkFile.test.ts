@@ -68,12 +68,26 @@ describe('bill columns', () => {
     ['an unfamiliar number that the total leaves out', 'Л/С;Секция;Отопление;Итого', '7;3;100;100'],
     ['a row that has only its row number', '№;Л/С;Отопление', '1;;\n2;7;100'],
     ['a row of units', 'Л/С;Площадь;Отопление', ';м2;руб.\n7;54;100'],
+    ['a row of units and dashes', 'Л/С;Площадь;Отопление', '-;м2;-\n7;54;100'],
+    ['empty columns left of the table', ';;Л/С;Отопление;Итого', ';;7;100;100'],
+    ['empty columns inside the table', 'Л/С;;;Отопление', '7;;;100'],
+    ['a volume by the norm', 'Л/С;ХВС по нормативу, м3;Отопление', '7;4;100'],
+    ['an entrance and a code', 'Л/С;Подъезд;Код;Отопление', '7;2;15;100'],
   ])('%s are not billed', async (_name, header, row) => {
     expect(await checkLines('bills', [header, row])).toMatchObject({
       records: [{ lines: [{ service: 'Отопление', amount: 10_000 }] }],
       errors: [],
     });
   });
+
+  test.each(['ХВС по нормативу', 'Электроэнергия по показаниям ОДПУ'])(
+    'the service "%s" is not taken for a quantity',
+    async (service) => {
+      const { records } = await checkLines('bills', [`Л/С;Отопление;${service}`, '7;100;30']);
+
+      expect(records[0].lines).toContainEqual({ service, amount: 3000 });
+    },
+  );
 
   test('an unfamiliar column that the total includes is a charge', async () => {
     const { records } = await checkLines('bills', ['Л/С;Шлагбаум;Отопление;Итого', '7;30;100;130']);
@@ -84,6 +98,8 @@ describe('bill columns', () => {
   test.each([
     ['an unfamiliar column of amounts', 'Л/С;Шлагбаум;Отопление', '7;30;100'],
     ['an unfamiliar column of ambiguous numbers', 'Л/С;Шлагбаум;Отопление', '7;1,234;100'],
+    ['a service that names the entrance', 'Л/С;Освещение подъездов;Отопление', '7;30;100'],
+    ['a service that starts like "code"', 'Л/С;Кодовый замок;Отопление', '7;30;100'],
     ['a charge column beside a service column', 'Л/С;Услуга;Сумма;Перерасчёт', '7;Вода;100;-5'],
   ])('%s without a total is left to staff', async (_name, header, row) => {
     expect(await listErrors('bills', [header, row])).toEqual([[null, 'unknownColumn']]);
@@ -195,6 +211,15 @@ describe('meters', () => {
     ],
   ])('rows %j give the errors %j', async (rows, expectedErrors) => {
     expect(await listErrors('meters', [header, ...rows])).toEqual(expectedErrors);
+  });
+
+  test.each([
+    ['5,412', '1,870.5'],
+    ['5.412', '1.870,5'],
+  ])('reading %s is a row error in a file that groups digits as in %s', async (reading, other) => {
+    const rows = [`7;ГАЗ;1;${reading};;`, `8;ГАЗ;2;${other};;`];
+
+    expect(await listErrors('meters', [header, ...rows])).toEqual([[2, 'ambiguousAmount']]);
   });
 
   test.each(['1 870,5', '1,870.5', '1.870,5'])('reading %s is 1870.5', async (reading) => {

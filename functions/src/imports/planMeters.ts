@@ -1,11 +1,17 @@
 import { groupItems } from '@/domain/lists';
-import { buildMeterRecords, MAXIMUM_METER_COUNT, type Meter, METERS } from '@/domain/meter';
+import {
+  buildMeterRecords,
+  getMeterKey,
+  MAXIMUM_METER_COUNT,
+  type Meter,
+  METERS,
+} from '@/domain/meter';
 import { formatReading, READINGS } from '@/domain/reading';
 import { listApartments } from '@/functions/src/apartments/apartmentRecords';
 import { createStableId } from '@/functions/src/core/createStableId';
 import { getCollection, getReference } from '@/functions/src/core/records';
 
-import { getMeterKey, parseMeters } from './parsing/parseMeters';
+import { parseMeters } from './parsing/parseMeters';
 import {
   createAccountError,
   type ImportContext,

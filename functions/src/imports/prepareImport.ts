@@ -13,7 +13,7 @@ import {
   mergeCorrections,
 } from './columnMemory';
 import { readTable } from './parsing/readTable';
-import { type ImportContext, type ImportPlan } from './plan';
+import type { ImportContext, ImportPlan } from './plan';
 import { planApartments } from './planApartments';
 import { planBills } from './planBills';
 import { planMeters } from './planMeters';

@@ -43,6 +43,11 @@ export function getCellText(cell: Cell = ''): string {
   return /^\d+$/.test(text) ? applyDigitMask(text, cell.format) : text;
 }
 
+/** An empty cell, or the dashes that accounting software prints for one. */
+export function isBlankCell(cell: Cell): boolean {
+  return /^[-–—]*$/.test(getCellText(cell));
+}
+
 /** Shows 20048 as `0020048` under the format `0000000`, and as `002-0048` under `000\-0000`. */
 function applyDigitMask(digits: string, format: string): string {
   const mask = format.replaceAll('\\', '');

@@ -1,6 +1,6 @@
 import type { ColumnRole, ImportKind } from '@/domain/import';
 
-import { type Cell, getCellText } from './cells';
+import { type Cell, getCellText, isBlankCell } from './cells';
 import { getHeaderRole } from './headerNames';
 import { parseAmountCell } from './values';
 
@@ -12,7 +12,11 @@ export function detectRoles(
 ): ColumnRole[] {
   const roles = headers.map((header, index) => {
     const role = getHeaderRole(kind, header);
-    return role === 'unknown' && isTextColumn(sampleRows, index) ? 'ignored' : role;
+    if (role !== 'unknown') return role;
+    const cells = sampleRows.map((row) => row[index] ?? '').filter((cell) => !isBlankCell(cell));
+    // A column without values is a margin, unless its header may name a charge of later rows.
+    const mayBeCharge = cells.length > 0 ? cells.some(isNumeric) : header !== '';
+    return mayBeCharge ? 'unknown' : 'ignored';
   });
   if (kind !== 'bills') return roles;
   if (roles.includes('service'))
@@ -26,13 +30,6 @@ function replaceRole(roles: ColumnRole[], oldRole: ColumnRole, newRole: ColumnRo
 
 function isNumeric(cell: Cell): boolean {
   return parseAmountCell(cell) !== null || /^-?\d+[.,]\d+$/.test(getCellText(cell));
-}
-
-function isTextColumn(rows: Cell[][], index: number): boolean {
-  const cells = rows
-    .map((row) => row[index] ?? '')
-    .filter((cell) => /[^-–—]/.test(getCellText(cell)));
-  return cells.length > 0 && !cells.some(isNumeric);
 }
 
 /** Without a service column, "Amount" is the total, or a subtotal beside it. Two totals are left to staff. */

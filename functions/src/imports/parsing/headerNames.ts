@@ -41,7 +41,10 @@ const QUANTITY_WORDS =
 const SERVICE_WORDS =
   / (содерж|отопл|тепло|вод[аоы]|[хг]вс|газ|электро(?!н)|электрич|свет|ремонт|капремонт|взнос|тко|тбо|мусор|лифт|домофон|антенн|охран|консьерж|уборк|канализ|одн |квартплат|пен[ия] |перерасчет|жку|maintenance|heating|water|electricity|gas |waste|repair|penalt|recalculation)/;
 const DESCRIPTIVE_WORDS =
-  / (номер|п п |n |no |id |код|фио|ф и о|имя|фамилия|собственник|плательщик|адрес|улица|площадь|этаж|подъезд|комнат|прожива|зарегистр|пропис|телефон|инн |индекс|дата|год |примечан|коммент|name|owner|address|area|floor|phone|row|date|note|comment)/;
+  / (номер|п п |n |no |id |код |фио|ф и о|имя|фамилия|собственник|плательщик|адрес|улица|площадь|этаж|подъезд |комнат|прожива|зарегистр|пропис|телефон|инн |индекс|дата|год |примечан|коммент|name|owner|address|area|floor|phone|row|date|note|comment)/;
+
+/** In `ХВС по нормативу`, the last word says how the charge is calculated, not what the column holds. */
+const CALCULATION_BASIS = / по \S+/g;
 
 /** The name of a charge column's service: its header without a currency. */
 export function getServiceName(header: string): string {
@@ -64,7 +67,7 @@ export function getHeaderRole(kind: ImportKind, header: string): ColumnRole {
   if (kind !== 'bills') return 'ignored';
 
   const words = ` ${normalizeLabel(header)} `;
-  if (QUANTITY_WORDS.test(words)) return 'ignored';
+  if (QUANTITY_WORDS.test(words.replace(CALCULATION_BASIS, ''))) return 'ignored';
   if (SERVICE_WORDS.test(words)) return 'charge';
   return DESCRIPTIVE_WORDS.test(words) ? 'ignored' : 'unknown';
 }

@@ -1,9 +1,8 @@
 import { getAccountKey } from '@/domain/apartment';
-import { convertToLatinLookalikes } from '@/domain/lookalikes';
-import { MAXIMUM_SERIAL_LENGTH, type MeterKind } from '@/domain/meter';
+import { getMeterKey, MAXIMUM_SERIAL_LENGTH, type MeterKind } from '@/domain/meter';
 import { parseReading, type Thousandths } from '@/domain/reading';
 
-import { getCellText } from './cells';
+import { getCellText, isBlankCell } from './cells';
 import {
   collectResult,
   createRowReaders,
@@ -13,7 +12,7 @@ import {
   type RowReader,
   type Table,
 } from './rows';
-import { findMeterKind, parseGroupedReading } from './values';
+import { findGroupMark, findMeterKind, parseGroupedReading } from './values';
 
 export interface ParsedMeter {
   accountNumber: string;
@@ -22,14 +21,27 @@ export interface ParsedMeter {
   valueThousandths: Thousandths;
 }
 
-/** Identifies a meter within an apartment. */
-export function getMeterKey({ kind, serial }: Pick<ParsedMeter, 'kind' | 'serial'>): string {
-  return `${kind}|${convertToLatinLookalikes(serial.replace(/\s/g, ''))}`;
-}
-
 /** Exports fill the columns of unused tariffs with a zero or a dash. */
 function isBlankOrZero(text: string): boolean {
-  return /^[-–—]?$/.test(text) || parseReading(text) === 0;
+  return isBlankCell(text) || parseReading(text) === 0;
+}
+
+const READING_FIELDS = ['reading', 'nightReading'] as const;
+
+/** `5,412` is 5.412, but it may be 5412 in a file that also has `1,870.5`. */
+function reportAmbiguousReadings(readers: RowReader[]): void {
+  const groupMark = readers
+    .flatMap((reader) => READING_FIELDS.map((field) => findGroupMark(reader.getText(field))))
+    .find(Boolean);
+  if (!groupMark) return;
+  const ambiguousPattern = new RegExp(`^[1-9]\\d{0,2}[${groupMark}]\\d{3}$`);
+  for (const reader of readers) {
+    for (const field of READING_FIELDS) {
+      const isText = typeof reader.getCell(reader.findColumnIndex(field)) === 'string';
+      if (isText && ambiguousPattern.test(reader.getText(field)))
+        reader.reportError(field, 'ambiguousAmount');
+    }
+  }
 }
 
 function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>[] {
@@ -74,6 +86,7 @@ function readMeters({ columns }: Table, reader: RowReader): ReadRow<ParsedMeter>
 
 export function parseMeters(table: Table): ParseResult<ParsedMeter> {
   const readers = createRowReaders(table).filter((reader) => !reader.isTotalsRow());
+  reportAmbiguousReadings(readers);
   const rows = mergeRepeatedRows(
     readers.flatMap((reader) => readMeters(table, reader)),
     (meter) => `${getAccountKey(meter.accountNumber)}|${getMeterKey(meter)}`,

@@ -21,7 +21,7 @@ export interface BillRow {
   statedTotal: Kopecks | null;
 }
 
-/** An empty cell, or the dash that accounting software prints for one. */
+/** A blank cell, also in a currency format that prints it as `- ₽`. */
 export function isBlankAmount(text: string): boolean {
   return /^[-–—]?( ?(₽|р\.|руб\.))?$/.test(text);
 }

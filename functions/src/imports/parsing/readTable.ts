@@ -1,7 +1,14 @@
 import { AppError } from '@/domain/errors';
 import { type ColumnRole, type ImportKind, MAXIMUM_ROW_COUNT, MONEY_ROLES } from '@/domain/import';
 
-import { type Cell, FIRST_ROW_COUNT, getCellText, getColumnLetter, type Sheet } from './cells';
+import {
+  type Cell,
+  FIRST_ROW_COUNT,
+  getCellText,
+  getColumnLetter,
+  isBlankCell,
+  type Sheet,
+} from './cells';
 import { listPossiblePeriods } from './dates';
 import { detectRoles } from './detectRoles';
 import { findHeaderField, getHeaderRole } from './headerNames';
@@ -121,10 +128,9 @@ function selectDataRows(allRows: Cell[][], header: Header | undefined): Row[] {
     const texts = cells.map(getCellText);
     const filledTexts = texts.filter(Boolean);
     const isSkipped =
-      filledTexts.length === 0 ||
       isComment(texts[0] ?? '') ||
       isHeading(filledTexts) ||
-      filledTexts.every(isUnitName) ||
+      filledTexts.every((text) => isBlankCell(text) || isUnitName(text)) ||
       header?.texts.every((text, columnIndex) => text === texts[columnIndex]) ||
       (header && index === firstIndex && isColumnNumbering(filledTexts));
     return isSkipped ? [] : [{ rowNumber: index + 1, cells }];

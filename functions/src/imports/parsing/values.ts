@@ -18,11 +18,15 @@ export function parseAmountCell(cell: Cell): Kopecks | null {
   return parseMoney(text.replace(/^\((.+)\)$/, '-$1').replace(/^(.*\d)-$/, '-$1'));
 }
 
-/** Also reads `1,870.5` and `1.870,5`: with both marks present, the first one groups digits. */
+/** The digit group mark of `1,870.5` or `1.870,5`. Null unless `text` has both marks. */
+export function findGroupMark(text: string): string | null {
+  return /^\d{1,3}([.,])\d{3}(?:\1\d{3})?(?!\1)[.,]\d+$/.exec(text)?.[1] ?? null;
+}
+
+/** `parseReading`, also for `1,870.5` and `1.870,5`. */
 export function parseGroupedReading(text: string): Thousandths | null {
-  const [, integerPart, groupMark = '', decimalPart] =
-    /^(\d{1,3}([.,])\d{3}(?:\2\d{3})?)((?!\2)[.,]\d+)$/.exec(text) ?? [];
-  return parseReading(integerPart ? integerPart.replaceAll(groupMark, '') + decimalPart : text);
+  const groupMark = findGroupMark(text);
+  return parseReading(groupMark ? text.replaceAll(groupMark, '') : text);
 }
 
 export const findBillCategory = createSynonymLookup<BillCategory>({
