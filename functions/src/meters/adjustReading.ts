@@ -1,11 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { applySummary, canAdjustReading } from '@/domain/consumption';
+import { applySummary, canAdjustReading, getConsumption } from '@/domain/consumption';
 import { AppError } from '@/domain/errors';
 import { getReadingId, type Meter } from '@/domain/meter';
-import { adjustReadingContract, type StaffValue } from '@/domain/operations/meters';
-import { getEffectiveValue, type Reading, READINGS } from '@/domain/reading';
-import type { User } from '@/domain/user';
+import { adjustReadingContract } from '@/domain/operations/meters';
+import { getEffectiveValue, type Reading, READINGS, type Thousandths } from '@/domain/reading';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
@@ -13,7 +12,12 @@ import { defineOperation } from '@/functions/src/core/operation';
 import { getComplexRecord, getReference } from '@/functions/src/core/records';
 import { enqueueBroadcast } from '@/functions/src/notifications/enqueue';
 
-import { getActiveMeter, measureConsumption, recordMeterActivity, writeReading } from './readings';
+import {
+  buildAdjustedReading,
+  getActiveMeter,
+  recordMeterActivity,
+  writeReading,
+} from './readings';
 
 export const adjustReading = defineOperation(adjustReadingContract, {
   access: requireStaff,
@@ -76,38 +80,22 @@ export const adjustReading = defineOperation(adjustReadingContract, {
     }),
 });
 
-/** The submitted value stays; the adjustment beside it is what counts from now on. */
-export function buildAdjustedReading(
-  dependencies: ServerDependencies,
-  staff: User,
-  meter: Meter,
-  reading: Reading,
-  value: StaffValue & { reason: string },
-): Reading {
-  const { valueThousandths, reason } = value;
-  return {
-    ...reading,
-    ...(reading.type === 'monthly' && measureConsumption(meter, reading.period, value)),
-    needsReview: false,
-    adjustment: { valueThousandths, reason, staffId: staff.id, at: dependencies.clock.getTime() },
-  };
-}
-
 /** The reading after an adjusted one is measured from the adjusted value. Returns the meter with that change. */
 function updateNextConsumption(
   transaction: Transaction,
   dependencies: ServerDependencies,
   meter: Meter,
   reading: Reading,
-  valueThousandths: number,
+  valueThousandths: Thousandths,
 ): Meter {
   const nextSummary = meter.recentReadings
     .filter(({ period }) => reading.type === 'opening' || period > reading.period)
     .at(-1);
   if (!nextSummary) return meter;
-  const consumptionThousandths =
-    nextSummary.consumptionThousandths + getEffectiveValue(reading) - valueThousandths;
-  if (consumptionThousandths < 0) {
+  const nextValue = nextSummary.valueThousandths;
+  const wasRollover = nextValue < getEffectiveValue(reading);
+  const consumptionThousandths = getConsumption(valueThousandths, nextValue, wasRollover);
+  if (consumptionThousandths === null) {
     throw new AppError(
       'readingHigherThanNext',
       `valueThousandths ${valueThousandths} exceeds the reading of period ${nextSummary.period}.`,
@@ -115,7 +103,7 @@ function updateNextConsumption(
   }
   transaction.update(
     getReference(dependencies, READINGS, getReadingId(meter.id, nextSummary.period)),
-    { consumptionThousandths },
+    { consumptionThousandths, isRollover: nextValue < valueThousandths },
   );
   return applySummary(meter, { ...nextSummary, consumptionThousandths });
 }

@@ -47,7 +47,7 @@ export async function getActiveMeter(
 }
 
 /** Throws `readingLowerThanPrevious` for a value below the period's baseline that is no rollover. */
-export function measureConsumption(
+function measureConsumption(
   meter: Meter,
   period: Period,
   { valueThousandths, isRollover }: StaffValue,
@@ -85,6 +85,23 @@ export function buildMonthlyReading(
     flagged,
     needsReview: flagged,
     earlierConsumptions: flagged ? listSummariesBefore(meter, period) : [],
+  };
+}
+
+/** The submitted value stays; the adjustment beside it is what counts from now on. */
+export function buildAdjustedReading(
+  dependencies: ServerDependencies,
+  staff: User,
+  meter: Meter,
+  reading: Reading,
+  value: StaffValue & { reason: string },
+): Reading {
+  const { valueThousandths, reason } = value;
+  return {
+    ...reading,
+    ...(reading.type === 'monthly' && measureConsumption(meter, reading.period, value)),
+    needsReview: false,
+    adjustment: { valueThousandths, reason, staffId: staff.id, at: dependencies.clock.getTime() },
   };
 }
 

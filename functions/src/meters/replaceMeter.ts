@@ -8,8 +8,8 @@ import { defineOperation } from '@/functions/src/core/operation';
 import { findRecord } from '@/functions/src/core/records';
 
 import { writeNewMeter } from './addMeter';
-import { buildAdjustedReading } from './adjustReading';
 import {
+  buildAdjustedReading,
   buildMonthlyReading,
   getActiveMeter,
   getTimezone,

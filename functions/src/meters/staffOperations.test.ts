@@ -157,6 +157,21 @@ test('a rollover from 99998 to 4 is consumption 6', async () => {
   });
 });
 
+test('moving a rollover to the month before leaves the next reading its own consumption', async () => {
+  const { id: meterId } = await addMeter({ openingValue: 99_990_000, consumptions: [9000] });
+  await callAsStaff(recordReadingContract, { meterId, valueThousandths: 10_000, isRollover: true });
+  await callAsStaff(adjustReadingContract, {
+    readingId: getReadingId(meterId, '2026-12'),
+    valueThousandths: 4000,
+    isRollover: true,
+  });
+
+  expect(await findReading(meterId)).toMatchObject({
+    consumptionThousandths: 6000,
+    isRollover: false,
+  });
+});
+
 test('an unusual reading that staff enter is flagged too', async () => {
   const { id: meterId } = await addMeter({ consumptions: [4000] });
 

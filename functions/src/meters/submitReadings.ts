@@ -5,7 +5,7 @@ import { AppError } from '@/domain/errors';
 import { getReadingId, type Meter, METERS } from '@/domain/meter';
 import { submitReadingsContract } from '@/domain/operations/meters';
 import type { PhotoReference } from '@/domain/photo';
-import { type Reading, READINGS } from '@/domain/reading';
+import { type Reading, READINGS, type Thousandths } from '@/domain/reading';
 import { getReadingWindow } from '@/domain/readingWindow';
 import type { Period } from '@/domain/time';
 import type { User } from '@/domain/user';
@@ -27,7 +27,7 @@ import {
 interface Submission {
   meter: Meter;
   period: Period;
-  valueThousandths: number;
+  valueThousandths: Thousandths;
   photo: PhotoReference | undefined;
   /** The period's earlier reading, when this is a correction. */
   replacedReading: Reading | null;
