@@ -1,10 +1,6 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
-import { BILLS, type BillStatus } from '@/domain/bill';
+import type { BillStatus } from '@/domain/bill';
 import type { Kopecks } from '@/domain/money';
-import { getBillSubject, type Payment, type RefundReason } from '@/domain/payment';
-import type { ServerDependencies } from '@/functions/src/core/dependencies';
-import { getRecord, getReference } from '@/functions/src/core/records';
+import type { Payment, RefundReason } from '@/domain/payment';
 
 /** A bill or an order, read in a transaction, as the payment path sees it. */
 export interface Payable {
@@ -21,33 +17,4 @@ export interface Payable {
   writeStatus(status: 'processing' | 'paid' | 'failed', paymentId: string): void;
   /** Called when the payment named by `paymentId` becomes `refunding` or `refunded`. */
   writeRefundStatus(status: 'refunding' | 'refunded'): void;
-}
-
-export async function readBillPayable(
-  transaction: Transaction,
-  dependencies: ServerDependencies,
-  billId: string,
-): Promise<Payable> {
-  const bill = await getRecord(dependencies, BILLS, billId, transaction);
-  const reference = getReference(dependencies, BILLS, billId);
-  return {
-    apartmentId: bill.apartmentId,
-    ownerId: null,
-    total: bill.total,
-    status: bill.status,
-    paymentId: bill.paymentId,
-    paymentFields: { billId, orderId: null, partnerId: null, subject: getBillSubject(bill) },
-    withdrawnRefundReason: 'bill_withdrawn',
-    writeStatus(status, paymentId) {
-      transaction.update(reference, {
-        status,
-        paymentId: status === 'failed' ? null : paymentId,
-        paidAt: status === 'paid' ? dependencies.clock.getTime() : null,
-      });
-    },
-    writeRefundStatus() {
-      if (bill.status === 'withdrawn') return;
-      transaction.update(reference, { status: 'unpaid', paymentId: null, paidAt: null });
-    },
-  };
 }

@@ -1,10 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Payment, PaymentSubject } from '@/domain/payment';
+import { readBillPayable } from '@/functions/src/bills/billPayable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { readOrderPayable } from '@/functions/src/shop/orderPayable';
 
-import { type Payable, readBillPayable } from './payable';
+import type { Payable } from './payable';
 
 const READERS = { bill: readBillPayable, order: readOrderPayable };
 

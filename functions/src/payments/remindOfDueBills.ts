@@ -1,4 +1,5 @@
 import { BILLS, isPayable } from '@/domain/bill';
+import { OPEN_BILL_STATUSES } from '@/domain/billIssuing';
 import { shiftDay } from '@/domain/time';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getCollection, listRecords } from '@/functions/src/core/records';
@@ -22,7 +23,7 @@ export function remindOfDueBills(dependencies: ServerDependencies): Promise<void
           getCollection(dependencies, BILLS)
             .where('complexId', '==', complexId)
             .where('dueDate', '==', dueDate)
-            .where('status', 'in', ['unpaid', 'failed']),
+            .where('status', 'in', OPEN_BILL_STATUSES),
         );
         return bills.filter(isPayable).map((bill) => bill.apartmentId);
       },

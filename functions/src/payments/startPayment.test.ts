@@ -1,3 +1,5 @@
+import { logger } from 'firebase-functions/logger';
+
 import { GATEWAY_ATTEMPTS } from '@/dev/fakes/gatewayAttempt';
 import { APARTMENTS } from '@/domain/apartment';
 import { BILLS } from '@/domain/bill';
@@ -83,6 +85,14 @@ test("a member of one apartment cannot pay another apartment's bill", async () =
   await expect(startPayment(neighbour, { apartmentId: apartment.id })).rejects.toMatchObject({
     reason: 'permissionDenied',
   });
+});
+
+test('a failed gateway call is logged for the operator', async () => {
+  const logSpy = jest.spyOn(logger, 'error').mockImplementation(() => undefined);
+  failGatewayMethod(server, 'createPayment');
+  await startPayment().catch(() => undefined);
+
+  expect(logSpy).toHaveBeenCalledTimes(1);
 });
 
 describe('when the gateway call fails after the bill was locked', () => {

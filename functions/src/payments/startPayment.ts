@@ -9,10 +9,12 @@ import { startPaymentContract } from '@/domain/operations/payments';
 import { type Payment, PAYMENTS } from '@/domain/payment';
 import { MINUTE_MS } from '@/domain/time';
 import { assertAccess, requireMember } from '@/functions/src/core/access';
+import { logFailure } from '@/functions/src/core/callable';
 import { commitTransaction } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getRecord, getReference } from '@/functions/src/core/records';
+import { getActivePartner } from '@/functions/src/shop/getActivePartner';
 
 import type { Payable } from './payable';
 import { readPayable } from './readPayable';
@@ -29,14 +31,15 @@ export const startPayment = defineOperation(startPaymentContract, {
       caller,
       async (transaction) => {
         const payable = await readPayable(transaction, dependencies, subjectType, subjectId);
+        const isOwner = payable.ownerId === null || payable.ownerId === caller.user.id;
         assertAccess(
-          payable.apartmentId === apartmentId && [null, caller.user.id].includes(payable.ownerId),
+          payable.apartmentId === apartmentId && isOwner,
           `allowed to pay ${subjectType} ${subjectId}`,
         );
         const payment =
           payable.status === 'processing' && payable.paymentId
             ? await getOwnAttempt(transaction, dependencies, caller.user.id, payable.paymentId)
-            : createAttempt(transaction, dependencies, caller.membership, payable);
+            : await createAttempt(transaction, dependencies, caller.membership, payable);
         return { paymentId: payment.id, amount: payment.amount };
       },
     );
@@ -49,6 +52,7 @@ export const startPayment = defineOperation(startPaymentContract, {
       );
       return { paymentId, confirmationUrl };
     } catch (error) {
+      logFailure(`The start of payment ${paymentId}`, error);
       throw hasReason(error, 'unavailable')
         ? new AppError('paymentServiceUnavailable', error.message)
         : error;
@@ -69,18 +73,22 @@ async function getOwnAttempt(
   return payment;
 }
 
-function createAttempt(
+async function createAttempt(
   transaction: Transaction,
   dependencies: ServerDependencies,
   { complexId, apartmentId, accountNumber, building, number, userId }: Membership,
   payable: Payable,
-): Payment {
+): Promise<Payment> {
   if (!isPayable(payable)) {
     throw new AppError(
       payable.status === 'paid' ? 'alreadyPaid' : 'notPayable',
       `Status ${payable.status} with total ${payable.total} is not payable.`,
     );
   }
+  // An unpaid order does not expire, so its partner may have been switched off since it was placed.
+  const { partnerId } = payable.paymentFields;
+  if (partnerId) await getActivePartner(dependencies, complexId, partnerId);
+
   const now = dependencies.clock.getTime();
   const reference = getReference(dependencies, PAYMENTS);
   const payment: Payment = {

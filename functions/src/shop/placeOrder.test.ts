@@ -81,6 +81,13 @@ test('a partner that is switched off takes no order', async () => {
   await expect(placeOrder()).rejects.toMatchObject({ reason: 'partnerInactive' });
 });
 
+test('an order cannot be paid after its partner is switched off', async () => {
+  const { orderId } = await placeOrder();
+  await server.database.putRecord(PARTNERS, { ...shop.partner, active: false });
+
+  await expect(payOrder(orderId, 'succeeded')).rejects.toMatchObject({ reason: 'partnerInactive' });
+});
+
 test('the request, which staff can read, names neither the items nor the comment', async () => {
   await placeOrder();
 

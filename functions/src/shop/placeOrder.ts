@@ -6,20 +6,16 @@ import {
   type PlaceOrderInput,
 } from '@/domain/operations/shop';
 import { getOrderTotal, type Order, type OrderItem, ORDERS } from '@/domain/order';
-import { CATALOG_ITEMS, PARTNERS } from '@/domain/partner';
+import { CATALOG_ITEMS } from '@/domain/partner';
 import { DAY_MS } from '@/domain/time';
 import { requireMember } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
-import {
-  findRecord,
-  getComplexRecord,
-  getRecord,
-  getReference,
-} from '@/functions/src/core/records';
+import { findRecord, getRecord, getReference } from '@/functions/src/core/records';
 import { prepareRequest, writeNewRequest } from '@/functions/src/requests/newRequest';
 
+import { getActivePartner } from './getActivePartner';
 import { getOrderSummary } from './orderRecords';
 
 export const placeOrder = defineOperation(placeOrderContract, {
@@ -29,7 +25,7 @@ export const placeOrder = defineOperation(placeOrderContract, {
     commitTransaction(dependencies, caller, async (transaction) => {
       const { user, membership } = caller;
       const { complexId } = membership;
-      const shared = {
+      const sharedFields = {
         complexId,
         apartmentId,
         partnerId,
@@ -41,10 +37,10 @@ export const placeOrder = defineOperation(placeOrderContract, {
       } as const;
       // The catalogue is read outside the transaction, so that simultaneous orders do not lock it.
       const [sellerName, pricedItems, request] = await Promise.all([
-        getSellerName(dependencies, shared),
-        Promise.all(items.map((item) => priceItem(dependencies, shared, item))),
+        getSellerName(dependencies, sharedFields),
+        Promise.all(items.map((item) => priceItem(dependencies, sharedFields, item))),
         prepareRequest(transaction, dependencies, {
-          ...shared,
+          ...sharedFields,
           contactName: user.name,
           contactPhone: user.phone,
           category: 'order',
@@ -53,7 +49,7 @@ export const placeOrder = defineOperation(placeOrderContract, {
         }),
       ]);
       const order: Order = {
-        ...shared,
+        ...sharedFields,
         id: request.id,
         requestId: request.id,
         number: request.number,
@@ -80,10 +76,10 @@ async function getSellerName(
   dependencies: ServerDependencies,
   { complexId, partnerId }: CatalogOwner,
 ): Promise<string> {
-  if (partnerId === null) return (await getRecord(dependencies, COMPLEXES, complexId)).name;
-  const partner = await getComplexRecord(dependencies, PARTNERS, { id: partnerId, complexId });
-  if (!partner.active) throw new AppError('partnerInactive', `Partner ${partnerId} is not active.`);
-  return partner.name;
+  const seller = partnerId
+    ? await getActivePartner(dependencies, complexId, partnerId)
+    : await getRecord(dependencies, COMPLEXES, complexId);
+  return seller.name;
 }
 
 async function priceItem(

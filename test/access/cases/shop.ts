@@ -116,11 +116,11 @@ export const cases: AccessCases = {
       description: 'an order',
       contract: startPaymentContract,
       callers: ['approved'],
-      createInput: async (fixture) => ({
-        apartmentId: fixture.apartment.id,
-        subjectType: 'order',
-        subjectId: (await createOrder(fixture, fixture.partnerId, { isPaid: false })).order.id,
-      }),
+      async createInput(fixture) {
+        const { id: partnerId } = await createPartner(fixture);
+        const { order } = await createOrder(fixture, partnerId, { isPaid: false });
+        return { apartmentId: order.apartmentId, subjectType: 'order', subjectId: order.id };
+      },
     },
     {
       description: 'a shop order',
