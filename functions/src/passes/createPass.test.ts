@@ -1,3 +1,4 @@
+import { MEMBERSHIPS } from '@/domain/membership';
 import { NOTIFICATIONS } from '@/domain/notification';
 import {
   createPassContract,
@@ -6,9 +7,11 @@ import {
 } from '@/domain/operations/passes';
 import { PASSES } from '@/domain/pass';
 import { DAY_MS } from '@/domain/time';
-import { buildApartment, createHousehold } from '@/test/factories/core';
+import { buildApartment, buildMembership, createHousehold } from '@/test/factories/core';
 import { buildPass, PASS_CONTENT } from '@/test/factories/passes';
 import { createTestServer } from '@/test/support/server';
+
+import { createPass as createPassOperation } from './createPass';
 
 const { validFrom } = PASS_CONTENT;
 const VEHICLE = { type: 'vehicle', plate: 'а 123 вс 777' };
@@ -71,6 +74,20 @@ test.each([
   [{ type: 'vehicle', plate: null }, 'invalidInput'],
 ])('%j is refused with %s', async (fields, reason) => {
   await expect(createPass(fields)).rejects.toMatchObject({ reason });
+});
+
+test('a resident who is moved out after the access check gets no pass', async () => {
+  const { resident, apartment } = household;
+  const membership = buildMembership(resident, apartment);
+  await server.database.putRecord(MEMBERSHIPS, { ...membership, status: 'revoked' });
+
+  await expect(
+    createPassOperation.handle(
+      server.dependencies,
+      { user: resident, membership, resultId: 'result' },
+      { ...PASS_CONTENT, apartmentId: apartment.id },
+    ),
+  ).rejects.toMatchObject({ reason: 'permissionDenied' });
 });
 
 test('the resident is told of an approval', async () => {
