@@ -49,7 +49,11 @@ export function buildSheet<Row>(
   };
 }
 
+/** XML forbids these two code points, and exceljs removes only the control characters. */
+const XML_NONCHARACTERS = /[\uFFFE\uFFFF]/g;
+
 function convertValue(value: SheetValue, format: NumberFormat | undefined): SheetValue {
+  if (typeof value === 'string') return value.replace(XML_NONCHARACTERS, '');
   return typeof value === 'number' && format === 'money' ? value / 100 : value;
 }
 

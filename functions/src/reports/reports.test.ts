@@ -176,6 +176,12 @@ describe('requests', () => {
     expect(row).toMatchObject({ 'Hours to accept': 0.5, 'Hours to finish': 24, Rating: 4 });
   });
 
+  test('a character that XML forbids does not damage the file', async () => {
+    const row = await exportRequest({ description: 'Leak\u0007\uFFFF in 48' });
+
+    expect(row.Description).toBe('Leak in 48');
+  });
+
   test('a name that starts with = stays text', async () => {
     expect((await exportRequest({ contactName: '=1+1' })).From).toBe('=1+1');
   });
