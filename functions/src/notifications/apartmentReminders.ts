@@ -1,6 +1,8 @@
 import { type Complex, COMPLEXES } from '@/domain/complex';
+import { splitIntoChunks } from '@/domain/lists';
 import { BROADCASTS, type NotificationMessage } from '@/domain/notification';
 import { type Day, getDay, getLocalHour } from '@/domain/time';
+import { logFailure } from '@/functions/src/core/callable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findRecord, getCollection, listRecords } from '@/functions/src/core/records';
 
@@ -11,6 +13,8 @@ const FIRST_HOUR = 10;
 const LAST_HOUR = 20;
 /** Keeps a broadcast document far below the size limit of a trigger event. */
 const APARTMENTS_PER_BROADCAST = 2000;
+/** Bounds the job's memory: a reminder reads a record for each bill or meter of its complex. */
+const CONCURRENT_COMPLEX_COUNT = 5;
 
 export interface ApartmentReminder {
   message: NotificationMessage;
@@ -24,19 +28,24 @@ export async function sendApartmentReminders(
 ): Promise<void> {
   const now = dependencies.clock.getTime();
   const complexes = await listRecords(getCollection(dependencies, COMPLEXES));
-  await Promise.all(
-    complexes.map(async (complex) => {
-      const hour = getLocalHour(now, complex.timezone);
-      const today = getDay(now, complex.timezone);
-      const reminder = hour >= FIRST_HOUR && hour <= LAST_HOUR && getReminder(complex, today);
-      if (reminder)
-        await sendOnce(
-          dependencies,
-          `${reminder.message.template}_${complex.id}_${today}`,
-          reminder,
-        );
-    }),
-  );
+  async function remindComplex(complex: Complex): Promise<void> {
+    const hour = getLocalHour(now, complex.timezone);
+    if (hour < FIRST_HOUR || hour > LAST_HOUR) return;
+    const today = getDay(now, complex.timezone);
+    const reminder = getReminder(complex, today);
+    if (!reminder) return;
+    await sendOnce(dependencies, `${reminder.message.template}_${complex.id}_${today}`, reminder);
+  }
+
+  for (const chunk of splitIntoChunks(complexes, CONCURRENT_COMPLEX_COUNT)) {
+    await Promise.all(
+      chunk.map((complex) =>
+        remindComplex(complex).catch((error: unknown) =>
+          logFailure(`The reminder for complex ${complex.id}`, error),
+        ),
+      ),
+    );
+  }
 }
 
 async function sendOnce(
@@ -44,19 +53,19 @@ async function sendOnce(
   idPrefix: string,
   { message, listApartmentIds }: ApartmentReminder,
 ): Promise<void> {
-  const getBroadcastId = (offset: number): string => `${idPrefix}_${offset}`;
+  const getBroadcastId = (index: number): string => `${idPrefix}_${index}`;
   if (await findRecord(dependencies, BROADCASTS, getBroadcastId(0))) return;
-  const allApartmentIds = [...new Set(await listApartmentIds())];
+
   const batch = dependencies.firestore.batch();
-  for (let offset = 0; offset < allApartmentIds.length; offset += APARTMENTS_PER_BROADCAST) {
-    const apartmentIds = allApartmentIds.slice(offset, offset + APARTMENTS_PER_BROADCAST);
+  const chunks = splitIntoChunks([...new Set(await listApartmentIds())], APARTMENTS_PER_BROADCAST);
+  chunks.forEach((apartmentIds, index) =>
     enqueueBroadcast(
       batch,
       dependencies,
       { type: 'apartments', apartmentIds },
       message,
-      getBroadcastId(offset),
-    );
-  }
+      getBroadcastId(index),
+    ),
+  );
   await batch.commit();
 }

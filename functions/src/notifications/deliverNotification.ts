@@ -1,4 +1,5 @@
 import { COMPLEXES } from '@/domain/complex';
+import { splitIntoChunks } from '@/domain/lists';
 import { getDeepLink, type Notification, NOTIFICATIONS } from '@/domain/notification';
 import { MINUTE_MS } from '@/domain/time';
 import { USERS } from '@/domain/user';
@@ -78,11 +79,6 @@ export async function retryNotifications(dependencies: ServerDependencies): Prom
       .where('nextAttemptAt', '<=', dependencies.clock.getTime())
       .limit(RETRY_BATCH_SIZE),
   );
-  for (let start = 0; start < dueNotifications.length; start += RETRY_CONCURRENCY) {
-    await Promise.all(
-      dueNotifications
-        .slice(start, start + RETRY_CONCURRENCY)
-        .map(({ id }) => deliverNotification(dependencies, id)),
-    );
-  }
+  for (const notifications of splitIntoChunks(dueNotifications, RETRY_CONCURRENCY))
+    await Promise.all(notifications.map(({ id }) => deliverNotification(dependencies, id)));
 }

@@ -75,6 +75,15 @@ describe('a push', () => {
     ]);
   });
 
+  test("leaves placeholders in a user's text as text", async () => {
+    message.params.title = '$t(common.save) {{excerpt}} $&';
+    await deliverMessage();
+
+    expect(await listPushes()).toMatchObject([
+      { title: expect.stringContaining(message.params.title) },
+    ]);
+  });
+
   test('is sent once, although its trigger runs twice', async () => {
     await deliverMessage();
     await deliverNotification(server.dependencies, 'id');
