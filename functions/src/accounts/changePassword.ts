@@ -3,8 +3,8 @@ import { allowAnyUser } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 
-import { sendSecurityNotice } from './contacts';
 import { assertCurrentPassword, setPassword } from './credentials';
+import { sendSecurityNotice } from './sendSecurityNotice';
 
 export const changePassword = defineOperation(changePasswordContract, {
   access: allowAnyUser,

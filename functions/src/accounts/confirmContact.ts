@@ -9,7 +9,8 @@ import { findRecord, getRecord, getReference } from '@/functions/src/core/record
 import { updateProfile } from '@/functions/src/memberships/updateProfile';
 
 import { consumeCode } from './codes';
-import { claimAuthEmail, getContactId, sendSecurityNotice, VERIFIED_CONTACTS } from './contacts';
+import { claimAuthEmail, getContactId, VERIFIED_CONTACTS } from './contacts';
+import { sendSecurityNotice } from './sendSecurityNotice';
 
 export const confirmContact = defineOperation(confirmContactContract, {
   access: allowAnyUser,

@@ -1,12 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { defineCollection } from '@/domain/collection';
-import { listContacts, type User, USERS } from '@/domain/user';
-import { logFailure } from '@/functions/src/core/callable';
+import { USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findRecord } from '@/functions/src/core/records';
-import { getTranslate } from '@/functions/src/core/translators';
-import { sendToContact } from '@/functions/src/messaging/sendToContact';
 
 /** Who has confirmed a contact. Firebase Auth's own e-mail field proves nothing: anyone can set it. */
 export const VERIFIED_CONTACTS = defineCollection<{ id: string; userId: string }>(
@@ -49,24 +46,4 @@ export async function claimAuthEmail(
       : auth.deleteUser(holder.uid));
   }
   await auth.updateUser(userId, { email, emailVerified: true });
-}
-
-/** Tells the user's contacts of a change that has already happened, so a failed delivery is only logged. */
-export async function sendSecurityNotice(
-  dependencies: ServerDependencies,
-  user: User,
-  change: 'passwordChanged' | 'contactChanged',
-): Promise<void> {
-  const t = getTranslate(user.language);
-  const message = {
-    title: t(`accounts.messages.${change}.title`),
-    body: t(`accounts.messages.${change}.body`),
-  };
-  await Promise.all(
-    listContacts(user).map((contact) =>
-      sendToContact(dependencies, contact, message).catch((error) =>
-        logFailure('The security notice', error),
-      ),
-    ),
-  );
 }

@@ -1,10 +1,14 @@
+import { getMembershipId } from '@/domain/membership';
+import { BROADCASTS } from '@/domain/notification';
 import { deleteAccountContract } from '@/domain/operations/accounts';
 import { approveMembershipsContract } from '@/domain/operations/memberships';
 import { createPassContract } from '@/domain/operations/passes';
 import { uploadPhotoContract } from '@/domain/operations/photos';
-import { commentOnRequestContract, createRequestContract } from '@/domain/operations/requests';
-import { getMembershipId } from '@/domain/membership';
-import { BROADCASTS } from '@/domain/notification';
+import {
+  commentOnRequestContract,
+  createRequestContract,
+  fileRequestContract,
+} from '@/domain/operations/requests';
 import { PAYMENTS } from '@/domain/payment';
 import { getPhotoId, PHOTOS } from '@/domain/photo';
 import { READINGS } from '@/domain/reading';
@@ -115,7 +119,7 @@ test('no name, contact, text, guest, photo or token of the user is left in the d
   ).toEqual([]);
 });
 
-test('the Auth account goes', async () => {
+test('the Auth account is deleted', async () => {
   await deleteAccount();
 
   await expect(server.dependencies.auth.getUser(household.resident.id)).rejects.toMatchObject({
@@ -139,6 +143,37 @@ test('a new request is cancelled', async () => {
   expect(await server.database.listRecords(REQUESTS)).toMatchObject([
     { status: 'cancelled', userId: null },
   ]);
+});
+
+describe('a request that staff filed', () => {
+  function fileRequest(userId) {
+    const { staff, complex, apartment, resident } = household;
+    return server.callOperation(staff, fileRequestContract, {
+      ...REQUEST_CONTENT,
+      complexId: complex.id,
+      apartmentId: apartment.id,
+      userId,
+      contactName: resident.name,
+      contactPhone: resident.phone,
+    });
+  }
+
+  test("for the user's account loses the name, the phone and the description", async () => {
+    await fileRequest(household.resident.id);
+    await deleteAccount();
+
+    expect(await server.database.listRecords(REQUESTS)).toMatchObject([
+      { contactName: '—', contactPhone: null, description: '' },
+    ]);
+  });
+
+  test("for no account is unchanged, even with the user's phone", async () => {
+    await fileRequest(null);
+    const requests = await server.database.listRecords(REQUESTS);
+    await deleteAccount();
+
+    expect(await server.database.listRecords(REQUESTS)).toEqual(requests);
+  });
 });
 
 test('a wrong password deletes nothing', async () => {

@@ -49,6 +49,17 @@ test('changing the password needs the current one', async () => {
   ).rejects.toMatchObject({ reason: 'wrongPassword' });
 });
 
+test('an account is sent at most 10 security notices a day', async () => {
+  for (let index = 0; index < 11; index += 1) {
+    await server.callOperation(resident, changePasswordContract, {
+      currentPassword: PASSWORD,
+      password: PASSWORD,
+    });
+  }
+
+  expect(await server.database.listRecords(SENT_MESSAGES)).toHaveLength(10);
+});
+
 test('changing a contact needs the current password', async () => {
   await expect(changeContact(createRandomPhone(), 'wrong')).rejects.toMatchObject({
     reason: 'wrongPassword',

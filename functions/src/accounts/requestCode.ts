@@ -2,6 +2,7 @@ import { AppError } from '@/domain/errors';
 import { type RequestCodeInput, requestCodeSchema } from '@/domain/operations/accounts';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { USERS } from '@/domain/user';
+import { logFailure } from '@/functions/src/core/callable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { consumeRateLimit } from '@/functions/src/core/rateLimit';
 import { getReference } from '@/functions/src/core/records';
@@ -63,6 +64,7 @@ export async function requestCode(
       code,
     });
   } catch (error) {
+    logFailure(`The delivery of a ${purpose} code`, error);
     throw new AppError('codeNotSent', (error as Error).message);
   }
   return null;
