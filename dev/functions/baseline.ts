@@ -2,7 +2,7 @@ import { onCall } from 'firebase-functions/v2/https';
 
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 
-/** The benchmark's yardstick: a callable that runs one read-write transaction and nothing else. */
+/** The benchmark's baseline: a callable that runs one read-write transaction and nothing else. */
 export function createBaselineFunction({ firestore }: ServerDependencies): unknown {
   return onCall(() =>
     firestore.runTransaction(async (transaction) => {

@@ -138,11 +138,11 @@ export async function startEmulators({
   return dependencies;
 }
 
-/** Uses the emulators of a running `npm run emulators` when `isReusing`, which saves their start-up time. */
-export function provideEmulators(
-  isReusing = Boolean(process.env.KALITKA_REUSE_EMULATORS),
-): Promise<ServerDependencies> {
-  return isReusing ? Promise.resolve(connectToEmulators()) : startEmulators();
+/** Uses the emulators of a running `npm run emulators` when KALITKA_REUSE_EMULATORS is set, which saves their start-up time. */
+export function provideEmulators(): Promise<ServerDependencies> {
+  return process.env.KALITKA_REUSE_EMULATORS
+    ? Promise.resolve(connectToEmulators())
+    : startEmulators();
 }
 
 export async function setTriggersEnabled(isEnabled: boolean): Promise<void> {

@@ -41,7 +41,7 @@ function exitCommand(exitCode: number): void {
   cleanupPromise ??= runCleanups(exitCode);
 }
 
-/** The frame of each dev command. `runMain` resolves to the exit code. */
+/** Runs a dev command and then its cleanups. `runMain` resolves to the exit code. */
 export function runCommand(runMain: () => Promise<number>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitCommand(130));
   runMain().then(exitCommand, (error: unknown) => {
