@@ -1,6 +1,6 @@
 import { defineCollection } from './collection';
 import type { Kopecks } from './money';
-import type { PhotoReference } from './photo';
+import { getPhotoReference, type PhotoReference } from './photo';
 import type { Instant } from './time';
 
 export interface Partner {
@@ -34,9 +34,9 @@ export const PARTNERS = defineCollection<Partner>('partners');
 export const CATALOG_ITEMS = defineCollection<CatalogItem>('catalogItems');
 
 export function getPartnerLogo({ logoUrl, thumbnail }: Partner): PhotoReference | null {
-  return logoUrl && thumbnail ? { url: logoUrl, thumbnail } : null;
+  return getPhotoReference(logoUrl, thumbnail);
 }
 
 export function getItemImage({ imageUrl, thumbnail }: CatalogItem): PhotoReference | null {
-  return imageUrl && thumbnail ? { url: imageUrl, thumbnail } : null;
+  return getPhotoReference(imageUrl, thumbnail);
 }

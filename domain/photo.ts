@@ -35,6 +35,14 @@ export function getPhotoId(photoUrl: string): string {
   return photoUrl.slice(PHOTOS.name.length + 1);
 }
 
+/** From the two fields in which a record stores its one photo. */
+export function getPhotoReference(
+  url: string | null,
+  thumbnail: string | null,
+): PhotoReference | null {
+  return url && thumbnail ? { url, thumbnail } : null;
+}
+
 export function getBase64Length(byteCount: number): number {
   return Math.ceil(byteCount / 3) * 4;
 }

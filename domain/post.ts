@@ -1,5 +1,5 @@
 import { defineCollection } from './collection';
-import type { PhotoReference } from './photo';
+import { getPhotoReference, type PhotoReference } from './photo';
 import type { Instant } from './time';
 
 export interface Post {
@@ -43,5 +43,5 @@ export function isPinned(post: Post, now: Instant): boolean {
 }
 
 export function getPostImage({ imageUrl, thumbnail }: Post): PhotoReference | null {
-  return imageUrl && thumbnail ? { url: imageUrl, thumbnail } : null;
+  return getPhotoReference(imageUrl, thumbnail);
 }

@@ -2,7 +2,7 @@ import type { Address } from './apartment';
 import { defineCollection } from './collection';
 import type { Language } from './language';
 import type { MeterKind, ReadingSummary } from './meter';
-import type { PhotoReference } from './photo';
+import { getPhotoReference, type PhotoReference } from './photo';
 import type { Instant, Period } from './time';
 
 /** An integer number of thousandths of a meter's unit. */
@@ -54,7 +54,8 @@ export function getEffectiveValue({ adjustment, valueThousandths }: Reading): Th
 }
 
 export function getReadingPhotos({ photoUrl, thumbnail }: Reading): PhotoReference[] {
-  return photoUrl && thumbnail ? [{ url: photoUrl, thumbnail }] : [];
+  const photo = getPhotoReference(photoUrl, thumbnail);
+  return photo ? [photo] : [];
 }
 
 const READING_PATTERN = /^(\d{1,9}|\d{1,3}(?: \d{3}){1,2})(?:[.,](\d{1,3}))?$/;

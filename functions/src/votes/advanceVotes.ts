@@ -1,4 +1,4 @@
-import type { NotificationMessage } from '@/domain/notification';
+import type { NotificationTemplate } from '@/domain/notification';
 import { MINUTE_MS } from '@/domain/time';
 import { getVotePhase, type Vote, VOTES } from '@/domain/vote';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
@@ -59,7 +59,7 @@ function notifyResidents(
   writer: Writer,
   dependencies: ServerDependencies,
   { id, complexId, question }: Vote,
-  template: NotificationMessage['template'],
+  template: NotificationTemplate,
 ): void {
   enqueueBroadcast(
     writer,

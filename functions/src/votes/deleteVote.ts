@@ -5,7 +5,7 @@ import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getReference } from '@/functions/src/core/records';
 
-import { assertVoteIsScheduled } from './saveVote';
+import { assertVoteIsScheduled } from './assertVoteIsScheduled';
 
 export const deleteVote = defineOperation(deleteVoteContract, {
   access: requireStaff,

@@ -1,15 +1,13 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
-import { saveVoteContract, type StaffVoteInput } from '@/domain/operations/votes';
-import { getVotePhase, type Vote, VOTES } from '@/domain/vote';
+import { saveVoteContract } from '@/domain/operations/votes';
+import { type Vote, VOTES } from '@/domain/vote';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
-import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getComplexRecord, getReference } from '@/functions/src/core/records';
+import { getReference } from '@/functions/src/core/records';
 
 import { announceVote } from './advanceVotes';
+import { assertVoteIsScheduled } from './assertVoteIsScheduled';
 
 export const saveVote = defineOperation(saveVoteContract, {
   access: requireStaff,
@@ -38,15 +36,3 @@ export const saveVote = defineOperation(saveVoteContract, {
       return { voteId: vote.id };
     }),
 });
-
-/** A vote is fixed once it opens. */
-export async function assertVoteIsScheduled(
-  transaction: Transaction,
-  dependencies: ServerDependencies,
-  { complexId, voteId }: StaffVoteInput,
-): Promise<void> {
-  const vote = await getComplexRecord(dependencies, VOTES, { id: voteId, complexId }, transaction);
-  if (getVotePhase(vote, dependencies.clock.getTime()) !== 'scheduled') {
-    throw new AppError('voteAlreadyOpened', `Vote ${voteId} opened at ${vote.opensAt}.`);
-  }
-}
