@@ -110,7 +110,7 @@ interface PaymentSummaryProps {
 
 function PaymentSummary({ target, targets, onSelect }: PaymentSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress } = useFormats();
+  const { formatAddress, formatMoney } = useFormats();
   const membership = useMembership();
   const hasChoice = targets.length > 1;
   return (
