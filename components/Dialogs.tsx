@@ -33,8 +33,8 @@ export function useDialogs(): Dialogs {
 }
 
 const TOAST_DURATION_MS = 4000;
-/** Keeps a toast clear of the tab bar and of a form's footer. */
-const TOAST_BOTTOM_OFFSET = 72;
+/** Keeps a toast clear of a form's footer, and of the tab bar with a floating button above it. */
+const TOAST_BOTTOM_OFFSET = 132;
 
 export function DialogsProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, usePalette } from '@/styles/theme';
@@ -18,6 +18,8 @@ export interface TopTab {
   count?: number | string;
   content: ReactElement;
 }
+
+const PREVIOUS_TAB_VISIBLE_WIDTH = 56;
 
 const Tabs = createMaterialTopTabNavigator();
 
@@ -46,8 +48,22 @@ export function TopTabs({ tabs }: { tabs: TopTab[] }): ReactElement {
 function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
   const styles = useStyles();
   const { onBand } = usePalette();
+  const { isReduced } = useMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<number, number>>({});
+  const selectedOffset = tabOffsets[state.index] ?? 0;
+
+  // When the tabs overflow, a swipe or a notification may select one that is out of view.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - PREVIOUS_TAB_VISIBLE_WIDTH),
+      animated: !isReduced,
+    });
+  }, [isReduced, selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -64,6 +80,9 @@ function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): 
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTabOffsets((offsets) => ({ ...offsets, [index]: layout.x }))
+            }
             style={styles.tab}
           >
             <Text variant="label" color={onBand} maxFontSizeMultiplier={1.4}>

@@ -94,10 +94,10 @@ export function createFormats(
     formatPeriod: (period) => capitalizeText(formatPeriod(period, language)),
     formatShortMonth: (period) =>
       capitalizeText(formatCalendarDate(period, language, 'LLL').slice(0, 3)),
-    formatDay: (day) =>
-      day.slice(0, 4) === getToday().slice(0, 4)
-        ? formatDay(day, language)
-        : formatCalendarDate(day, language, 'd MMMM yyyy'),
+    formatDay(day) {
+      const isCurrentYear = day.slice(0, 4) === getToday().slice(0, 4);
+      return formatCalendarDate(day, language, isCurrentYear ? 'd\u00A0MMMM' : 'd\u00A0MMMM yyyy');
+    },
     formatDate(instant) {
       const day = getDay(instant, timezone);
       const offset = countDaysBetween(getToday(), day);
