@@ -8,9 +8,10 @@ import type { PhotoContent } from '@/domain/photo';
 import { useAccountStorage } from '@/lib/accountStorage';
 import type { Backend } from '@/lib/backend';
 import { useDependencies } from '@/lib/dependencies';
+import { removeApartmentInput } from '@/lib/draftInputStorage';
 import { DraftQueue } from '@/lib/draftQueue';
 import { createDraftStorage } from '@/lib/draftStorage';
-import { useMembership } from '@/lib/session';
+import { useMembership, useSession } from '@/lib/session';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
 import { callOperation } from './core/operations';
@@ -64,6 +65,19 @@ export function useRunningDraftQueue(): DraftQueue {
       }),
   );
   useEffect(() => queue.start(), [queue]);
+
+  // The server would refuse the drafts of an apartment that the user has left, and no screen shows them.
+  const { memberships } = useSession();
+  useEffect(() => {
+    for (const { apartmentId, status } of memberships) {
+      if (status === 'approved') continue;
+      Promise.all([
+        queue.removeApartmentDrafts(apartmentId),
+        removeApartmentInput(accountStorage, apartmentId),
+      ]).catch(dependencies.reportError);
+    }
+  }, [accountStorage, dependencies, memberships, queue]);
+
   return queue;
 }
 

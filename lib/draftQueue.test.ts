@@ -109,7 +109,7 @@ test('a refused draft keeps its reason over a restart and is not sent again', as
   expect(sendDraft).toHaveBeenCalledTimes(1);
 });
 
-test('a failing draft does not hold up the next one', async () => {
+test('a failing draft does not block the next one', async () => {
   sendDraft.mockImplementation(({ id }) =>
     id === 'draft-1'
       ? Promise.reject(new AppError('unexpected', 'The attempt failed.'))
@@ -131,4 +131,14 @@ test("another account on the phone does not get the first one's drafts", async (
   const { queue } = await startQueue({ userId: 'boris', isOnline: false });
 
   expect(queue.getDrafts()).toEqual([]);
+});
+
+test("removing an apartment's drafts keeps those of another apartment", async () => {
+  const { queue } = await startQueue({ isOnline: false });
+  await addDraft(queue);
+  await queue.addDraft({ ...content, apartmentId: 'other' }, []);
+
+  await queue.removeApartmentDrafts(content.apartmentId);
+
+  expect(queue.getDrafts()).toMatchObject([{ apartmentId: 'other' }]);
 });

@@ -81,6 +81,14 @@ export class DraftQueue {
     this.setDrafts(this.drafts.filter(({ id }) => id !== draftId));
   }
 
+  /** Waits until the stored drafts are loaded and the current attempt has ended. */
+  async removeApartmentDrafts(apartmentId: string): Promise<void> {
+    await this.lastRun;
+    for (const draft of this.drafts) {
+      if (draft.apartmentId === apartmentId) await this.removeDraft(draft.id);
+    }
+  }
+
   readPhotos(draftId: string): Promise<PhotoContent[]> {
     return this.options.storage.readPhotos(draftId);
   }
@@ -90,7 +98,7 @@ export class DraftQueue {
     this.listeners.forEach((listener) => listener());
   }
 
-  /** Runs never overlap, so a draft is never on its way twice. */
+  /** Runs never overlap, so a draft is never in flight twice. */
   private scheduleRun(): void {
     this.lastRun = this.lastRun
       .then(() => this.sendWaitingDrafts())

@@ -10,12 +10,12 @@ export const meters = {
   },
   units: { m3: 'м³', kwh: 'кВт·ч', gcal: 'Гкал' },
   serial: '№\u00A0{{serial}}',
-  lastValue: '№\u00A0{{serial}} · было {{value}}',
+  lastValue: '№\u00A0{{serial}} · было\u00A0{{value}}',
   used: 'Расход {{amount}}',
   empty: 'Счётчиков нет — обратитесь в управляющую компанию',
   emptyHint: 'Когда их добавят, показания можно будет передавать отсюда.',
   form: {
-    submitBy: 'Передайте по {{day}} включительно',
+    submitBy: 'приём по\u00A0{{day}}',
     closed: 'Показания принимаем с 15 по 25 число',
     nextWindow: 'Следующий приём начнётся {{day}}.',
     complete:
@@ -55,6 +55,7 @@ export const meters = {
     queueEmptyHint: 'Сюда попадают показания с расходом более чем втрое выше обычного.',
     submittedValue: 'Показание',
     consumption: 'Расход',
+    earlierConsumption: 'Расход в прошлые месяцы',
     accept: 'Принять',
     accepted: 'Показание принято',
     adjust: 'Исправить',

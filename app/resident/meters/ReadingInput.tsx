@@ -19,14 +19,14 @@ import { assessValue, type ReadingFormOutput, type ReadingFormValues } from './r
 interface ReadingInputProps {
   control: Control<ReadingFormValues, unknown, ReadingFormOutput>;
   meter: Meter;
-  window: ReadingWindow;
+  readingWindow: ReadingWindow;
 }
 
 /** One meter's value and photo, with the consumption below while the resident types. */
 export function ReadingInput({
   control,
   meter,
-  window: { period, isOpen },
+  readingWindow: { period, isOpen },
 }: ReadingInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

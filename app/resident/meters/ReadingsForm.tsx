@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDraftQueue, useDrafts } from '@/api/drafts';
 import { useReadingWindow } from '@/api/meters';
 import { useSendForm } from '@/app/resident/drafts/useSendForm';
+import { useStoredInput } from '@/app/resident/drafts/useStoredInput';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -12,7 +13,7 @@ import { useSubmission } from '@/components/form/useSubmission';
 import { useFormats } from '@/components/formats';
 import { Notice } from '@/components/Notice';
 import { findSummary } from '@/domain/consumption';
-import type { DraftOfKind } from '@/domain/draft';
+import type { DraftOfKind, DraftReading } from '@/domain/draft';
 import { AppError } from '@/domain/errors';
 import type { Meter } from '@/domain/meter';
 import { formatReading } from '@/domain/reading';
@@ -24,6 +25,7 @@ import {
   convertToDraft,
   createEmptyReadingForm,
   createReadingFormSchema,
+  createReadingInputFormat,
   type ReadingFormOutput,
   type ReadingFormValues,
 } from './readingForm';
@@ -38,12 +40,12 @@ export function ReadingsForm({
   header: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, language } = useFormats();
+  const { formatAddress, formatDay, language } = useFormats();
   const { askConfirmation, showError } = useDialogs();
-  const { apartmentId } = useMembership();
+  const membership = useMembership();
   const residenceLabel = useResidenceLabel();
-  const window = useReadingWindow();
-  const { period, isOpen } = window;
+  const readingWindow = useReadingWindow();
+  const { period, isOpen, opensOn, closesOn } = readingWindow;
   const queue = useDraftQueue();
   const drafts = useDrafts('readings');
   const sendForm = useSendForm();
@@ -53,8 +55,9 @@ export function ReadingsForm({
     createReadingFormSchema(meters, period),
     createEmptyReadingForm(meters),
   );
+  useStoredInput(form, createReadingInputFormat(meters, period));
   // A meter with input keeps its field, also when another resident submits it meanwhile.
-  const { dirtyFields } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
 
   async function confirmUnusualValues(output: ReadingFormOutput): Promise<boolean> {
     const unusualMeters = meters.filter(
@@ -77,7 +80,10 @@ export function ReadingsForm({
     const { readings, photos } = convertToDraft(output);
     if (readings.length === 0) throw new AppError('readingsMissing', 'No meter has a value.');
     if (!(await confirmUnusualValues(output))) return;
-    await sendForm({ kind: 'readings', apartmentId, period, readings }, photos);
+    await sendForm(
+      { kind: 'readings', apartmentId: membership.apartmentId, period, readings },
+      photos,
+    );
     if (editedDraftId) await queue.removeDraft(editedDraftId);
     setEditedDraftId(null);
     setCorrectedMeterIds([]);
@@ -106,14 +112,18 @@ export function ReadingsForm({
     setEditedDraftId(id);
   }
 
-  function renderMeterState(meter: Meter): ReactElement {
-    const summary = findSummary(meter, period);
-    const queuedReading = drafts
+  function findQueuedReading(meter: Meter): DraftReading | undefined {
+    return drafts
       .flatMap((draft) => (draft.refusal ? [] : draft.readings))
       .find(({ meterId }) => meterId === meter.id);
+  }
+
+  function renderMeterState(meter: Meter): ReactElement {
+    const summary = findSummary(meter, period);
+    const queuedReading = findQueuedReading(meter);
     if (queuedReading) return <QueuedValue meter={meter} value={queuedReading.valueThousandths} />;
     if (!summary || dirtyFields[meter.id]?.value || correctedMeterIds.includes(meter.id)) {
-      return <ReadingInput control={form.control} meter={meter} window={window} />;
+      return <ReadingInput control={form.control} meter={meter} readingWindow={readingWindow} />;
     }
     const startCorrection = (): void => {
       fillValue(meter.id, summary.valueThousandths);
@@ -129,17 +139,19 @@ export function ReadingsForm({
   }
 
   const isComplete = meters.every((meter) => findSummary(meter, period));
+  const isAllSent = meters.every((meter) => findSummary(meter, period) ?? findQueuedReading(meter));
   return (
     <FormScreen
       title={t('meters.title')}
       subtitle={
         isOpen && !isComplete
-          ? t('meters.form.submitBy', { day: formatDay(window.closesOn) })
+          ? `${formatAddress(membership)} · ${t('meters.form.submitBy', { day: formatDay(closesOn) })}`
           : residenceLabel
       }
-      submission={{ ...submission, hasUnsavedInput: form.formState.isDirty }}
+      submission={submission}
+      confirmsDiscard={false}
       submitLabel={t('meters.form.submit')}
-      isSubmitDisabled={!isOpen || (isComplete && !form.formState.isDirty)}
+      isSubmitDisabled={!isOpen || (isAllSent && !isDirty)}
     >
       {header}
       {!isOpen && (
@@ -147,13 +159,13 @@ export function ReadingsForm({
           tone="info"
           icon="calendar-clock-outline"
           title={t('meters.form.closed')}
-          message={t('meters.form.nextWindow', { day: formatDay(window.opensOn) })}
+          message={t('meters.form.nextWindow', { day: formatDay(opensOn) })}
         />
       )}
       {isOpen && isComplete && (
         <Notice
           tone="success"
-          message={t('meters.form.complete', { period, day: formatDay(window.closesOn) })}
+          message={t('meters.form.complete', { period, day: formatDay(closesOn) })}
         />
       )}
       {drafts

@@ -23,6 +23,12 @@ async function openMeters(options = {}) {
   };
 }
 
+test('the form names the apartment and the last day', async () => {
+  await openMeters();
+
+  expect(await screen.findByText('Building 2, apt 48 · submit by 25 January')).toBeOnTheScreen();
+});
+
 test('consumption is shown while typing', async () => {
   await openMeters();
 
@@ -38,6 +44,36 @@ test('a fourth decimal is an error', async () => {
   await tapControl('Submit');
 
   expect(await screen.findByText('Enter a number with at most three decimals')).toBeOnTheScreen();
+});
+
+describe('half-typed readings', () => {
+  test('survive a kill, with their photo', async () => {
+    const { phone } = await openMeters();
+    phone.nextPhotos = [buildPhotoContent()];
+    await typeText(COLD_WATER, '128,3');
+    await tapControl('Add a photo: Hot water № 7742');
+    await tapControl('Take a photo');
+    await screen.findByLabelText('Remove the photo: Hot water № 7742');
+
+    await renderApp({ phone });
+    await tapControl(/^Meters/);
+
+    expect(await screen.findByDisplayValue('128,3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Remove the photo: Hot water № 7742')).toBeOnTheScreen();
+  });
+
+  test('are sent after a kill', async () => {
+    const { phone, listReadings } = await openMeters();
+    await typeText(COLD_WATER, '128,3');
+    await renderApp({ phone });
+    await tapControl(/^Meters/);
+    await screen.findByDisplayValue('128,3');
+
+    await tapControl('Submit');
+    await screen.findByText('Submitted');
+
+    expect(await listReadings()).toMatchObject([{ valueThousandths: 128_300 }]);
+  });
 });
 
 test('readings sent offline go out on reconnect, each with its own photo', async () => {
@@ -81,7 +117,7 @@ test('a submitted reading can be corrected', async () => {
   await typeText(COLD_WATER, '129');
   await tapControl('Submit');
 
-  await tapControl('Correct');
+  await tapControl('Change');
   await typeText(COLD_WATER, '128');
   await tapControl('Submit');
 

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Joi from 'joi';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { PhotoField } from '@/app/shared/PhotoField';
 import { RequestFields, type RequestFormValues } from '@/app/shared/requests/RequestFields';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { type SchemaForm, useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { type RequestContent, requestContentSchema } from '@/domain/operations/requests';
 import type { PhotoContent } from '@/domain/photo';
@@ -18,37 +18,28 @@ import { useMembership } from '@/lib/session';
 
 import { EmergencyAdvice } from './EmergencyAdvice';
 
-export type ResidentRequestValues = RequestFormValues & { photos: PhotoContent[] };
+type Values = RequestFormValues & { photos: PhotoContent[] };
+type Form = SchemaForm<Values, RequestContent & { photos: PhotoContent[] }>;
 
 interface RequestFormProps {
-  defaultValues: ResidentRequestValues;
-  /** Stores the input as it changes. Without it, leaving the form asks first. */
-  onChange?(values: ResidentRequestValues, fieldName: string | undefined): void;
+  form: Form;
+  confirmsDiscard: boolean;
   /** Called once the request is in the draft queue. */
   onQueued(): Promise<void>;
 }
 
 const formSchema = requestContentSchema.keys({ photos: Joi.array() });
 
-export function RequestForm({ defaultValues, onChange, onQueued }: RequestFormProps): ReactElement {
+export function useRequestForm(defaultValues: Values): Form {
+  return useSchemaForm(formSchema, defaultValues);
+}
+
+export function RequestForm({ form, confirmsDiscard, onQueued }: RequestFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { apartmentId } = useMembership();
   const sendForm = useSendForm();
-  const form = useSchemaForm<ResidentRequestValues, RequestContent & { photos: PhotoContent[] }>(
-    formSchema,
-    defaultValues,
-  );
   const isEmergency = useWatch({ control: form.control, name: 'isEmergency' });
-
-  const reportChange = useEffectEvent((fieldName: string | undefined) =>
-    onChange?.(form.getValues(), fieldName),
-  );
-  useEffect(
-    () =>
-      form.subscribe({ formState: { values: true }, callback: ({ name }) => reportChange(name) }),
-    [form],
-  );
 
   const submission = useSubmission(form, async ({ photos, ...request }) => {
     await sendForm({ kind: 'request', apartmentId, request }, photos);
@@ -64,7 +55,7 @@ export function RequestForm({ defaultValues, onChange, onQueued }: RequestFormPr
       subtitle={useResidenceLabel()}
       submission={submission}
       submitLabel={t('requests.form.submit')}
-      confirmsDiscard={!onChange}
+      confirmsDiscard={confirmsDiscard}
     >
       <RequestFields
         control={form.control}

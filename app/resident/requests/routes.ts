@@ -3,7 +3,8 @@ import type { RequestDetailParams } from '@/app/shared/requests/RequestDetailVie
 import type { DraftOfKind } from '@/domain/draft';
 import type { Kopecks } from '@/domain/money';
 
-import { EditRequestDraftScreen, NewRequestScreen } from './NewRequestScreen';
+import { EditRequestDraftScreen } from './EditRequestDraftScreen';
+import { NewRequestScreen } from './NewRequestScreen';
 import { RequestDetailScreen } from './RequestDetailScreen';
 
 export type ResidentRequestsRoutes = {
