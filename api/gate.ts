@@ -11,6 +11,7 @@ import {
 import { PASS_ENTRIES, type PassEntry } from '@/domain/pass';
 import { type ExpectedGuest, parsePassCode } from '@/domain/passRules';
 import type { RemoteList } from '@/domain/remoteData';
+import { SECOND_MS } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
@@ -19,6 +20,8 @@ import { callOperation } from './core/operations';
 import { PASSES_KEY } from './passes';
 
 const EXPECTED_GUESTS_KEY = [PASSES_KEY, 'expected'];
+/** Guards may not read `passes`, so the list has no listener and is polled. */
+export const EXPECTED_GUESTS_INTERVAL_MS = 30 * SECOND_MS;
 
 export function createExpectedGuestsQuery(
   complexId: string,
@@ -26,6 +29,8 @@ export function createExpectedGuestsQuery(
 ): PagedQuery<ExpectedGuest> {
   return {
     queryKey: [...EXPECTED_GUESTS_KEY, complexId, searchText],
+    refetchInterval: EXPECTED_GUESTS_INTERVAL_MS,
+    meta: { isPersisted: searchText === '' },
     fetchPage: (backend, cursor) =>
       callOperation(backend, listExpectedGuestsContract, {
         complexId,

@@ -11,11 +11,17 @@ import {
   rejectMembershipContract,
   revokeMembershipContract,
 } from '@/domain/operations/memberships';
-import type { RemoteList } from '@/domain/remoteData';
+import type { RemoteData, RemoteList } from '@/domain/remoteData';
 import { useComplex } from '@/lib/session';
 
-import { createPagedQuery, type ListDefinition, useLiveList, usePagedList } from './core/lists';
+import { APARTMENTS_KEY } from './apartments';
+import { createLiveQuery, createPagedQuery, type ListDefinition, usePagedList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
+import { type QueryDefinition, useRemoteData } from './core/queries';
+import { createCountQuery, useCountedList } from './counts';
+
+const MEMBERSHIPS_KEY = 'memberships';
+const COUNT_KEY = [MEMBERSHIPS_KEY, 'count'];
 
 /** Complexes by name, from `namePrefix` on. */
 export function createComplexList(namePrefix: string): ListDefinition<Complex> {
@@ -34,15 +40,43 @@ export function useComplexSearch(namePrefix: string): RemoteList<Complex> {
 
 export function createPendingMembershipList(complexId: string): ListDefinition<Membership> {
   return {
-    queryKey: ['memberships', complexId, 'pending'],
+    queryKey: [MEMBERSHIPS_KEY, complexId, 'pending'],
     collection: MEMBERSHIPS,
     filters: [where('complexId', '==', complexId), where('status', '==', 'pending')],
     order: [['createdAt', 'asc']],
   };
 }
 
+/** An apartment's approved members, for staff. */
+export function createApartmentResidentsQuery(
+  complexId: string,
+  apartmentId: string,
+): QueryDefinition<Membership[]> {
+  return createLiveQuery({
+    queryKey: [MEMBERSHIPS_KEY, apartmentId, 'residents'],
+    collection: MEMBERSHIPS,
+    filters: [
+      where('complexId', '==', complexId),
+      where('apartmentId', '==', apartmentId),
+      where('status', '==', 'approved'),
+    ],
+    order: [],
+  });
+}
+
 export function usePendingMemberships(): RemoteList<Membership> {
-  return useLiveList(createPendingMembershipList(useComplex().id));
+  return useCountedList(COUNT_KEY, createPendingMembershipList(useComplex().id));
+}
+
+export function usePendingMembershipCount(): number | undefined {
+  const complexId = useComplex().id;
+  return useRemoteData(
+    createCountQuery([...COUNT_KEY, complexId], () => createPendingMembershipList(complexId)),
+  ).data;
+}
+
+export function useApartmentResidents(apartmentId: string): RemoteData<Membership[]> {
+  return useRemoteData(createApartmentResidentsQuery(useComplex().id, apartmentId));
 }
 
 export function useLinkApartment(): Mutation<LinkApartmentInput, { apartmentId: string }> {
@@ -57,13 +91,13 @@ export function useApproveMemberships(): Mutation<
   { complexId: string; membershipIds: string[] },
   { approvedCount: number }
 > {
-  return useOperation(approveMembershipsContract, [['apartments']]);
+  return useOperation(approveMembershipsContract, [[APARTMENTS_KEY]]);
 }
 
 export function useRejectMembership(): Mutation<MembershipTarget & { reason: string }> {
-  return useOperation(rejectMembershipContract, [['apartments']]);
+  return useOperation(rejectMembershipContract, [[APARTMENTS_KEY]]);
 }
 
 export function useRevokeMembership(): Mutation<MembershipTarget> {
-  return useOperation(revokeMembershipContract, [['apartments']]);
+  return useOperation(revokeMembershipContract, [[APARTMENTS_KEY]]);
 }

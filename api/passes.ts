@@ -9,13 +9,14 @@ import {
 } from '@/domain/operations/passes';
 import { type Pass, PASS_ENTRIES, type PassEntry, PASSES } from '@/domain/pass';
 import type { RemoteData, RemoteList } from '@/domain/remoteData';
-import { type Instant, MINUTE_MS } from '@/domain/time';
+import type { Instant } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex, useMembership } from '@/lib/session';
 
 import { createLiveQuery, type ListDefinition, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
-import { createRecordQuery, useRemoteData } from './core/queries';
+import { createRecordQuery, type QueryDefinition, useRemoteData } from './core/queries';
+import { createCountQuery, useCountedList } from './counts';
 
 export const PASSES_KEY = 'passes';
 /** Lists and details are live; only the count needs refetching after a change. */
@@ -45,6 +46,22 @@ export function createPendingPassList(complexId: string, now: Instant): ListDefi
   };
 }
 
+export function createPassEntriesQuery({
+  id: passId,
+  complexId,
+  apartmentId,
+}: Pass): QueryDefinition<PassEntry[]> {
+  return createLiveQuery(
+    {
+      queryKey: [PASSES_KEY, apartmentId, 'entries', passId],
+      collection: PASS_ENTRIES,
+      filters: [where('complexId', '==', complexId), where('passId', '==', passId)],
+      order: [['at', 'desc']],
+    },
+    ENTRY_LIMIT,
+  );
+}
+
 export function usePasses(): RemoteList<Pass> {
   return useLiveList(createPassList(useMembership().apartmentId));
 }
@@ -57,22 +74,8 @@ export function usePass(passId: string, listedPass?: Pass): RemoteData<Pass> {
   });
 }
 
-export function usePassEntries({
-  id: passId,
-  complexId,
-  apartmentId,
-}: Pass): RemoteData<PassEntry[]> {
-  return useRemoteData(
-    createLiveQuery(
-      {
-        queryKey: [PASSES_KEY, apartmentId, 'entries', passId],
-        collection: PASS_ENTRIES,
-        filters: [where('complexId', '==', complexId), where('passId', '==', passId)],
-        order: [['at', 'desc']],
-      },
-      ENTRY_LIMIT,
-    ),
-  );
+export function usePassEntries(pass: Pass): RemoteData<PassEntry[]> {
+  return useRemoteData(createPassEntriesQuery(pass));
 }
 
 export function useCreatePass(): Mutation<
@@ -87,18 +90,18 @@ export function useRevokePass(): Mutation<{ apartmentId: string; passId: string 
 }
 
 export function usePendingPasses(): RemoteList<Pass> {
-  return useLiveList(createPendingPassList(useComplex().id, useDependencies().clock.getTime()));
+  const { clock } = useDependencies();
+  return useCountedList(COUNT_KEY, createPendingPassList(useComplex().id, clock.getTime()));
 }
 
 export function usePendingPassCount(): number | undefined {
-  const complexId = useComplex().id;
   const { clock } = useDependencies();
-  return useRemoteData({
-    queryKey: [...COUNT_KEY, complexId],
-    refetchInterval: MINUTE_MS,
-    fetchData: (backend) =>
-      backend.countRecords(PASSES, createPendingPassList(complexId, clock.getTime()).filters),
-  }).data;
+  const complexId = useComplex().id;
+  return useRemoteData(
+    createCountQuery([...COUNT_KEY, complexId], () =>
+      createPendingPassList(complexId, clock.getTime()),
+    ),
+  ).data;
 }
 
 export function useReviewPass(): Mutation<ReviewPassInput> {

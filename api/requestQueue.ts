@@ -1,26 +1,26 @@
 import { type QueryConstraint, where } from 'firebase/firestore';
 
 import { normalizeAddressPart } from '@/domain/apartment';
-import { type Membership, MEMBERSHIPS } from '@/domain/membership';
 import {
   type CallerRequest,
   type CreatedRequest,
   fileRequestContract,
 } from '@/domain/operations/requests';
-import type { RemoteData, RemoteList } from '@/domain/remoteData';
+import type { RemoteList } from '@/domain/remoteData';
 import {
   CLOSED_REQUEST_STATUSES,
   OPEN_REQUEST_STATUSES,
   type Request,
   REQUESTS,
 } from '@/domain/request';
-import { type Instant, MINUTE_MS } from '@/domain/time';
+import type { Instant } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
-import { createLiveQuery, type ListDefinition, type RecordFilter, useLiveList } from './core/lists';
+import { type ListDefinition, type RecordFilter, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
-import { type QueryDefinition, useRemoteData } from './core/queries';
+import { useRemoteData } from './core/queries';
+import { createCountQuery, useCountedList } from './counts';
 import { REQUEST_COUNT_KEY, REQUESTS_KEY } from './requests';
 
 export const QUEUE_FILTERS = ['open', 'new', 'overdue', 'closed'] as const;
@@ -71,18 +71,6 @@ export function createRequestQueueList(
   return createStaffList(complexId, ['queue', filter], selections[filter]);
 }
 
-function createQueueCountQuery(complexId: string): QueryDefinition<number> {
-  return {
-    queryKey: [...REQUEST_COUNT_KEY, complexId],
-    refetchInterval: MINUTE_MS,
-    fetchData: (backend) =>
-      backend.countRecords(REQUESTS, [
-        ...createStaffFilters(complexId),
-        where('status', 'in', OPEN_REQUEST_STATUSES),
-      ]),
-  };
-}
-
 /** Six digits are a request's number; anything else is an apartment's number, in every building. */
 export function createRequestSearchList(complexId: string, text: string): ListDefinition<Request> {
   const term = normalizeAddressPart(text);
@@ -107,13 +95,21 @@ export function createApartmentRequestList(
 }
 
 export function useRequestQueue(filter: QueueFilter): RemoteList<Request> {
-  return useLiveList(
-    createRequestQueueList(useComplex().id, filter, useDependencies().clock.getTime()),
+  const { clock } = useDependencies();
+  return useCountedList(
+    REQUEST_COUNT_KEY,
+    createRequestQueueList(useComplex().id, filter, clock.getTime()),
   );
 }
 
 export function useRequestQueueCount(): number | undefined {
-  return useRemoteData(createQueueCountQuery(useComplex().id)).data;
+  const { clock } = useDependencies();
+  const complexId = useComplex().id;
+  return useRemoteData(
+    createCountQuery([...REQUEST_COUNT_KEY, complexId], () =>
+      createRequestQueueList(complexId, 'open', clock.getTime()),
+    ),
+  ).data;
 }
 
 export function useRequestSearch(text: string): RemoteList<Request> {
@@ -122,22 +118,6 @@ export function useRequestSearch(text: string): RemoteList<Request> {
 
 export function useApartmentRequests(apartmentId: string): RemoteList<Request> {
   return useLiveList(createApartmentRequestList(useComplex().id, apartmentId));
-}
-
-/** The residents with an account, for whom staff can file a request. */
-export function useApartmentResidents(apartmentId: string): RemoteData<Membership[]> {
-  return useRemoteData(
-    createLiveQuery({
-      queryKey: [REQUESTS_KEY, apartmentId, 'residents'],
-      collection: MEMBERSHIPS,
-      filters: [
-        where('complexId', '==', useComplex().id),
-        where('apartmentId', '==', apartmentId),
-        where('status', '==', 'approved'),
-      ],
-      order: [],
-    }),
-  );
 }
 
 export function useFileRequest(): Mutation<

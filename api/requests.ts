@@ -20,9 +20,10 @@ import {
 import type { Membership } from '@/domain/membership';
 import { useMembership, useSession } from '@/lib/session';
 
-import { createLiveQuery, type ListDefinition, useLiveList } from './core/lists';
+import { createLiveQuery, type ListDefinition } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
 import { createRecordQuery, type QueryDefinition, useRemoteData } from './core/queries';
+import { useCountedList } from './counts';
 
 export const REQUESTS_KEY = 'requests';
 /** Lists and details are live; only the counts need refetching after a change. */
@@ -92,11 +93,20 @@ export function useOwnRequests(
   register: RequestRegister,
   filter: RequestFilter,
 ): RemoteList<Request> {
-  return useLiveList(createOwnRequestList(useMembership(), register, filter));
+  return useCountedList(REQUEST_COUNT_KEY, createOwnRequestList(useMembership(), register, filter));
 }
 
 export function useOpenRequestCount(): number | undefined {
   return useRemoteData(createOpenRequestCountQuery(useMembership())).data;
+}
+
+export function useOpenOrderCount(): number | undefined {
+  const membership = useMembership();
+  return useRemoteData({
+    queryKey: [...REQUEST_COUNT_KEY, membership.apartmentId, 'shop'],
+    fetchData: (backend) =>
+      backend.countRecords(REQUESTS, createOwnRequestList(membership, 'shop', 'open').filters),
+  }).data;
 }
 
 /** `listedRequest` is the row that was tapped: the request opens at once, and offline too. */

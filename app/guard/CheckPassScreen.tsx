@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePassChecker } from '@/api/gate';
 import { type ButtonProps, ButtonRow } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { type PermissionStatus, useDependencies } from '@/lib/dependencies';
@@ -9,12 +8,13 @@ import { useComplex } from '@/lib/session';
 
 import { CodeEntry } from './CodeEntry';
 import { ScannerPanel } from './ScannerPanel';
+import { useScreenChecker } from './useScreenChecker';
 import { VerdictView } from './VerdictView';
 
 export function CheckPassScreen(): ReactElement {
   const { t } = useTranslation();
   const { scanner, reportError } = useDependencies();
-  const checker = usePassChecker();
+  const checker = useScreenChecker();
   const [permission, setPermission] = useState<PermissionStatus>('undetermined');
   const [prefersTyping, setPrefersTyping] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -67,7 +67,13 @@ export function CheckPassScreen(): ReactElement {
   function renderBody(): ReactElement {
     if (checker.isActive) return <VerdictView checker={checker} />;
     if (isTyping)
-      return <CodeEntry isCameraRefused={isCameraRefused} onSubmit={checker.startCheck} />;
+      return (
+        <CodeEntry
+          isCameraRefused={isCameraRefused}
+          autoFocus={prefersTyping}
+          onSubmit={checker.startCheck}
+        />
+      );
     return (
       <ScannerPanel
         isCameraAllowed={permission === 'granted'}

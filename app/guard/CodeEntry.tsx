@@ -15,14 +15,14 @@ import { fonts } from '@/styles/tokens';
 
 const formSchema = Joi.object({ code: passCodeSchema });
 
-/** The field and its button come first, so that the keyboard covers neither. */
-export function CodeEntry({
-  isCameraRefused,
-  onSubmit,
-}: {
+interface CodeEntryProps {
   isCameraRefused: boolean;
+  autoFocus: boolean;
   onSubmit(code: string): void;
-}): ReactElement {
+}
+
+/** The field and its button come first, so that the keyboard covers neither. */
+export function CodeEntry({ isCameraRefused, autoFocus, onSubmit }: CodeEntryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { links } = useDependencies();
@@ -37,7 +37,8 @@ export function CodeEntry({
         label={t('passes.check.code')}
         hint={t('passes.check.codeHint')}
         keyboardType="number-pad"
-        autoFocus={!isCameraRefused}
+        autoFocus={autoFocus}
+        onSubmitEditing={() => submitForm()}
         maxFontSizeMultiplier={1.4}
         style={styles.code}
       />

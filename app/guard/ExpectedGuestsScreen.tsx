@@ -2,33 +2,33 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useExpectedGuests, usePassChecker } from '@/api/gate';
+import { useExpectedGuests } from '@/api/gate';
+import { DebouncedSearchField } from '@/app/shared/DebouncedSearchField';
 import { GuestRow } from '@/app/shared/passes/GuestRow';
-import { PassStatusChip, PassSummary } from '@/app/shared/passes/PassSummary';
+import { PassSummary } from '@/app/shared/passes/PassSummary';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
-import { getPassStatus } from '@/domain/pass';
-import { getVerdict } from '@/domain/passRules';
+import { Row } from '@/components/Stack';
+import { StatusChip } from '@/components/StatusChip';
+import { type ExpectedGuest, getVerdict, type Verdict } from '@/domain/passRules';
 import { useComplex } from '@/lib/session';
 import { useCurrentTime } from '@/lib/useCurrentTime';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
-import { VerdictView } from './VerdictView';
+import { useScreenChecker } from './useScreenChecker';
+import { VERDICT_APPEARANCES, VerdictView } from './VerdictView';
 
 export function ExpectedGuestsScreen(): ReactElement {
   const { t } = useTranslation();
-  const checker = usePassChecker();
+  const checker = useScreenChecker();
   const isFocused = useIsFocused();
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const [searchText, setSearchText] = useState('');
 
-  function closeVerdict(): void {
-    checker.finishCheck();
-    setText('');
+  function admitGuest(code: string): void {
+    checker.startCheck(code);
+    setSearchText('');
   }
 
   return (
@@ -37,25 +37,25 @@ export function ExpectedGuestsScreen(): ReactElement {
       subtitle={useComplex().name}
       band={
         !checker.isActive && (
-          <SearchField label={t('passes.expected.search')} value={text} onChange={setText} />
+          <DebouncedSearchField label={t('passes.expected.search')} onSearch={setSearchText} />
         )
       }
       footer={
         (checker.result ?? checker.error) && (
-          <Button label={t('common.done')} onPress={closeVerdict} />
+          <Button label={t('common.done')} onPress={checker.finishCheck} />
         )
       }
     >
       {checker.isActive ? (
         <VerdictView checker={checker} />
       ) : (
-        isFocused && <GuestList searchText={searchText} onAdmit={checker.startCheck} />
+        isFocused && <GuestList searchText={searchText} onAdmit={admitGuest} />
       )}
     </Screen>
   );
 }
 
-/** The list is not live. It is mounted, and so refreshed, each time that the guard returns to it. */
+/** It polls while it is mounted, so it is mounted only while its tab is in front. */
 function GuestList({
   searchText,
   onAdmit,
@@ -64,31 +64,12 @@ function GuestList({
   onAdmit(code: string): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatAddress } = useFormats();
   const now = useCurrentTime();
   return (
     <RecordList
       list={useExpectedGuests(searchText)}
       renderItem={(pass) => (
-        <Card>
-          <GuestRow
-            guest={pass}
-            subtitle={formatAddress(pass.address)}
-            trailing={
-              getPassStatus(pass, now) !== 'active' && (
-                <PassStatusChip status={getPassStatus(pass, now)} />
-              )
-            }
-          />
-          <PassSummary pass={pass} />
-          {getVerdict(pass, now) === 'valid' && (
-            <Button
-              isCompact
-              label={t('passes.expected.admit')}
-              onPress={() => onAdmit(pass.code)}
-            />
-          )}
-        </Card>
+        <GuestCard pass={pass} verdict={getVerdict(pass, now)} onAdmit={() => onAdmit(pass.code)} />
       )}
       empty={
         searchText
@@ -104,5 +85,33 @@ function GuestList({
             }
       }
     />
+  );
+}
+
+interface GuestCardProps {
+  pass: ExpectedGuest;
+  verdict: Verdict;
+  onAdmit(): void;
+}
+
+/** A guest who cannot be let in has the reason in place of the button. */
+function GuestCard({ pass, verdict, onAdmit }: GuestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAddress } = useFormats();
+  return (
+    <Card>
+      <GuestRow guest={pass} subtitle={formatAddress(pass.address)} />
+      <PassSummary pass={pass} />
+      {verdict === 'valid' ? (
+        <Button isCompact label={t('passes.expected.admit')} onPress={onAdmit} />
+      ) : (
+        <Row>
+          <StatusChip
+            {...VERDICT_APPEARANCES[verdict]}
+            label={t(`passes.check.verdicts.${verdict}`)}
+          />
+        </Row>
+      )}
+    </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { PassChecker } from '@/api/gate';
 import { PlateBadge } from '@/app/shared/passes/PlateBadge';
@@ -23,7 +24,7 @@ interface Appearance {
   icon: IconName;
 }
 
-const APPEARANCES: Record<Verdict, Appearance> = {
+export const VERDICT_APPEARANCES: Record<Verdict, Appearance> = {
   valid: { tone: 'success', icon: 'check-circle' },
   used: { tone: 'error', icon: 'repeat-off' },
   expired: { tone: 'error', icon: 'clock-remove' },
@@ -32,6 +33,8 @@ const APPEARANCES: Record<Verdict, Appearance> = {
   notYetValid: { tone: 'warning', icon: 'clock-start' },
   pending: { tone: 'warning', icon: 'timer-sand' },
 };
+
+const ICON_ANIMATION_MS = 180;
 
 /** The state of an active check: its progress, its failure or its verdict. */
 export function VerdictView({
@@ -80,7 +83,7 @@ function CheckResult({ verdict, usedAt, pass }: PassCheck): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Banner
-        {...APPEARANCES[verdict]}
+        {...VERDICT_APPEARANCES[verdict]}
         title={t(`passes.check.verdicts.${verdict}`)}
         message={explainVerdict()}
       />
@@ -105,7 +108,9 @@ function Banner({
   }, [playHaptic, title, tone]);
   return (
     <Column style={[styles.banner, { backgroundColor: solidTones[tone] }]}>
-      <Icon name={icon} size={104} color={white} />
+      <Animated.View entering={ZoomIn.duration(ICON_ANIMATION_MS)}>
+        <Icon name={icon} size={104} color={white} />
+      </Animated.View>
       <Text
         variant="amount"
         role="heading"

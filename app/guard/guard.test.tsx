@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { EXPECTED_GUESTS_INTERVAL_MS } from '@/api/gate';
 import { AppError } from '@/domain/errors';
 import { PASS_ENTRIES, PASSES } from '@/domain/pass';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
@@ -15,7 +16,7 @@ async function openGate(passFields = {}, options = {}) {
     user: await createRoleHolder(database, complex, 'guard'),
     ...options,
   });
-  return { ...app, pass };
+  return { ...app, apartment, resident, pass };
 }
 
 test('a QR code held before the camera is checked once', async () => {
@@ -88,4 +89,43 @@ test('a taxi is found by part of its plate, let in and logged', async () => {
   await tapControl('Log');
 
   expect(await screen.findByText('A 123 BC 777 Building 2, apt 48')).toBeOnTheScreen();
+});
+
+test('a verdict is gone when the guard returns from another tab', async () => {
+  const { phone, pass } = await openGate();
+  await scanCode(phone, pass.code);
+  await screen.findByText('Valid');
+
+  await tapControl('Log');
+  await tapControl('Check pass');
+
+  expect(await screen.findByText('Point the camera at the QR code')).toBeOnTheScreen();
+});
+
+test('a new pass appears while the list of expected guests is open', async () => {
+  const { apartment, resident, pass } = await openGate();
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await tapControl('Expected');
+  await screen.findByText(pass.guestName);
+  await database.putRecord(PASSES, buildPass(apartment, resident, { guestName: 'Courier' }));
+
+  const timers = setIntervalSpy.mock.calls.filter(
+    ([, delayMs]) => delayMs === EXPECTED_GUESTS_INTERVAL_MS,
+  );
+  setIntervalSpy.mockRestore();
+  act(() => timers.forEach(([runTimer]) => runTimer()));
+
+  expect(await screen.findByText('Courier')).toBeOnTheScreen();
+});
+
+test('an expected guest whose pass starts later has the reason and no button', async () => {
+  await openGate({
+    validFrom: Date.parse('2027-01-18T20:00:00+03:00'),
+    validTo: Date.parse('2027-01-18T23:00:00+03:00'),
+  });
+
+  await tapControl('Expected');
+
+  expect(await screen.findByText('Not yet valid')).toBeOnTheScreen();
+  expect(screen.queryByText('Let in')).toBeNull();
 });

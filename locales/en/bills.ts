@@ -32,6 +32,7 @@ export const bills = {
     period: 'Month',
     category: 'Bill type',
     dueDate: 'Due date',
+    dueDatePassed: 'This date has passed, so residents will see the bill as overdue.',
     service: 'Service {{position}}',
     amount: 'Amount {{position}}, ₽',
     addLine: 'Add a service',

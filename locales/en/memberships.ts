@@ -40,6 +40,7 @@ export const memberships = {
     empty: 'Nobody is waiting',
     emptyHint: 'Residents who link an apartment appear here for approval.',
     approveAll: 'Approve all {{count}}',
+    approveFirst: 'Approve the first {{count}}',
     approveAllTitle: 'Approve everyone in this list?',
     approveAllMessage: 'They will see the bills, meters and passes of their apartments.',
     approved: 'Approved: {{count}}',

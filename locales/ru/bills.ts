@@ -1,6 +1,6 @@
 export const bills = {
   title: 'Счета',
-  import: 'Загрузить файл',
+  import: 'Из файла',
   single: 'Один счёт',
   imports: 'Загруженные файлы',
   empty: 'Счета ещё не загружали',
@@ -32,6 +32,7 @@ export const bills = {
     period: 'Месяц',
     category: 'Вид счёта',
     dueDate: 'Оплатить до',
+    dueDatePassed: 'Эта дата уже прошла: жители увидят счёт просроченным.',
     service: 'Услуга {{position}}',
     amount: 'Сумма {{position}}, ₽',
     addLine: 'Добавить услугу',

@@ -40,6 +40,7 @@ export const memberships = {
     empty: 'Никто не ждёт',
     emptyHint: 'Здесь появятся жители, которые привязали квартиру.',
     approveAll: 'Одобрить всех: {{count}}',
+    approveFirst: 'Одобрить первых: {{count}}',
     approveAllTitle: 'Одобрить всех в списке?',
     approveAllMessage: 'Они увидят счета, счётчики и пропуска своих квартир.',
     approved: 'Одобрено: {{count}}',

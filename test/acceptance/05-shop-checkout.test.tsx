@@ -24,7 +24,7 @@ test('an order from a partner appears under Shop, not under Management company',
   await tapControl('Done', 'button');
   await tapControl('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Shop', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: /^Shop/, selected: true })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Spring Water' })).toHaveTextContent(
     /390\.00 ₽Paid/,
   );

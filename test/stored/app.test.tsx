@@ -19,7 +19,7 @@ describe('documents stored by version 1', () => {
     ['resident', ['News']],
     ['resident', ['Payments']],
     ['resident', ['Requests']],
-    ['resident', ['Requests', 'Shop']],
+    ['resident', ['Requests', /^Shop/]],
     ['resident', ['Services']],
     ['resident', [/^Meters/]],
     ['resident', [/^Votes/]],

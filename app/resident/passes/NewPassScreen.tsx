@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -43,15 +43,24 @@ export function NewPassScreen({ route }: RouteProps<'NewPass'>): ReactElement {
   const navigation = useNavigation();
   const { playHaptic } = useDependencies();
   const { apartmentId } = useMembership();
+  const { timezone } = useComplex();
   const now = useCurrentTime();
   const createPass = useCreatePass();
   const form = useSchemaForm<PassValues, PassContent>(passContentSchema, {
     ...getGuestValues(route.params?.guest),
-    ...getDefaultValidity(now, useComplex().timezone),
+    ...getDefaultValidity(now, timezone),
     multiUse: false,
   });
   const { control } = form;
   const [type, validFrom] = useWatch({ control, name: ['type', 'validFrom'] });
+  // A start that is moved past the end takes the end with it.
+  useEffect(() => {
+    if (validFrom >= form.getValues('validTo'))
+      form.setValue('validTo', getDefaultValidity(validFrom, timezone).validTo, {
+        shouldValidate: true,
+      });
+  }, [form, timezone, validFrom]);
+
   const submission = useSubmission(
     form,
     async (content) => {

@@ -33,12 +33,7 @@ export function PassHeading({ pass, now }: PassProps): ReactElement {
     <GuestRow
       guest={pass}
       subtitle={t(pass.multiUse ? 'passes.multiUse' : 'passes.singleUse')}
-      trailing={
-        <PassStatusChip
-          status={getPassStatus(pass, now)}
-          isRejected={pass.rejectionReason !== null}
-        />
-      }
+      trailing={<PassStatusChip pass={pass} now={now} />}
     />
   );
 }

@@ -74,3 +74,13 @@ test('a pass is revoked after a confirmation', async () => {
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });
+
+test('a start that is moved past the end moves the end to that day', async () => {
+  const { phone } = await startWithPass();
+  phone.nextInstant = Date.parse('2027-01-22T10:00:00+03:00');
+  await tapControl('New pass');
+
+  await tapControl(/^From/);
+
+  expect(await screen.findByLabelText('Until: 22 January, 23:59')).toBeOnTheScreen();
+});

@@ -3,7 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDrafts } from '@/api/drafts';
-import { REQUEST_FILTERS, type RequestFilter, useOwnRequests } from '@/api/requests';
+import {
+  REQUEST_FILTERS,
+  type RequestFilter,
+  useOpenOrderCount,
+  useOwnRequests,
+} from '@/api/requests';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import type { EmptyStateProps } from '@/components/EmptyState';
@@ -27,7 +32,12 @@ export function RequestsScreen(): ReactElement {
             label: t('requests.registers.management'),
             content: <ManagementRegister />,
           },
-          { name: 'ShopRequests', label: t('requests.registers.shop'), content: <ShopRegister /> },
+          {
+            name: 'ShopRequests',
+            label: t('requests.registers.shop'),
+            count: useOpenOrderCount(),
+            content: <ShopRegister />,
+          },
         ]}
       />
     </Screen>

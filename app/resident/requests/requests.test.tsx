@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createStandIns } from '@/dev/app/standIns';
 import { AppError } from '@/domain/errors';
+import { MEMBERSHIPS } from '@/domain/membership';
 import { REQUEST_EVENTS, REQUESTS } from '@/domain/request';
-import { createHousehold } from '@/test/factories/core';
+import { createAccountStorage } from '@/lib/accountStorage';
+import { createDraftInputStorage } from '@/lib/draftInputStorage';
+import { buildMembership, createHousehold } from '@/test/factories/core';
 import { buildPhotoContent } from '@/test/factories/photos';
 import { buildRequest } from '@/test/factories/requests';
 import { database } from '@/test/support/clientDatabase';
@@ -34,6 +38,12 @@ function failFirstAttempt(failCall) {
   });
 }
 
+function refuseFirstAttempt() {
+  return failFirstAttempt(() =>
+    Promise.reject(new AppError('photoNotFound', 'The photo is missing.')),
+  );
+}
+
 test('a request takes three taps from Home', async () => {
   const { resident } = await createHousehold(database);
   await renderApp({ user: resident });
@@ -59,6 +69,43 @@ test('a half-typed request survives a kill, with the photo that was being taken'
   expect(screen.getAllByLabelText(/Remove photo/)).toHaveLength(2);
 });
 
+test('a sent request leaves no input for the next form', async () => {
+  const { apartment, resident } = await createHousehold(database);
+  const { phone } = await renderApp({ user: resident });
+  await fillRequestForm();
+
+  await tapControl('Send request');
+  await screen.findByText(/^№ \d{6}/);
+
+  const storage = createAccountStorage(createStandIns(phone), resident.id);
+  expect(await createDraftInputStorage(storage, 'request', apartment.id).readInput()).toEqual({
+    fields: null,
+    photos: null,
+  });
+});
+
+test('the drafts of an apartment that the user has left are removed', async () => {
+  const { apartment, resident } = await createHousehold(database);
+  const wrapBackend = refuseFirstAttempt();
+  const { phone } = await renderApp({ user: resident, wrapBackend });
+  await fillRequestForm();
+  await tapControl('Send request');
+  await screen.findByText('Not sent');
+  await fillRequestForm();
+
+  await database.putRecord(
+    MEMBERSHIPS,
+    buildMembership(resident, apartment, { status: 'revoked' }),
+  );
+
+  const { values } = createAccountStorage(createStandIns(phone), resident.id);
+  await waitFor(async () =>
+    expect((await values.getAllKeys()).filter((key) => /^(draft|unfinished)/.test(key))).toEqual(
+      [],
+    ),
+  );
+});
+
 test('an offline request goes out on reconnect exactly once, although the reply is lost', async () => {
   const { resident } = await createHousehold(database);
   const wrapBackend = failFirstAttempt(async (sendCall) => {
@@ -82,9 +129,7 @@ test('an offline request goes out on reconnect exactly once, although the reply 
 
 test('a refused draft shows the reason, and its edited copy replaces it', async () => {
   const { resident } = await createHousehold(database);
-  const wrapBackend = failFirstAttempt(() =>
-    Promise.reject(new AppError('photoNotFound', 'The photo is gone.')),
-  );
+  const wrapBackend = refuseFirstAttempt();
   await renderApp({ user: resident, wrapBackend });
   await fillRequestForm();
   await tapControl('Send request');
@@ -99,6 +144,19 @@ test('a refused draft shows the reason, and its edited copy replaces it', async 
   expect(await database.listRecords(REQUESTS, { userId: resident.id })).toMatchObject([
     { description: 'A leak by the lift' },
   ]);
+});
+
+test('an edited draft keeps its photo', async () => {
+  const { resident } = await createHousehold(database);
+  const wrapBackend = refuseFirstAttempt();
+  const { phone } = await renderApp({ user: resident, wrapBackend });
+  await fillRequestForm();
+  await attachPhoto(phone);
+  await tapControl('Send request');
+
+  await tapControl('Edit');
+
+  expect(await screen.findByLabelText('Remove photo 1')).toBeOnTheScreen();
 });
 
 test("an emergency offers the complex's emergency phone", async () => {
@@ -120,6 +178,12 @@ describe('a stored request', () => {
     await tapControl('Requests', 'tab');
     return request;
   }
+
+  test('that is an open order is counted on the Shop tab', async () => {
+    await openRegister({ register: 'shop' });
+
+    expect(await screen.findByRole('tab', { name: 'Shop 1' })).toBeOnTheScreen();
+  });
 
   test('takes a comment', async () => {
     const request = await openRegister();

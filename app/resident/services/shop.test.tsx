@@ -31,7 +31,7 @@ async function openOrder(fields) {
   );
   const app = await renderApp({ user: household.resident });
   await tapControl('Requests', 'tab');
-  await tapControl('Shop');
+  await tapControl(/^Shop/);
   await tapControl(/Spring Water/);
   return app;
 }

@@ -5,8 +5,9 @@ import { useFormats } from '@/components/formats';
 import { Row } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import type { PassStatus } from '@/domain/pass';
+import { getPassStatus, type Pass, type PassStatus } from '@/domain/pass';
 import type { GuardPass } from '@/domain/passRules';
+import type { Instant } from '@/domain/time';
 import type { Tone } from '@/styles/palette';
 import { spacing } from '@/styles/tokens';
 
@@ -21,18 +22,10 @@ const STATUS_TONES: Record<PassStatus | 'rejected', Tone> = {
   rejected: 'error',
 };
 
-export function PassStatusChip({
-  status,
-  isRejected,
-}: {
-  status: PassStatus;
-  isRejected?: boolean;
-}): ReactElement {
+export function PassStatusChip({ pass, now }: { pass: Pass; now: Instant }): ReactElement {
   const { t } = useTranslation();
-  const shownStatus = isRejected ? 'rejected' : status;
-  return (
-    <StatusChip tone={STATUS_TONES[shownStatus]} label={t(`passes.statuses.${shownStatus}`)} />
-  );
+  const status = pass.rejectionReason === null ? getPassStatus(pass, now) : 'rejected';
+  return <StatusChip tone={STATUS_TONES[status]} label={t(`passes.statuses.${status}`)} />;
 }
 
 /** The plate and `Today, 18:00 – 23:59`, for a list row. */

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
@@ -46,6 +47,7 @@ export function StatusTimeline({ request }: { request: Request }): ReactElement 
   );
 }
 
+/** A step that is reached while it is shown zooms in, unless the system asks for reduced motion. */
 function TimelineStep({
   request,
   status,
@@ -60,6 +62,7 @@ function TimelineStep({
   const palette = usePalette();
   const { formatDateTime } = useFormats();
   const reachedAt = request[STATUS_TIME_FIELDS[status]];
+  const [initialReachedAt] = useState(reachedAt);
   const isAborted = status === 'cancelled' || status === 'rejected';
   const title = t(getStatusKey(request, status));
   const time = reachedAt === null ? null : formatDateTime(reachedAt);
@@ -76,10 +79,12 @@ function TimelineStep({
         {reachedAt === null ? (
           <Icon name="circle-outline" color={palette.inputBorder} />
         ) : (
-          <Icon
-            name={isAborted ? 'close-circle' : 'check-circle'}
-            color={isAborted ? palette.secondaryText : palette.primary}
-          />
+          <Animated.View entering={initialReachedAt === null ? ZoomIn : undefined}>
+            <Icon
+              name={isAborted ? 'close-circle' : 'check-circle'}
+              color={isAborted ? palette.secondaryText : palette.primary}
+            />
+          </Animated.View>
         )}
         {!isLast && <View style={styles.connector} />}
       </Column>

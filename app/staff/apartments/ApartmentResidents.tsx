@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRevokeMembership } from '@/api/memberships';
-import { useApartmentResidents } from '@/api/requestQueue';
+import { useApartmentResidents, useRevokeMembership } from '@/api/memberships';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useDialogs } from '@/components/Dialogs';
@@ -30,10 +29,9 @@ export function ApartmentResidents({ apartmentId }: { apartmentId: string }): Re
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    revokeMembership.mutate(
-      { complexId, membershipId },
-      { onSuccess: () => showToast(t('apartments.residents.movedOut')), onError: showError },
-    );
+    await revokeMembership
+      .mutateAsync({ complexId, membershipId })
+      .then(() => showToast(t('apartments.residents.movedOut')), showError);
   }
 
   return (

@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ApartmentMatch, useApartmentSearch } from '@/api/apartments';
+import { DebouncedSearchField } from '@/app/shared/DebouncedSearchField';
 import { EmptyState } from '@/components/EmptyState';
 import { useFormats } from '@/components/formats';
 import { MenuGroup } from '@/components/MenuGroup';
 import { MissingData, StaleDataNote } from '@/components/RemoteStates';
-import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 interface ApartmentSearchProps {
   onSelect(apartment: ApartmentMatch): void;
@@ -17,11 +16,14 @@ interface ApartmentSearchProps {
 /** A search field and its results, for a scrolling screen or a sheet. */
 export function ApartmentSearch({ onSelect }: ApartmentSearchProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const [searchText, setSearchText] = useState('');
   return (
     <>
-      <SearchField autoFocus label={t('apartments.search.label')} value={text} onChange={setText} />
+      <DebouncedSearchField
+        autoFocus
+        label={t('apartments.search.label')}
+        onSearch={setSearchText}
+      />
       {searchText ? (
         <SearchResults text={searchText} onSelect={onSelect} />
       ) : (

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApartmentGrid, useBuildings, useMonthSummary } from '@/api/apartmentGrid';
-import { PeriodSheet, useCurrentPeriod } from '@/app/staff/bills/PeriodPicker';
+import { PeriodSheet } from '@/app/staff/bills/PeriodPicker';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { useFormats } from '@/components/formats';
 import { MenuGroup } from '@/components/MenuGroup';

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveBill } from '@/api/staffBills';
 import type { RouteProps } from '@/app/navigation/types';
 import { ApartmentPicker } from '@/app/staff/apartments/ApartmentPicker';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import { useDialogs } from '@/components/Dialogs';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -28,7 +29,7 @@ import {
 } from './billForm';
 import { BillLinesField } from './BillLinesField';
 import { DueDatePicker } from './DueDatePicker';
-import { PeriodPicker, useCurrentPeriod } from './PeriodPicker';
+import { PeriodPicker } from './PeriodPicker';
 
 export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement {
   const { bill } = route.params;

@@ -12,20 +12,18 @@ import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Stack';
 import { MAXIMUM_LINE_COUNT } from '@/domain/billIssuing';
 import { parseMoney, sumAmounts } from '@/domain/money';
+import { size } from '@/styles/tokens';
 
 import { type BillFormOutput, type BillFormValues, EMPTY_LINE } from './billForm';
 
-export function BillLinesField({
-  control,
-}: {
+interface BillLinesProps {
   control: Control<BillFormValues, unknown, BillFormOutput>;
-}): ReactElement {
+}
+
+export function BillLinesField({ control }: BillLinesProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormats();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const total = sumAmounts(
-    useWatch({ control, name: 'lines' }).map(({ amount }) => parseMoney(amount) ?? 0),
-  );
+
   return (
     <Card>
       {fields.map(({ id }, index) => {
@@ -36,6 +34,9 @@ export function BillLinesField({
               control={control}
               name={`lines.${index}.service`}
               label={t('bills.form.service', { position })}
+              multiline
+              submitBehavior="blurAndSubmit"
+              style={{ minHeight: size.control }}
               trailing={
                 fields.length > 1 && (
                   <IconButton
@@ -66,7 +67,16 @@ export function BillLinesField({
           onPress={() => append(EMPTY_LINE)}
         />
       )}
-      <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(total)} />
+      <BillTotal control={control} />
     </Card>
   );
+}
+
+/** Watches the lines on its own, so that a keystroke does not re-render every field. */
+function BillTotal({ control }: BillLinesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormats();
+  const lines = useWatch({ control, name: 'lines' });
+  const total = sumAmounts(lines.map(({ amount }) => parseMoney(amount) ?? 0));
+  return <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(total)} />;
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerBox } from '@/components/form/PickerBox';
 import { useFormats } from '@/components/formats';
+import { Notice } from '@/components/Notice';
 import { type Day, getDay, getDayStart } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
+import { useCurrentTime } from '@/lib/useCurrentTime';
 
 interface DueDatePickerProps {
   value: Day;
@@ -19,6 +21,7 @@ export function DueDatePicker({ value, text, onChange }: DueDatePickerProps): Re
   const { DateTimePicker } = useDependencies();
   const { timezone, formatDay } = useFormats();
   const [isOpen, setIsOpen] = useState(false);
+  const isPast = value < getDay(useCurrentTime(), timezone);
   const label = t('bills.form.dueDate');
   return (
     <FieldFrame label={label}>
@@ -28,6 +31,7 @@ export function DueDatePicker({ value, text, onChange }: DueDatePickerProps): Re
         text={text ?? formatDay(value)}
         onPress={() => setIsOpen(true)}
       />
+      {isPast && <Notice tone="warning" message={t('bills.form.dueDatePassed')} />}
       {isOpen && (
         <DateTimePicker
           mode="date"

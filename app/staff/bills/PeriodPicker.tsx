@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerBox } from '@/components/form/PickerBox';
@@ -9,17 +10,12 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { getPeriod, type Period, shiftPeriod } from '@/domain/time';
-import { useCurrentTime } from '@/lib/useCurrentTime';
+import { type Period, shiftPeriod } from '@/domain/time';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 const FIRST_YEAR = 2000;
 const MONTHS_PER_YEAR = 12;
-
-export function useCurrentPeriod(): Period {
-  return getPeriod(useCurrentTime(), useFormats().timezone);
-}
 
 interface PeriodChoice {
   value: Period;

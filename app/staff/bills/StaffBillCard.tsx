@@ -11,9 +11,11 @@ import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
-import { Column } from '@/components/Stack';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Stack';
 import type { Bill } from '@/domain/bill';
 import { isOpenBill } from '@/domain/billIssuing';
+import { spacing } from '@/styles/tokens';
 
 import { WithdrawalSheet } from './WithdrawalSheet';
 
@@ -32,10 +34,11 @@ export function StaffBillCard({
   const withdrawBill = useWithdrawBill();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const hasLines = bill.lines.length > 0;
   return (
     <>
       <Card
-        onPress={bill.lines.length > 0 ? () => setIsExpanded(!isExpanded) : undefined}
+        onPress={hasLines ? () => setIsExpanded(!isExpanded) : undefined}
         actions={
           isOpenBill(bill) && (
             <ButtonRow
@@ -63,7 +66,12 @@ export function StaffBillCard({
             </Column>
           </Animated.View>
         )}
-        <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(bill.total)} />
+        <Row gap={spacing.tiny}>
+          <Column isExpanded>
+            <DetailRow isTotal label={t('bills.detail.total')} value={formatMoney(bill.total)} />
+          </Column>
+          {hasLines && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+        </Row>
       </Card>
       {isWithdrawing && (
         <WithdrawalSheet

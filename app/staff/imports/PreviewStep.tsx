@@ -63,7 +63,7 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
         <Notice tone="warning" message={t('imports.preview.interrupted')} />
       )}
       {!hasWork && !hasErrors && <Notice tone="info" message={t('imports.preview.nothingToDo')} />}
-      <SummaryCard kind={input.kind} summary={summary} />
+      <SummaryCard kind={input.kind} fileName={input.file.name} summary={summary} />
       {hasErrors && <RowErrorList summary={summary} onPickFile={flow.pickFile} />}
       {lacksColumn('period') && (
         <PeriodPicker
@@ -86,13 +86,13 @@ export function PreviewStep({ draft, flow }: PreviewStepProps): ReactElement {
   );
 }
 
-function SummaryCard({
-  kind,
-  summary,
-}: {
+interface SummaryCardProps {
   kind: ImportKind;
+  fileName: string;
   summary: ImportSummary;
-}): ReactElement {
+}
+
+function SummaryCard({ kind, fileName, summary }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatPeriod } = useFormats();
   const { counts, controlTotal, periods, differences } = summary;
@@ -100,6 +100,7 @@ function SummaryCard({
   const countText = t(`imports.preview.recordCounts.${kind}`, { count });
   return (
     <Card>
+      <Text variant="label">{fileName}</Text>
       {kind === 'bills' ? (
         <Column gap={2}>
           <Text variant="caption" isSecondary>

@@ -30,27 +30,29 @@ export function ProgressStep({
   return (
     <Screen title={t(`imports.titles.${kind}`)}>
       <ScrollContent>
-        <EmptyState
-          icon="tray-arrow-up"
-          title={t('imports.progress.title')}
-          message={t('imports.progress.hint')}
-        />
-        <Card>
-          <Text variant="title" aria-live="polite">
-            {run
-              ? t('imports.progress.count', {
-                  storedCount: run.storedCount,
-                  recordCount: run.recordCount,
-                })
-              : t('imports.progress.sending')}
-          </Text>
-          <View style={styles.bar}>
-            <ProgressBar
-              animatedValue={run ? run.storedCount / Math.max(run.recordCount, 1) : 0}
-              style={styles.bar}
-            />
-          </View>
-        </Card>
+        <View style={styles.centered}>
+          <EmptyState
+            icon="tray-arrow-up"
+            title={t('imports.progress.title')}
+            message={t('imports.progress.hint')}
+          />
+          <Card>
+            <Text variant="title" aria-live="polite">
+              {run
+                ? t('imports.progress.count', {
+                    storedCount: run.storedCount,
+                    recordCount: run.recordCount,
+                  })
+                : t('imports.progress.sending')}
+            </Text>
+            <View style={styles.bar}>
+              <ProgressBar
+                animatedValue={run ? run.storedCount / Math.max(run.recordCount, 1) : 0}
+                style={styles.bar}
+              />
+            </View>
+          </Card>
+        </View>
       </ScrollContent>
     </Screen>
   );
@@ -64,6 +66,7 @@ export function ResultStep({
   result: ImportResult;
 }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { counts, skippedRowCount } = result;
   return (
@@ -72,29 +75,34 @@ export function ResultStep({
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       <ScrollContent>
-        <EmptyState
-          icon="check"
-          tone="success"
-          title={t('imports.result.title')}
-          message={t(`imports.result.hints.${kind}`)}
-        />
-        <Card>
-          {IMPORT_OUTCOMES.filter((outcome) => outcome === 'created' || counts[outcome] > 0).map(
-            (outcome) => (
-              <DetailRow
-                key={outcome}
-                label={t(`imports.result.outcomes.${outcome}`)}
-                value={String(counts[outcome])}
-              />
-            ),
-          )}
-          {skippedRowCount > 0 && (
-            <DetailRow label={t('imports.result.skipped')} value={String(skippedRowCount)} />
-          )}
-        </Card>
+        <View style={styles.centered}>
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('imports.result.title')}
+            message={t(`imports.result.hints.${kind}`)}
+          />
+          <Card>
+            {IMPORT_OUTCOMES.filter((outcome) => outcome === 'created' || counts[outcome] > 0).map(
+              (outcome) => (
+                <DetailRow
+                  key={outcome}
+                  label={t(`imports.result.outcomes.${outcome}`)}
+                  value={String(counts[outcome])}
+                />
+              ),
+            )}
+            {skippedRowCount > 0 && (
+              <DetailRow label={t('imports.result.skipped')} value={String(skippedRowCount)} />
+            )}
+          </Card>
+        </View>
       </ScrollContent>
     </Screen>
   );
 }
 
-const useStyles = createStyles(() => ({ bar: { height: 8, borderRadius: radius.round } }));
+const useStyles = createStyles(() => ({
+  centered: { marginVertical: 'auto' },
+  bar: { height: 8, borderRadius: radius.round },
+}));

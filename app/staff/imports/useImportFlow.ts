@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { usePreviewImport, useRunImport } from '@/api/imports';
-import { useCurrentPeriod } from '@/app/staff/bills/PeriodPicker';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import {
   type ColumnRole,
   type ImportColumn,

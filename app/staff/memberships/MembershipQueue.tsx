@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   useApproveMemberships,
+  usePendingMembershipCount,
   usePendingMemberships,
   useRejectMembership,
 } from '@/api/memberships';
@@ -16,26 +17,23 @@ import { RecordList } from '@/components/RecordList';
 import { Text } from '@/components/Text';
 import type { TopTab } from '@/components/TopTabs';
 import { formatContact } from '@/domain/contact';
-import type { Membership } from '@/domain/membership';
 import { MAXIMUM_APPROVAL_COUNT } from '@/domain/operations/memberships';
-import type { RemoteList } from '@/domain/remoteData';
 import { useComplex } from '@/lib/session';
-
-const PRESET_REASONS = ['notListed', 'wrongApartment', 'documents'] as const;
 
 export function useMembershipQueueTab(): TopTab {
   const { t } = useTranslation();
-  const list = usePendingMemberships();
   return {
     name: 'MembershipQueue',
     label: t('memberships.queue.tab'),
-    count: list.data?.length,
-    content: <MembershipQueue list={list} />,
+    count: usePendingMembershipCount(),
+    content: <MembershipQueue />,
   };
 }
 
-function MembershipQueue({ list }: { list: RemoteList<Membership> }): ReactElement {
+function MembershipQueue(): ReactElement {
   const { t } = useTranslation();
+  const list = usePendingMemberships();
+  const pendingCount = usePendingMembershipCount() ?? 0;
   const complexId = useComplex().id;
   const { formatAddress, formatDateTime } = useFormats();
   const { askConfirmation, showError, showToast } = useDialogs();
@@ -73,7 +71,10 @@ function MembershipQueue({ list }: { list: RemoteList<Membership> }): ReactEleme
               variant="tonal"
               isCompact
               icon="check-all"
-              label={t('memberships.queue.approveAll', { count: listedIds.length })}
+              label={t(
+                `memberships.queue.${pendingCount > listedIds.length ? 'approveFirst' : 'approveAll'}`,
+                { count: listedIds.length },
+              )}
               isLoading={approvingIds.length > 1}
               onPress={confirmApprovingAll}
             />
@@ -115,7 +116,7 @@ function MembershipQueue({ list }: { list: RemoteList<Membership> }): ReactEleme
       {rejectedId !== null && (
         <ReasonSheet
           title={t('memberships.queue.rejectTitle')}
-          presetReasons={PRESET_REASONS.map((key) => t(`memberships.queue.reasons.${key}`))}
+          presetReasons={Object.values(t('memberships.queue.reasons', { returnObjects: true }))}
           submitLabel={t('common.reject')}
           onSubmit={(reason) =>
             rejection

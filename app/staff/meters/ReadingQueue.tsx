@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { useAcceptReading, useFlaggedReadingCount, useFlaggedReadings } from '@/api/staffMeters';
 import { METER_ICONS, useMeterFormats } from '@/app/shared/meters/appearance';
@@ -12,6 +13,7 @@ import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
+import { Text } from '@/components/Text';
 import type { TopTab } from '@/components/TopTabs';
 import { getReadingPhotos, type Reading } from '@/domain/reading';
 
@@ -76,6 +78,7 @@ function FlaggedReadingCard({ reading }: { reading: Reading }): ReactElement {
     >
       <ListRow
         icon={METER_ICONS[kind]}
+        tone="warning"
         title={name}
         subtitle={`${formatAddress(reading.address)} · ${t('meters.serial', { serial })}`}
       />
@@ -88,6 +91,10 @@ function FlaggedReadingCard({ reading }: { reading: Reading }): ReactElement {
         label={t('meters.staff.consumption')}
         value={`+${formatAmount(reading.consumptionThousandths)}`}
       />
+      <Divider />
+      <Text variant="caption" isSecondary>
+        {t('meters.staff.earlierConsumption')}
+      </Text>
       {reading.earlierConsumptions.map(({ period, consumptionThousandths }) => (
         <DetailRow
           key={period}

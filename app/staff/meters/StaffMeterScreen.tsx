@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '@/app/navigation/types';
 import { MeterHistoryView } from '@/app/shared/meters/MeterHistoryView';
 import { MeterLoader } from '@/app/shared/meters/MeterLoader';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import { type ButtonProps, ButtonRow } from '@/components/Button';
 import { useFormats } from '@/components/formats';
 import { IconButton } from '@/components/IconButton';
 import { canAdjustReading, findSummary } from '@/domain/consumption';
 import type { Meter } from '@/domain/meter';
-import { getPeriod } from '@/domain/time';
-import { useCurrentTime } from '@/lib/useCurrentTime';
 
 export function StaffMeterScreen({ route }: RouteProps<'StaffMeter'>): ReactElement {
   return <MeterLoader {...route.params}>{(meter) => <StaffMeter meter={meter} />}</MeterLoader>;
@@ -20,8 +19,8 @@ export function StaffMeterScreen({ route }: RouteProps<'StaffMeter'>): ReactElem
 function StaffMeter({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPeriod, timezone } = useFormats();
-  const currentPeriod = getPeriod(useCurrentTime(), timezone);
+  const { formatPeriod } = useFormats();
+  const currentPeriod = useCurrentPeriod();
 
   const meterParams = { meterId: meter.id, listedMeter: meter };
   const buttons: ButtonProps[] = [

@@ -4,21 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useMissingMeters, useSubmissionProgress } from '@/api/staffMeters';
 import { ApartmentPicker } from '@/app/staff/apartments/ApartmentPicker';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import { Fab } from '@/components/Fab';
 import { useFormats } from '@/components/formats';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SummaryTiles } from '@/components/SummaryTiles';
-import { getPeriod } from '@/domain/time';
-import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { StaffMeterCard } from './StaffMeterCard';
 
 export function StaffMetersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPeriod, timezone } = useFormats();
-  const period = getPeriod(useCurrentTime(), timezone);
+  const { formatPeriod } = useFormats();
+  const period = useCurrentPeriod();
   const progress = useSubmissionProgress(period);
   const meters = useMissingMeters(period);
   const [isPickingApartment, setIsPickingApartment] = useState(false);
@@ -28,7 +27,7 @@ export function StaffMetersScreen(): ReactElement {
       subtitle={formatPeriod(period)}
       actions={[
         {
-          icon: 'file-import-outline',
+          icon: 'tray-arrow-up',
           label: t('imports.titles.meters'),
           onPress: () => navigation.navigate('Import', { kind: 'meters' }),
         },

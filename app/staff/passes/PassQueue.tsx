@@ -10,7 +10,6 @@ import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { ReasonSheet } from '@/components/ReasonSheet';
 import { RecordList } from '@/components/RecordList';
-import { StatusChip } from '@/components/StatusChip';
 import type { TopTab } from '@/components/TopTabs';
 import { getPassStatus, type Pass } from '@/domain/pass';
 import { useCurrentTime } from '@/lib/useCurrentTime';
@@ -61,13 +60,7 @@ function PendingPassCard({ pass }: { pass: Pass }): ReactElement {
     <Card>
       <GuestRow
         guest={pass}
-        subtitle={formatAddress(pass.address)}
-        trailing={
-          <StatusChip
-            tone="neutral"
-            label={t(pass.multiUse ? 'passes.multiUse' : 'passes.singleUse')}
-          />
-        }
+        subtitle={`${formatAddress(pass.address)} · ${t(pass.multiUse ? 'passes.multiUse' : 'passes.singleUse')}`}
       />
       <PassSummary pass={pass} />
       <ButtonRow

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMonthlyReport } from '@/api/reports';
-import { PeriodPicker, useCurrentPeriod } from '@/app/staff/bills/PeriodPicker';
+import { PeriodPicker } from '@/app/staff/bills/PeriodPicker';
+import { useCurrentPeriod } from '@/app/staff/useCurrentPeriod';
 import type { IconName } from '@/components/Icon';
 import { MenuGroup } from '@/components/MenuGroup';
 import { Screen } from '@/components/Screen';

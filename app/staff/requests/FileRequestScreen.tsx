@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useApartmentResidents, useFileRequest } from '@/api/requestQueue';
+import { useApartmentResidents } from '@/api/memberships';
+import { useFileRequest } from '@/api/requestQueue';
 import type { RouteProps } from '@/app/navigation/types';
 import {
   EMPTY_REQUEST_FORM,

@@ -2,30 +2,27 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestSearch } from '@/api/requestQueue';
+import { DebouncedSearchField } from '@/app/shared/DebouncedSearchField';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SearchField } from '@/components/SearchField';
 import { useComplex } from '@/lib/session';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { StaffRequestCard } from './StaffRequestCard';
 
 export function RequestSearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const [searchText, setSearchText] = useState('');
   return (
     <Screen
       title={t('requests.queue.searchTitle')}
       subtitle={useComplex().name}
       band={
-        <SearchField
+        <DebouncedSearchField
           autoFocus
           label={t('requests.queue.searchLabel')}
-          value={text}
-          onChange={setText}
+          onSearch={setSearchText}
         />
       }
     >

@@ -73,11 +73,10 @@ function MemberCard({
       confirmLabel: t('team.remove'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      removeMember.mutate(
-        { complexId, userId },
-        { onSuccess: () => showToast(t('team.removed')), onError: showError },
-      );
+    if (!isConfirmed) return;
+    await removeMember
+      .mutateAsync({ complexId, userId })
+      .then(() => showToast(t('team.removed')), showError);
   }
 
   return (
@@ -118,10 +117,9 @@ function InvitationCard({ invitation }: { invitation: ListedInvitation }): React
           label={t('team.cancelInvitation')}
           isLoading={cancelInvitation.isPending}
           onPress={() =>
-            cancelInvitation.mutate(
-              { complexId, invitationId },
-              { onSuccess: () => showToast(t('team.invitationCancelled')), onError: showError },
-            )
+            cancelInvitation
+              .mutateAsync({ complexId, invitationId })
+              .then(() => showToast(t('team.invitationCancelled')), showError)
           }
         />
       }
