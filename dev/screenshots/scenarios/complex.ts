@@ -1,4 +1,6 @@
+import { switchComplex } from '@/dev/screenshots/complexSteps';
 import type { Driver, Scenario } from '@/dev/screenshots/types';
+import { EMPTY_COMPLEX_NAME } from '@/dev/seed/features/otherComplexes';
 
 async function openSection(
   { t, tapControl }: Driver,
@@ -15,6 +17,12 @@ export const scenarios: Scenario[] = [
     async runSteps(driver) {
       const { t, tapControl, captureScreen } = driver;
       await driver.captureStates('complex-team', () => openSection(driver, 'team'));
+      // A team always has its caller, so the emptiest one is that of a new complex.
+      await switchComplex(driver, EMPTY_COMPLEX_NAME);
+      await openSection(driver, 'team');
+      await captureScreen('complex-team-empty');
+      await tapControl(t('common.back'));
+      await switchComplex(driver, 'Берёзовая роща');
       await openSection(driver, 'team');
       await tapControl(t('team.invite'));
       await tapControl(t('common.roles.partner'));
@@ -48,14 +56,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'complex-setup',
     user: 'staff',
-    async runSteps({ t, tapControl, waitForText, captureScreen }) {
-      await tapControl(t('common.tabs.more'));
-      await tapControl('Сосновый парк');
+    async runSteps(driver) {
+      const { t, tapControl, waitForText, captureScreen } = driver;
+      await tapControl(t('common.tabs.manage'));
+      await captureScreen('complex-manage');
+      await switchComplex(driver, EMPTY_COMPLEX_NAME);
       await tapControl(t('common.tabs.manage'));
       await waitForText(t('complex.setup.title'));
       await captureScreen('complex-setup');
-      await tapControl(t('common.tabs.apartments'));
-      await captureScreen('complex-no-apartments');
     },
   },
   {

@@ -22,11 +22,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'meters',
     user: 'resident',
-    // Home loads the meters for its badge. A click that is not a counted tap makes each fault begin at start-up.
-    runSteps: (driver) =>
-      driver.captureStates('meters', () =>
-        driver.page.getByRole('button', { name: driver.t('home.meters') }).click(),
-      ),
+    // Home loads the meters for its badge.
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('meters', () => tapControl(t('home.meters')), { isFaultFromStart: true }),
   },
   {
     name: 'meters-closed',
@@ -60,12 +58,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'meters-long-values',
-    user: 'neighbour',
-    async runSteps({ t, tapControl, captureScreen }) {
+    name: 'meters-refused',
+    user: 'resident',
+    // The phone's clock is in the previous month's window, which the server has closed.
+    async runSteps({ t, page, tapControl, waitForText, captureScreen }) {
+      await page.clock.setSystemTime(Date.now() - 30 * DAY_MS);
       await tapControl(t('home.meters'));
-      await tapControl(t('meters.form.openHistory', { meter: t('meters.kinds.electricity_day') }));
-      await captureScreen('meters-history-long-values');
+      await captureScreen('meters-complete');
+      await tapControl(t('meters.form.correct'));
+      await tapControl(t('meters.form.submit'));
+      await waitForText(t('drafts.refused'));
+      await page.getByText(t('drafts.refused')).scrollIntoViewIfNeeded();
+      await captureScreen('meters-draft-refused');
     },
   },
   {
@@ -108,12 +112,14 @@ export const scenarios: Scenario[] = [
       await tapControl(t('meters.staff.findApartment'));
       await typeText(t('apartments.search.label'), '0020017');
       await tapControl('0020017');
-      await captureScreen('meters-apartment');
       await tapControl(t('meters.staff.add'));
       await captureScreen('meters-add');
       await tapControl(t('common.back'));
       await tapControl(t('meters.kinds.hot_water'));
       await captureScreen('meters-staff-meter');
+      await tapControl(t('meters.staff.record'));
+      await captureScreen('meters-record');
+      await tapControl(t('common.back'));
       await tapControl(t('meters.staff.replace'));
       await captureScreen('meters-replace');
     },

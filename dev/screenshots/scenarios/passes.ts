@@ -1,4 +1,6 @@
+import { switchComplex } from '@/dev/screenshots/complexSteps';
 import type { Driver, Scenario } from '@/dev/screenshots/types';
+import { EMPTY_COMPLEX_NAME } from '@/dev/seed/features/otherComplexes';
 import { SEED_PASS_CODES } from '@/dev/seed/features/passes';
 
 async function openPasses({ t, tapControl }: Driver): Promise<void> {
@@ -24,7 +26,7 @@ export const scenarios: Scenario[] = [
     async runSteps(driver) {
       const { t, tapControl, captureScreen } = driver;
       await openPasses(driver);
-      for (const status of ['active', 'pending', 'used'] as const) {
+      for (const status of ['pending', 'used'] as const) {
         await tapControl(t(`passes.statuses.${status}`));
         await captureScreen(`passes-detail-${status}`);
         await tapControl(t('common.back'));
@@ -71,13 +73,22 @@ export const scenarios: Scenario[] = [
       await driver.setNetwork('offline');
       await checkCode(driver, SEED_PASS_CODES.valid);
       await driver.captureScreen('guard-verdict-offline');
+      await driver.setNetwork('stalled');
+      await checkCode(driver, SEED_PASS_CODES.valid);
+      await driver.captureScreen('guard-verdict-loading');
     },
   },
   {
     name: 'guard-expected',
     user: 'guard',
-    runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('guard-expected', () => tapControl(t('common.tabs.expected'))),
+    async runSteps(driver) {
+      const { t, tapControl, captureScreen, captureStates } = driver;
+      await captureStates('guard-expected', () => tapControl(t('common.tabs.expected')));
+      // The list is an operation's output, which the `empty` network state leaves as it is.
+      await switchComplex(driver, EMPTY_COMPLEX_NAME);
+      await tapControl(t('common.tabs.expected'));
+      await captureScreen('guard-expected-empty');
+    },
   },
   {
     name: 'guard-search',
@@ -94,5 +105,14 @@ export const scenarios: Scenario[] = [
     user: 'guard',
     runSteps: ({ t, tapControl, captureStates }) =>
       captureStates('guard-log', () => tapControl(t('common.tabs.log'))),
+  },
+  {
+    name: 'passes-detail-states',
+    user: 'resident',
+    runSteps: (driver) =>
+      driver.captureStates('passes-detail', async () => {
+        await openPasses(driver);
+        await driver.tapControl(driver.t('passes.statuses.active'));
+      }),
   },
 ];

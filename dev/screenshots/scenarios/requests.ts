@@ -14,7 +14,6 @@ export const scenarios: Scenario[] = [
     async runSteps({ t, tapControl, captureScreen, page }) {
       await tapControl(new RegExp(`^${t('common.tabs.requests')}$`));
       await tapControl('капает труба');
-      await captureScreen('requests-detail');
       await page.getByText('Перекрыла, спасибо').scrollIntoViewIfNeeded();
       await captureScreen('requests-detail-comments');
       await tapControl(t('common.photos.open', { position: 1 }));
@@ -23,6 +22,12 @@ export const scenarios: Scenario[] = [
       await tapControl(t('common.back'));
       await tapControl('не горит свет');
       await captureScreen('requests-detail-new');
+      await tapControl(t('common.back'));
+      await tapControl('Повесить карниз');
+      await captureScreen('requests-detail-rejected');
+      await tapControl(t('common.back'));
+      await tapControl(t('requests.rating.rate', { rating: 4 }));
+      await captureScreen('requests-rating');
     },
   },
   {
@@ -77,9 +82,8 @@ export const scenarios: Scenario[] = [
       await captureScreen('requests-staff-detail');
       await tapControl(t('common.back'));
       await tapControl(t('common.search'));
-      await captureScreen('requests-search-empty');
+      await captureScreen('requests-search-prompt');
       await typeText(t('requests.queue.searchLabel'), '17');
-      await captureScreen('requests-search');
       await tapControl(t('common.reject'));
       await captureScreen('requests-reject');
     },
@@ -94,5 +98,32 @@ export const scenarios: Scenario[] = [
       await tapControl('Анна Смирнова');
       await captureScreen('requests-caller');
     },
+  },
+  {
+    name: 'requests-detail-states',
+    user: 'resident',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('requests-detail', async () => {
+        await tapControl(new RegExp(`^${t('common.tabs.requests')}$`));
+        await tapControl('капает труба');
+      }),
+  },
+  {
+    name: 'requests-search-states',
+    user: 'staff',
+    runSteps: ({ t, tapControl, typeText, captureStates }) =>
+      captureStates('requests-search', async () => {
+        await tapControl(t('common.search'));
+        await typeText(t('requests.queue.searchLabel'), '17');
+      }),
+  },
+  {
+    name: 'requests-orders-states',
+    user: 'resident',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates('requests-orders', async () => {
+        await tapControl(new RegExp(`^${t('common.tabs.requests')}$`));
+        await tapControl(t('requests.registers.shop'));
+      }),
   },
 ];

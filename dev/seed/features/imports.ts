@@ -10,12 +10,18 @@ import { getReference } from '@/functions/src/core/records';
 import { buildImportInput, buildImportRun, buildTextFile } from '@/test/factories/imports';
 
 /** Attributes each month's seeded utility bills to a file. */
-async function seedMonthlyRuns({ complex, database, dependencies }: SeedContext): Promise<void> {
+async function seedMonthlyRuns({
+  apartments,
+  complex,
+  database,
+  dependencies,
+}: SeedContext): Promise<void> {
   const bills = await database.listRecords(BILLS, { complexId: complex.id, category: 'utilities' });
   const batch = dependencies.firestore.batch();
   for (const monthBills of groupItems(bills, ({ period }) => period)) {
     const [firstBill] = monthBills;
-    if (!firstBill) continue;
+    // Only a few apartments have a longer history, and a file of their bills alone would be unrealistic.
+    if (!firstBill || monthBills.length < apartments.length) continue;
     const run = buildImportRun(complex, {
       fileName: `Начисления ${firstBill.period}.xlsx`,
       period: firstBill.period,

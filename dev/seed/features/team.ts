@@ -1,13 +1,12 @@
 import type { SeedContext } from '@/dev/seed/context';
-import { COMPLEXES } from '@/domain/complex';
 import { INVITATION_LIFETIME_MS, INVITATIONS } from '@/domain/invitation';
 import { answerInvitationContract } from '@/domain/operations/team';
 import { DAY_MS } from '@/domain/time';
 import { USERS } from '@/domain/user';
-import { buildComplex, buildUser } from '@/test/factories/core';
+import { buildUser } from '@/test/factories/core';
 import { buildInvitation } from '@/test/factories/team';
 
-/** Colleagues, an open invitation, and a second complex that is still empty and has the same staff login. */
+/** Colleagues and open invitations. */
 export async function seedFeature({
   complex,
   database,
@@ -38,12 +37,6 @@ export async function seedFeature({
     buildInvitation(complex, 'dispatcher@kalitka.example', { role: 'staff', expiresAt }),
   );
 
-  const emptyComplex = await database.putRecord(
-    COMPLEXES,
-    buildComplex({ id: 'pine-park', name: 'Сосновый парк', address: '', officeHours: '' }),
-  );
-  const staff = (await database.findRecord(USERS, users.staff.id)) ?? users.staff;
-  await database.putRecord(USERS, { ...staff, roleComplexIds: [complex.id, emptyComplex.id] });
   await database.putRecord(
     INVITATIONS,
     buildInvitation(complex, users.neighbour.phone ?? '', { expiresAt }),
