@@ -22,8 +22,8 @@ export const USER_ACTORS = [
 ] as const;
 export const ACTORS = ['signedOut', 'authOnly', 'outdatedSession', ...USER_ACTORS] as const;
 
-export type UserActor = (typeof USER_ACTORS)[number];
-export type Actor = (typeof ACTORS)[number];
+type UserActor = (typeof USER_ACTORS)[number];
+type Actor = (typeof ACTORS)[number];
 
 export const MEMBERS: Actor[] = ['approved', 'housemate'];
 export const APPROVED_RESIDENTS: Actor[] = [...MEMBERS, 'neighbour'];
@@ -52,7 +52,7 @@ export interface CollectionCase {
 }
 
 /** Who may call an operation. The same case drives the idempotency and malformed-input tests. */
-export interface OperationCase {
+interface OperationCase {
   description?: string;
   contract: Contract<never, unknown> | Contract<object, unknown>;
   callers: readonly Actor[];
@@ -63,19 +63,4 @@ export interface OperationCase {
 export interface AccessCases {
   collections: CollectionCase[];
   operations: OperationCase[];
-}
-
-/** A collection that no client reads, not even the user whom a document names. */
-export function createServerOnlyCase(collection: Collection<StoredRecord>): CollectionCase {
-  return {
-    collection,
-    readers: [],
-    createRecord: ({ server, complex, users }) =>
-      server.database.putRecord(collection, {
-        id: users.approved.id,
-        userId: users.approved.id,
-        complexId: complex.id,
-      }),
-    listFields: ['userId', 'complexId'],
-  };
 }

@@ -1,4 +1,7 @@
-import type { PhotoContent } from '@/domain/photo';
+import type { Collection, StoredRecord } from '@/domain/collection';
+import type { Photo, PhotoContent } from '@/domain/photo';
+
+import { createRandomId } from './core';
 
 /** Bytes with a JPEG signature, which is all that the server checks. */
 export function buildJpeg(byteCount = 300): string {
@@ -9,4 +12,19 @@ export function buildJpeg(byteCount = 300): string {
 
 export function buildPhotoContent(): PhotoContent {
   return { content: buildJpeg(3000), thumbnail: buildJpeg() };
+}
+
+/** An upload of `userId`, attached to `parent` when that is given. */
+export function buildPhoto(
+  userId: string,
+  parent?: { collection: Collection<StoredRecord>; id: string },
+): Photo {
+  return {
+    ...buildPhotoContent(),
+    id: createRandomId(),
+    userId,
+    parentCollection: parent?.collection.name ?? null,
+    parentId: parent?.id ?? null,
+    deleteAt: null,
+  };
 }

@@ -69,7 +69,7 @@ export async function createShop(
   return { partner, operator, item };
 }
 
-export interface OrderRecords {
+interface OrderRecords {
   order: Order;
   request: Request;
   /** Null for an unpaid order. */

@@ -14,7 +14,8 @@ import { CREDENTIALS } from '@/functions/src/accounts/credentials';
 import { LOGIN_ATTEMPTS } from '@/functions/src/accounts/loginLock';
 import { OPERATION_RESULTS } from '@/functions/src/core/commit';
 import { RATE_LIMIT_COUNTERS } from '@/functions/src/core/rateLimit';
-import { type AccessCases, createServerOnlyCase, USER_ACTORS } from '@/test/access/types';
+import { createServerOnlyCase } from '@/test/access/commonCases';
+import { type AccessCases, USER_ACTORS } from '@/test/access/types';
 import { createRandomPhone, createRoleHolder } from '@/test/factories/core';
 import { PASSWORD, receiveCode } from '@/test/support/accounts';
 

@@ -12,7 +12,8 @@ import {
 } from '@/domain/operations/imports';
 import { COLUMN_MEMORIES } from '@/functions/src/imports/columnMemory';
 import { IMPORT_LOCKS } from '@/functions/src/imports/importLock';
-import { type AccessCases, createServerOnlyCase } from '@/test/access/types';
+import { createServerOnlyCase } from '@/test/access/commonCases';
+import type { AccessCases } from '@/test/access/types';
 import { buildBill } from '@/test/factories/bills';
 import { buildImportInput, buildImportRun, buildTextFile } from '@/test/factories/imports';
 
@@ -37,17 +38,7 @@ export const cases: AccessCases = {
       createRecord: createImportRun,
       listFields: ['complexId'],
     },
-    {
-      collection: COLUMN_MEMORIES,
-      readers: [],
-      createRecord: ({ server, complex }) =>
-        server.database.putRecord(COLUMN_MEMORIES, {
-          id: `${complex.id}_bills`,
-          complexId: complex.id,
-          corrections: [],
-        }),
-      listFields: null,
-    },
+    createServerOnlyCase(COLUMN_MEMORIES),
   ],
   operations: [
     { contract: previewImportContract, callers: ['staff'], createInput: createImportInput },

@@ -1,20 +1,24 @@
 import { deletePostContract, savePostContract } from '@/domain/operations/news';
 import { POST_READS, POSTS } from '@/domain/post';
-import { type AccessCases, APPROVED_RESIDENTS } from '@/test/access/types';
+import { createPhotoCase } from '@/test/access/commonCases';
+import { type AccessCases, type CollectionCase, APPROVED_RESIDENTS } from '@/test/access/types';
 import { buildPost } from '@/test/factories/news';
 
 function createPost({ server, complex }) {
   return server.database.putRecord(POSTS, buildPost(complex));
 }
 
+const postCase: CollectionCase = {
+  collection: POSTS,
+  readers: ['pending', ...APPROVED_RESIDENTS, 'staff'],
+  createRecord: createPost,
+  listFields: ['complexId'],
+};
+
 export const cases: AccessCases = {
   collections: [
-    {
-      collection: POSTS,
-      readers: ['pending', ...APPROVED_RESIDENTS, 'staff'],
-      createRecord: createPost,
-      listFields: ['complexId'],
-    },
+    postCase,
+    createPhotoCase(postCase),
     {
       collection: POST_READS,
       readers: ['approved'],

@@ -5,7 +5,8 @@ import {
   removePushTokenContract,
 } from '@/domain/operations/notifications';
 import { PUSH_TOKENS } from '@/functions/src/gateways/pushGateway';
-import { type AccessCases, createServerOnlyCase, USER_ACTORS } from '@/test/access/types';
+import { createServerOnlyCase } from '@/test/access/commonCases';
+import { type AccessCases, USER_ACTORS } from '@/test/access/types';
 
 export const cases: AccessCases = {
   collections: [

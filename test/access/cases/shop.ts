@@ -1,5 +1,9 @@
 import { startPaymentContract } from '@/domain/operations/payments';
 import {
+  changeRequestStatusContract,
+  commentOnRequestContract,
+} from '@/domain/operations/requests';
+import {
   getPartnerSalesContract,
   placeOrderContract,
   refundOrderContract,
@@ -10,7 +14,15 @@ import {
 import { ORDERS } from '@/domain/order';
 import { CATALOG_ITEMS, PARTNERS } from '@/domain/partner';
 import { PAYMENTS } from '@/domain/payment';
-import { type AccessCases, APPROVED_RESIDENTS, MEMBERS } from '@/test/access/types';
+import { REQUEST_EVENTS, REQUESTS } from '@/domain/request';
+import { createPhotoCase } from '@/test/access/commonCases';
+import {
+  type AccessCases,
+  type CollectionCase,
+  APPROVED_RESIDENTS,
+  MEMBERS,
+} from '@/test/access/types';
+import { buildRequestEvent } from '@/test/factories/requests';
 import { buildCatalogItem, buildOrder, buildPartner, storeOrder } from '@/test/factories/shop';
 
 function createPartner({ server, complex, partnerId }) {
@@ -24,6 +36,16 @@ function createItem({ server, complex }, partnerId) {
 function createOrder({ server, complex, apartment, users }, partnerId, fields = {}) {
   const item = buildCatalogItem(complex, partnerId);
   return storeOrder(server.database, buildOrder(apartment, users.approved, item, fields));
+}
+
+async function createEvent(fixture, fields) {
+  const { request } = await createOrder(fixture, fixture.partnerId);
+  return fixture.server.database.putRecord(REQUEST_EVENTS, buildRequestEvent(request, fields));
+}
+
+async function createActionInput(fixture, input) {
+  const { request } = await createOrder(fixture, fixture.partnerId);
+  return { ...input, requestId: request.id, party: 'assignee' };
 }
 
 async function createItemInput(fixture, partnerId) {
@@ -43,22 +65,28 @@ async function createRefundInput(fixture, partnerId) {
 const ORDER_FIELDS = ['complexId', 'apartmentId', 'userId', 'register', 'partnerId', 'isPaid'];
 const PARTNER_CONTENT = { name: 'Changed', description: '', logoUrl: null };
 
+const partnerCase: CollectionCase = {
+  collection: PARTNERS,
+  readers: [...APPROVED_RESIDENTS, 'staff', 'partner'],
+  listReaders: [...APPROVED_RESIDENTS, 'staff'],
+  createRecord: createPartner,
+  listFields: ['complexId'],
+};
+
+const partnerItemCase: CollectionCase = {
+  description: "a partner's item",
+  collection: CATALOG_ITEMS,
+  readers: [...APPROVED_RESIDENTS, 'staff', 'partner'],
+  createRecord: (fixture) => createItem(fixture, fixture.partnerId),
+  listFields: ['complexId', 'partnerId'],
+};
+
 export const cases: AccessCases = {
   collections: [
-    {
-      collection: PARTNERS,
-      readers: [...APPROVED_RESIDENTS, 'staff', 'partner'],
-      listReaders: [...APPROVED_RESIDENTS, 'staff'],
-      createRecord: createPartner,
-      listFields: ['complexId'],
-    },
-    {
-      description: "a partner's item",
-      collection: CATALOG_ITEMS,
-      readers: [...APPROVED_RESIDENTS, 'staff', 'partner'],
-      createRecord: (fixture) => createItem(fixture, fixture.partnerId),
-      listFields: ['complexId', 'partnerId'],
-    },
+    partnerCase,
+    createPhotoCase(partnerCase),
+    partnerItemCase,
+    createPhotoCase(partnerItemCase),
     {
       description: 'a paid service',
       collection: CATALOG_ITEMS,
@@ -87,6 +115,35 @@ export const cases: AccessCases = {
       readers: ['approved', 'staff'],
       createRecord: async (fixture) => (await createOrder(fixture, null)).order,
       listFields: ORDER_FIELDS,
+    },
+    {
+      description: 'of a paid shop order',
+      collection: REQUESTS,
+      readers: ['approved', 'partner', 'staff'],
+      createRecord: async (fixture) => (await createOrder(fixture, fixture.partnerId)).request,
+      listFields: ORDER_FIELDS,
+    },
+    {
+      description: 'of an unpaid shop order',
+      collection: REQUESTS,
+      readers: ['approved', 'staff'],
+      createRecord: async (fixture) =>
+        (await createOrder(fixture, fixture.partnerId, { isPaid: false })).request,
+      listFields: ORDER_FIELDS,
+    },
+    {
+      description: 'a comment on a shop order',
+      collection: REQUEST_EVENTS,
+      readers: ['approved', 'partner'],
+      createRecord: (fixture) => createEvent(fixture, { type: 'comment' }),
+      listFields: ['requestId'],
+    },
+    {
+      description: 'a status of a shop order',
+      collection: REQUEST_EVENTS,
+      readers: ['approved', 'partner', 'staff'],
+      createRecord: (fixture) => createEvent(fixture, { type: 'status' }),
+      listFields: ['requestId', 'type'],
     },
     {
       description: "a shop order's payment",
@@ -121,6 +178,23 @@ export const cases: AccessCases = {
         const { order } = await createOrder(fixture, partnerId, { isPaid: false });
         return { apartmentId: order.apartmentId, subjectType: 'order', subjectId: order.id };
       },
+    },
+    {
+      description: 'as the assignee of a shop order',
+      contract: changeRequestStatusContract,
+      callers: ['partner'],
+      createInput: (fixture) =>
+        createActionInput(fixture, {
+          fromStatus: 'new',
+          toStatus: 'rejected',
+          reason: 'Out of stock',
+        }),
+    },
+    {
+      description: 'as the assignee of a shop order',
+      contract: commentOnRequestContract,
+      callers: ['partner'],
+      createInput: (fixture) => createActionInput(fixture, { text: 'On our way' }),
     },
     {
       description: 'a shop order',
