@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { BILLS } from '@/domain/bill';
 import { getMembershipId } from '@/domain/membership';
 import { METERS } from '@/domain/meter';
@@ -18,24 +16,16 @@ import {
   listOwnInvitationsContract,
 } from '@/domain/operations/team';
 import { USERS } from '@/domain/user';
-import { verifyCode } from '@/functions/src/accounts/verifyCode';
 import { createComplex } from '@/functions/src/complex/createComplex';
 import { buildImportInput, readSampleFile } from '@/test/factories/imports';
-import { createRandomEmail, PASSWORD, receiveCode } from '@/test/support/accounts';
+import { createRandomEmail, receiveCode, submitCode } from '@/test/support/accounts';
 import { completePayment } from '@/test/support/paymentServer';
 import { createTestServer } from '@/test/support/server';
 import { readWorkbookRows } from '@/test/support/workbooks';
 
 async function registerAccount(server, contact) {
-  const input = {
-    contact,
-    purpose: 'register',
-    name: 'Ivan Petrov',
-    language: 'en',
-    password: PASSWORD,
-  };
-  const code = await receiveCode(server, input);
-  await verifyCode(server.dependencies, { ...input, code, idempotencyKey: randomUUID() });
+  const input = { contact, purpose: 'register' };
+  await submitCode(server, { ...input, code: await receiveCode(server, input) });
   const [user] = await server.database.listRecords(
     USERS,
     contact.includes('@') ? { email: contact } : { phone: contact },

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { SENT_MESSAGES } from '@/dev/fakes/sentMessage';
-import { parseCode } from '@/domain/operations/accounts';
+import { parseCode, type SessionGrant } from '@/domain/operations/accounts';
+import type { User } from '@/domain/user';
+import { createAccount } from '@/functions/src/accounts/createAccount';
 import { requestCode } from '@/functions/src/accounts/requestCode';
+import { verifyCode } from '@/functions/src/accounts/verifyCode';
+import { buildUser } from '@/test/factories/core';
 
 import type { TestServer } from './server';
 
@@ -27,4 +31,33 @@ export async function receiveCode(
   );
   const messages = await server.database.listRecords(SENT_MESSAGES);
   return parseCode(messages.sort((left, right) => left.sentAt - right.sentAt).at(-1).body);
+}
+
+/** Calls `verifyCode`. A registration gets a name and PASSWORD unless `input` has them. */
+export function submitCode(server: TestServer, input: object): Promise<SessionGrant> {
+  return verifyCode(server.dependencies, {
+    idempotencyKey: randomUUID(),
+    name: 'Ivan Petrov',
+    language: 'en',
+    password: PASSWORD,
+    ...input,
+  });
+}
+
+/** A user with an Auth account, confirmed contacts and PASSWORD. */
+export async function createAccountHolder(
+  server: TestServer,
+  fields: Partial<User> = {},
+): Promise<User> {
+  const user = buildUser(fields);
+  await createAccount(server.dependencies, user, PASSWORD);
+  return user;
+}
+
+/** Runs `runAttempt` `count` times in sequence, and ignores its failures. */
+export async function repeatAttempt(
+  count: number,
+  runAttempt: () => Promise<unknown>,
+): Promise<void> {
+  for (let index = 0; index < count; index += 1) await runAttempt().catch(() => undefined);
 }

@@ -38,7 +38,7 @@ interface RenderOptions {
   wrapBackend?(backend: Backend): Backend;
 }
 
-export interface RenderedApp {
+interface RenderedApp {
   phone: FakePhone;
   backend: Backend;
   setOnline(isOnline: boolean): void;

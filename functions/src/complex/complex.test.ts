@@ -80,21 +80,20 @@ test('the checklist reports each step', async () => {
   });
 });
 
-test('settings take a typed phone, a short emergency number and an empty e-mail', async () => {
+test.each([
+  [{ phone: '8 (495) 123-45-67' }, { phone: '+74951234567' }],
+  [{ emergencyPhone: '112' }, { emergencyPhone: '112' }],
+  [{ email: '' }, { email: null }],
+])('the setting %j is stored as %j', async (typedFields, storedFields) => {
   const { complex, staff } = await createHousehold(server.database);
-
   await server.callOperation(staff, saveComplexSettingsContract, {
     ...complex,
+    ...typedFields,
     complexId: complex.id,
-    phone: '8 (495) 123-45-67',
-    emergencyPhone: '112',
-    email: '',
   });
 
   expect(await server.database.findRecord(COMPLEXES, complex.id)).toEqual({
     ...complex,
-    phone: '+74951234567',
-    emergencyPhone: '112',
-    email: null,
+    ...storedFields,
   });
 });

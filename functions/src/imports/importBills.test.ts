@@ -89,17 +89,24 @@ test('a late retry of an earlier import does not undo a correction', async () =>
   expect(await listBills()).toMatchObject([{ total: 345_000 }]);
 });
 
-test('utilities and capital repair are two bills with one notification', async () => {
-  await callWithLines(runImportContract, [
-    HEADER,
-    '0020048;04.2026;ЖКУ;100',
-    '0020048;04.2026;Капремонт;50',
-  ]);
+describe('utilities and capital repair of one month', () => {
+  beforeEach(() =>
+    callWithLines(runImportContract, [
+      HEADER,
+      '0020048;04.2026;ЖКУ;100',
+      '0020048;04.2026;Капремонт;50',
+    ]),
+  );
 
-  expect(await listBills()).toHaveLength(2);
-  expect(await server.database.listRecords(BROADCASTS)).toMatchObject([
-    { audience: { apartmentIds: [household.apartment.id] } },
-  ]);
+  test('are two bills', async () => {
+    expect(await listBills()).toHaveLength(2);
+  });
+
+  test('cause one notification', async () => {
+    expect(await server.database.listRecords(BROADCASTS)).toMatchObject([
+      { audience: { apartmentIds: [household.apartment.id] } },
+    ]);
+  });
 });
 
 test.each([

@@ -48,16 +48,24 @@ function revokePass({ id: passId }) {
   });
 }
 
-test('a pedestrian pass is active at once, with an 8-digit code and no plate', async () => {
-  expect(await createPass({ plate: 'A123BC777' })).toMatchObject({
-    status: 'active',
-    code: expect.stringMatching(/^\d{8}$/),
-    plate: null,
-  });
+test('a pass has an 8-digit code', async () => {
+  expect((await createPass()).code).toMatch(/^\d{8}$/);
 });
 
-test('a vehicle pass is pending, with its plate normalised', async () => {
-  expect(await createPass(VEHICLE)).toMatchObject({ status: 'pending', plate: 'A123BC777' });
+test('a pedestrian pass is active at once', async () => {
+  expect(await createPass()).toMatchObject({ status: 'active' });
+});
+
+test('a pedestrian pass drops a plate that was typed', async () => {
+  expect(await createPass({ plate: 'A123BC777' })).toMatchObject({ plate: null });
+});
+
+test('a vehicle pass is pending', async () => {
+  expect(await createPass(VEHICLE)).toMatchObject({ status: 'pending' });
+});
+
+test('a plate is stored normalised', async () => {
+  expect(await createPass(VEHICLE)).toMatchObject({ plate: 'A123BC777' });
 });
 
 test('a pass may last exactly 30 days', async () => {

@@ -229,12 +229,17 @@ describe('a refund that the gateway refuses', () => {
     ]);
   });
 
-  test('is retried until it succeeds, and then the payer is told', async () => {
+  test('is retried until it succeeds', async () => {
     restoreGateway();
-
     await reconcileAfter(5 * MINUTE_MS);
 
     expect(await readStatuses()).toMatchObject({ payment: 'refunded', gateway: 'refunded' });
+  });
+
+  test('is reported to the payer once it succeeds', async () => {
+    restoreGateway();
+    await reconcileAfter(5 * MINUTE_MS);
+
     expect(await server.database.listRecords(NOTIFICATIONS)).toMatchObject([
       { userId: household.resident.id, template: 'payments.notifications.refunded' },
     ]);

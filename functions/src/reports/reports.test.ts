@@ -1,5 +1,4 @@
 import { BILLS } from '@/domain/bill';
-import { buildMeterRecords, buildReading, METERS } from '@/domain/meter';
 import {
   exportMonthlyReportContract,
   exportVoteResultsContract,
@@ -12,6 +11,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { BALLOTS, VOTES } from '@/domain/vote';
 import { buildBill } from '@/test/factories/bills';
 import { createHousehold } from '@/test/factories/core';
+import { buildMeterHistory, createMeter } from '@/test/factories/meters';
 import { buildPayment } from '@/test/factories/payments';
 import { buildRequest } from '@/test/factories/requests';
 import { buildPartner } from '@/test/factories/shop';
@@ -95,38 +95,27 @@ describe('payments', () => {
   });
 });
 
-test('readings show the adjusted value, and the meters without a reading', async () => {
-  const { apartment, staff, complex } = household;
-  const now = server.clock.time;
-  const [readMeter] = await Promise.all(
-    ['00318', '00319'].map((serial) => {
-      const details = {
-        id: serial,
-        apartment,
-        kind: 'gas',
-        serial,
-        valueThousandths: 0,
-        staffId: staff.id,
-        now,
-        timezone: complex.timezone,
-      };
-      return server.database.putRecord(METERS, buildMeterRecords(details).meter);
-    }),
-  );
-  await server.database.putRecord(READINGS, {
-    ...buildReading(readMeter, {
-      period: '2027-01',
-      valueThousandths: 99_000,
-      consumptionThousandths: 9125,
-      submittedBy: staff.id,
-      submittedAt: now,
-    }),
-    adjustment: { valueThousandths: 9125, reason: 'Typo', staffId: staff.id, at: now },
+describe('readings', () => {
+  test('an adjusted reading shows the adjusted value and the reason', async () => {
+    const { readings } = buildMeterHistory(household.apartment, { consumptions: [99_000] });
+    await server.database.putRecord(READINGS, {
+      ...readings[1],
+      adjustment: { valueThousandths: 129_125, reason: 'Typo', staffId: 'staff', at: 0 },
+    });
+
+    expect((await exportReport('readings', '2026-12')).Readings).toMatchObject([
+      { Reading: 129.125, Note: 'Adjusted: Typo' },
+    ]);
   });
 
-  expect(await exportReport('readings')).toMatchObject({
-    Readings: [{ 'Serial number': '00318', Reading: 9.125, Note: 'Adjusted: Typo' }],
-    'Not submitted': [{ Apartment: '48', 'Serial number': '00319' }],
+  test('only a meter without a reading of the month is listed as not submitted', async () => {
+    const { database } = server;
+    await createMeter(database, household.apartment, { serial: '00318', consumptions: [4000] });
+    await createMeter(database, household.apartment, { serial: '00319' });
+
+    expect((await exportReport('readings', '2026-12'))['Not submitted']).toMatchObject([
+      { Apartment: '48', 'Serial number': '00319' },
+    ]);
   });
 });
 

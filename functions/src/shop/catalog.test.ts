@@ -60,18 +60,23 @@ test('a partner cannot switch itself back on by saving its name', async () => {
   ]);
 });
 
-test("sales start with the month in the complex's timezone and leave out refunds", async () => {
+test("sales start with the month in the complex's timezone", async () => {
   const monthStart = Date.parse('2027-01-01T00:00:00+03:00');
   await createOrder({ createdAt: monthStart });
   await createOrder({ createdAt: monthStart - 1 });
-  const { payment } = await createOrder({ createdAt: monthStart });
-  await server.database.putRecord(PAYMENTS, { ...payment, status: 'refunded' });
 
   expect(await callAsOperator(getPartnerSalesContract)).toEqual({
     orderCount: 1,
     total: 78_000,
     averageRating: null,
   });
+});
+
+test('sales leave out a refunded order', async () => {
+  const { payment } = await createOrder();
+  await server.database.putRecord(PAYMENTS, { ...payment, status: 'refunded' });
+
+  expect(await callAsOperator(getPartnerSalesContract)).toMatchObject({ orderCount: 0, total: 0 });
 });
 
 test('the average rating leaves out unrated orders', async () => {

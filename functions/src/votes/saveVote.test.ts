@@ -61,12 +61,20 @@ test('a scheduled vote can be edited', async () => {
   expect(await server.database.listRecords(VOTES)).toMatchObject([{ question: 'Corrected' }]);
 });
 
-test('an open vote can be neither edited nor deleted', async () => {
+test('an open vote cannot be edited', async () => {
   const { voteId } = await saveVote();
 
-  const expected = { reason: 'voteAlreadyOpened' };
-  await expect(saveVote({ voteId, question: 'Changed' })).rejects.toMatchObject(expected);
-  await expect(callAsStaff(deleteVoteContract, { voteId })).rejects.toMatchObject(expected);
+  await expect(saveVote({ voteId, question: 'Changed' })).rejects.toMatchObject({
+    reason: 'voteAlreadyOpened',
+  });
+});
+
+test('an open vote cannot be deleted', async () => {
+  const { voteId } = await saveVote();
+
+  await expect(callAsStaff(deleteVoteContract, { voteId })).rejects.toMatchObject({
+    reason: 'voteAlreadyOpened',
+  });
 });
 
 test('a vote must close after it opens', async () => {
@@ -82,17 +90,25 @@ test.each([[['Yes']], [['Yes', ' Yes ']], [['Yes', '']]])(
   },
 );
 
-test('the results of a vote that was closed early are stored on it', async () => {
-  const { voteId } = await saveVote();
-  const vote = await server.database.findRecord(VOTES, voteId);
-  const voter = { userId: household.resident.id, apartmentId: household.apartment.id };
-  await server.database.putRecord(BALLOTS, buildBallot(vote, voter, 1));
+describe('a minute after a vote is closed early', () => {
+  let templates;
 
-  await callAsStaff(closeVoteContract, { voteId });
+  beforeEach(async () => {
+    const { voteId } = await saveVote();
+    const vote = await server.database.findRecord(VOTES, voteId);
+    const voter = { userId: household.resident.id, apartmentId: household.apartment.id };
+    await server.database.putRecord(BALLOTS, buildBallot(vote, voter, 1));
+    await callAsStaff(closeVoteContract, { voteId });
+    templates = await listTemplatesAfter(MINUTE_MS);
+  });
 
-  expect(await listTemplatesAfter(MINUTE_MS)).toContain('votes.notifications.closed');
-  expect(await server.database.findRecord(VOTES, voteId)).toMatchObject({
-    finalResults: { optionCounts: [0, 1, 0] },
-    nextActionAt: null,
+  test('its results are stored on it', async () => {
+    expect(await server.database.listRecords(VOTES)).toMatchObject([
+      { finalResults: { optionCounts: [0, 1, 0] }, nextActionAt: null },
+    ]);
+  });
+
+  test('the residents are told', () => {
+    expect(templates).toContain('votes.notifications.closed');
   });
 });
