@@ -15,7 +15,7 @@ export const METER_KINDS = [
 export type MeterKind = (typeof METER_KINDS)[number];
 
 /** A key of the `meters.units` translations. */
-export type MeterUnit = 'm3' | 'kwh' | 'gcal';
+type MeterUnit = 'm3' | 'kwh' | 'gcal';
 
 export const METER_UNITS: Record<MeterKind, MeterUnit> = {
   cold_water: 'm3',

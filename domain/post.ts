@@ -17,7 +17,7 @@ export interface Post {
   authorId: string;
 }
 
-export interface PostRead {
+interface PostRead {
   id: string;
   postId: string;
   userId: string;

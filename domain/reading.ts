@@ -8,7 +8,7 @@ import type { Instant, Period } from './time';
 /** An integer number of thousandths of a meter's unit. */
 export type Thousandths = number;
 
-export interface Adjustment {
+interface Adjustment {
   valueThousandths: Thousandths;
   reason: string;
   staffId: string;

@@ -3,7 +3,7 @@ import { AppError } from './errors';
 import type { Instant } from './time';
 
 export const VOTE_KINDS = ['vote', 'poll'] as const;
-export type VoteKind = (typeof VOTE_KINDS)[number];
+type VoteKind = (typeof VOTE_KINDS)[number];
 
 export const MINIMUM_OPTION_COUNT = 2;
 export const MAXIMUM_OPTION_COUNT = 10;

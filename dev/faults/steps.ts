@@ -79,7 +79,7 @@ function createActions(subject: Subject): fc.Arbitrary<Action> {
   );
 }
 
-export interface Sequence {
+interface Sequence {
   subject: Subject;
   steps: Step[];
 }

@@ -26,7 +26,7 @@ export const readingTextSchema = createParsedSchema(parseReading, 'readingInvali
 export const meterKindSchema = Joi.valid(...METER_KINDS);
 export const serialSchema = createTextSchema(MAXIMUM_SERIAL_LENGTH);
 
-export interface SubmittedReading {
+interface SubmittedReading {
   meterId: string;
   valueThousandths: Thousandths;
   photoUrl: string | null;

@@ -15,7 +15,7 @@ export const postContentSchema = Joi.object({
   alertEndsAt: instantSchema.allow(null),
 });
 
-export interface SavePostInput extends PostContent {
+interface SavePostInput extends PostContent {
   complexId: string;
   /** Null publishes a new post. */
   postId: string | null;

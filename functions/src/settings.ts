@@ -26,10 +26,7 @@ const PARAMETER_SCHEMAS = {
   FEEDBACK_EMAIL: Joi.string().email({ tlds: false }),
 };
 
-export type ServerSettings = Record<
-  keyof typeof SECRET_SCHEMAS | keyof typeof PARAMETER_SCHEMAS,
-  string
->;
+type ServerSettings = Record<keyof typeof SECRET_SCHEMAS | keyof typeof PARAMETER_SCHEMAS, string>;
 
 // Declaring the settings makes `firebase deploy` ask for each one that is missing.
 export const secrets = Object.keys(SECRET_SCHEMAS).map((name) => defineSecret(name));

@@ -21,7 +21,7 @@ const DAILY_CONTACT_LIMIT = { maximumCount: 10, windowMs: DAY_MS };
 /** High enough for a residents' meeting where everyone registers on one Wi-Fi network. */
 const HOURLY_ADDRESS_LIMIT = { maximumCount: 200, windowMs: HOUR_MS };
 
-export interface Client {
+interface Client {
   identity: Identity | null;
   address: string;
 }

@@ -3,7 +3,7 @@ import { createTransport } from 'nodemailer';
 import { AppError } from '@/domain/errors';
 import { SECOND_MS } from '@/domain/time';
 
-export interface Email {
+interface Email {
   to: string;
   subject: string;
   text: string;

@@ -5,7 +5,7 @@ import { PAYMENT_RETURN_URL } from '@/domain/payment';
 
 import { type GatewaySettings, postToGateway } from './httpsClient';
 
-export interface CreatedPayment {
+interface CreatedPayment {
   providerRef: string;
   confirmationUrl: string;
 }

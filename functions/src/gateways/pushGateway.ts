@@ -8,7 +8,7 @@ import { getCollection, getReference, listRecords } from '@/functions/src/core/r
 
 import { type GatewaySettings, postToGateway } from './httpsClient';
 
-export interface DeviceToken {
+interface DeviceToken {
   userId: string;
   token: string;
   platform: 'ios' | 'android';
@@ -23,7 +23,7 @@ export interface PushGateway {
 
 export const PUSH_TOKENS = defineCollection<DeviceToken & { id: string }>('pushTokens');
 
-export interface PushMessage {
+interface PushMessage {
   userId: string;
   devices: Omit<DeviceToken, 'userId'>[];
   title: string;
@@ -32,7 +32,7 @@ export interface PushMessage {
 }
 
 /** Delivers a message and returns the tokens that the push service reports dead. */
-export type PushTransport = (message: PushMessage) => Promise<{ deadTokens: string[] }>;
+type PushTransport = (message: PushMessage) => Promise<{ deadTokens: string[] }>;
 
 export function getPushTokenId(token: string): string {
   return createHash('sha256').update(token).digest('hex');

@@ -6,7 +6,7 @@ import { describeMappingProblem, describeRowError } from '@/locales/importMessag
 import { parseTable } from './parsing/parseTable';
 import { readTable } from './parsing/readTable';
 
-export interface FileCheck {
+interface FileCheck {
   records: object[];
   /** `rowNumber` is null for a fault of the whole file. */
   errors: { rowNumber: number | null; column: string | null; reason: string; message: string }[];

@@ -1,7 +1,7 @@
 import { isEmail } from '@/domain/contact';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 
-export interface ContactMessage {
+interface ContactMessage {
   title: string;
   body: string;
   /** An e-mail shows it large, below the body. */

@@ -16,7 +16,7 @@ const APARTMENTS_PER_BROADCAST = 2000;
 /** Bounds the job's memory: a reminder reads a record for each bill or meter of its complex. */
 const CONCURRENT_COMPLEX_COUNT = 5;
 
-export interface ApartmentReminder {
+interface ApartmentReminder {
   message: NotificationMessage;
   listApartmentIds(): Promise<string[]>;
 }

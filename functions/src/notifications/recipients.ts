@@ -6,7 +6,7 @@ import { type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getCollection, listRecords } from '@/functions/src/core/records';
 
-export interface RecipientPage {
+interface RecipientPage {
   recipients: { userId: string; apartmentId?: string }[];
   /** Null after the last page. */
   nextCursor: string | null;

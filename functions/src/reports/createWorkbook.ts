@@ -14,7 +14,7 @@ const NUMBER_FORMATS = {
 type NumberFormat = keyof typeof NUMBER_FORMATS;
 
 /** A string is stored as text whatever it starts with. Money is in kopecks. A Date is written with its UTC fields. */
-export type SheetValue = string | number | Date | null;
+type SheetValue = string | number | Date | null;
 
 export interface SheetColumn<Row> {
   header: string;

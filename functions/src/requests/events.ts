@@ -25,7 +25,7 @@ export function writeEvent(
   writer.create(reference, { ...event, id: reference.id, at: dependencies.clock.getTime() });
 }
 
-export interface StatusChange {
+interface StatusChange {
   actorId: string;
   party: RequestParty;
   status: Exclude<RequestStatus, 'new'>;

@@ -1,4 +1,4 @@
-export interface NumberCell {
+interface NumberCell {
   value: number;
   /** The spreadsheet's number format, such as `0000000` or `#,##0.00`. */
   format: string;

@@ -15,7 +15,7 @@ import {
   type Table,
 } from './rows';
 
-export interface ParsedBill extends Omit<BillContent, 'period' | 'dueDate'> {
+interface ParsedBill extends Omit<BillContent, 'period' | 'dueDate'> {
   accountNumber: string;
   /** Null when the file does not say; staff then choose in the preview. */
   period: Period | null;

@@ -14,7 +14,7 @@ import {
 } from './rows';
 import { findGroupMark, findMeterKind, parseGroupedReading } from './values';
 
-export interface ParsedMeter {
+interface ParsedMeter {
   accountNumber: string;
   kind: MeterKind;
   serial: string;

@@ -13,7 +13,7 @@ const REFUSED_SIGNATURES: [signature: RegExp, reason: ErrorReason][] = [
 ];
 const SIGNATURE_LENGTH = 32;
 
-export interface FileSheets {
+interface FileSheets {
   sheets: Sheet[];
   isWorkbook: boolean;
 }
