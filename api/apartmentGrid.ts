@@ -18,7 +18,7 @@ import { callOperation } from './core/operations';
 import { type QueryDefinition, useRemoteData } from './core/queries';
 
 /** One page of a building, shown as one card. */
-export interface GridSection {
+interface GridSection {
   id: string;
   tiles: ApartmentTile[];
 }

@@ -3,7 +3,7 @@ import { DRAFT_VERSION, type Draft } from '@/domain/draft';
 import type { AccountStorage } from './accountStorage';
 
 /** The input of a form that has not been sent. The photos are a file of their own, which typing does not rewrite. */
-export interface DraftInputStorage<Fields, Photos> {
+interface DraftInputStorage<Fields, Photos> {
   readInput(): Promise<{ fields: Fields | null; photos: Photos | null }>;
   writeFields(fields: Fields): Promise<void>;
   writePhotos(photos: Photos): Promise<void>;

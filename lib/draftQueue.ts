@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { AppDependencies, Unsubscribe } from './dependencies';
 import type { DraftStorage } from './draftStorage';
 
-export interface DraftQueueOptions extends Pick<
+interface DraftQueueOptions extends Pick<
   AppDependencies,
   'clock' | 'connectivity' | 'createId' | 'reportError'
 > {

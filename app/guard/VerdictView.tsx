@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, ScrollView, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { PassChecker } from '@/api/gate';
 import { PlateBadge } from '@/app/shared/passes/PlateBadge';
@@ -10,6 +10,7 @@ import { describeError } from '@/components/describeError';
 import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
 import { Icon, type IconName } from '@/components/Icon';
+import { useMotion } from '@/components/motion';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { PassCheck } from '@/domain/operations/passes';
@@ -33,8 +34,6 @@ export const VERDICT_APPEARANCES: Record<Verdict, Appearance> = {
   notYetValid: { tone: 'warning', icon: 'clock-start' },
   pending: { tone: 'warning', icon: 'timer-sand' },
 };
-
-const ICON_ANIMATION_MS = 180;
 
 /** The state of an active check: its progress, its failure or its verdict. */
 export function VerdictView({
@@ -101,6 +100,7 @@ function Banner({
 }: Appearance & { title: string; message: string; children?: ReactElement }): ReactElement {
   const styles = useStyles();
   const { solidTones, white } = usePalette();
+  const { fadeIn } = useMotion();
   const { playHaptic } = useDependencies();
   useEffect(() => {
     playHaptic(tone === 'neutral' ? 'warning' : tone);
@@ -108,7 +108,7 @@ function Banner({
   }, [playHaptic, title, tone]);
   return (
     <Column style={[styles.banner, { backgroundColor: solidTones[tone] }]}>
-      <Animated.View entering={ZoomIn.duration(ICON_ANIMATION_MS)}>
+      <Animated.View entering={fadeIn}>
         <Icon name={icon} size={104} color={white} />
       </Animated.View>
       <Text

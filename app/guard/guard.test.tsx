@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { EXPECTED_GUESTS_INTERVAL_MS } from '@/api/gate';
+import { RecordList } from '@/components/RecordList';
 import { AppError } from '@/domain/errors';
 import { PASS_ENTRIES, PASSES } from '@/domain/pass';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
@@ -128,4 +129,16 @@ test('an expected guest whose pass starts later has the reason and no button', a
 
   expect(await screen.findByText('Not yet valid')).toBeOnTheScreen();
   expect(screen.queryByText('Let in')).toBeNull();
+});
+
+test('a keystroke in the search does not re-render the list of expected guests', async () => {
+  const { pass } = await openGate();
+  await tapControl('Expected');
+  await screen.findByText(pass.guestName);
+  const previousProps = screen.UNSAFE_getByType(RecordList).props;
+
+  // A space leaves the trimmed search text unchanged.
+  await typeText('Name or part of a plate', ' ');
+
+  expect(screen.UNSAFE_getByType(RecordList).props).toBe(previousProps);
 });

@@ -66,7 +66,7 @@ export const imports = {
       changed: 'Will be changed',
       unchanged: 'Already there, left alone',
       locked: 'Paid or being paid, left alone',
-      withdrawn: 'Withdrawn, not revived',
+      withdrawn: 'Withdrawn, not issued again',
     },
     more: 'And {{remainingCount}} more',
     errors: 'Rows with errors: {{errorCount}}',

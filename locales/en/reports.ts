@@ -9,7 +9,7 @@ export const reports = {
     requests: 'Requests',
   },
   hints: {
-    readings: 'With the apartments that sent none',
+    readings: 'Also lists meters without a reading',
     payments: 'With a total for each partner',
     debtors: 'Unpaid bills up to this month',
     requests: 'With times and ratings',

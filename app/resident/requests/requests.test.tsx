@@ -55,6 +55,16 @@ test('a request takes three taps from Home', async () => {
   expect(getTapCount()).toBe(3);
 });
 
+test('sending a request gives haptic feedback', async () => {
+  const { resident } = await createHousehold(database);
+  const { phone } = await renderApp({ user: resident });
+  await fillRequestForm();
+
+  await tapControl('Send request');
+
+  await waitFor(() => expect(phone.haptics).toEqual(['success']));
+});
+
 test('a half-typed request survives a kill, with the photo that was being taken', async () => {
   const { resident } = await createHousehold(database);
   const { phone } = await renderApp({ user: resident });
@@ -171,10 +181,10 @@ test("an emergency offers the complex's emergency phone", async () => {
 });
 
 describe('a stored request', () => {
-  async function openRegister(fields) {
+  async function openRegister(fields = {}, options = {}) {
     const { apartment, resident } = await createHousehold(database);
     const request = await database.putRecord(REQUESTS, buildRequest(apartment, resident, fields));
-    await renderApp({ user: resident });
+    await renderApp({ user: resident, ...options });
     await tapControl('Requests', 'tab');
     return request;
   }
@@ -196,6 +206,25 @@ describe('a stored request', () => {
     expect(await database.listRecords(REQUEST_EVENTS, { requestId: request.id })).toMatchObject([
       { party: 'author' },
     ]);
+  });
+
+  test('stops listening to its events when its page closes', async () => {
+    const stopListener = jest.fn();
+    const wrapBackend = (backend) => ({
+      ...backend,
+      watchRecords: (collection, ...parameters) =>
+        collection === REQUEST_EVENTS
+          ? stopListener
+          : backend.watchRecords(collection, ...parameters),
+    });
+    await openRegister({}, { wrapBackend });
+    await tapControl(/dripping/);
+    await screen.findByTestId('status-timeline');
+    expect(stopListener).not.toHaveBeenCalled();
+
+    await tapControl('Back');
+
+    await waitFor(() => expect(stopListener).toHaveBeenCalledTimes(1));
   });
 
   test('is cancelled after a confirmation', async () => {

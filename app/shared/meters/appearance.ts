@@ -14,7 +14,7 @@ export const METER_ICONS: Record<MeterKind, IconName> = {
   heat: 'radiator',
 };
 
-export interface MeterFormats {
+interface MeterFormats {
   name: string;
   unit: string;
   /** `120.000` */

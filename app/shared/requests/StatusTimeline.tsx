@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
 import { Icon } from '@/components/Icon';
+import { useMotion } from '@/components/motion';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import {
@@ -47,7 +48,7 @@ export function StatusTimeline({ request }: { request: Request }): ReactElement 
   );
 }
 
-/** A step that is reached while it is shown zooms in, unless the system asks for reduced motion. */
+/** A step that is reached while it is shown fades in. */
 function TimelineStep({
   request,
   status,
@@ -61,6 +62,7 @@ function TimelineStep({
   const styles = useStyles();
   const palette = usePalette();
   const { formatDateTime } = useFormats();
+  const { fadeIn } = useMotion();
   const reachedAt = request[STATUS_TIME_FIELDS[status]];
   const [initialReachedAt] = useState(reachedAt);
   const isAborted = status === 'cancelled' || status === 'rejected';
@@ -79,7 +81,7 @@ function TimelineStep({
         {reachedAt === null ? (
           <Icon name="circle-outline" color={palette.inputBorder} />
         ) : (
-          <Animated.View entering={initialReachedAt === null ? ZoomIn : undefined}>
+          <Animated.View entering={initialReachedAt === null ? fadeIn : undefined}>
             <Icon
               name={isAborted ? 'close-circle' : 'check-circle'}
               color={isAborted ? palette.secondaryText : palette.primary}

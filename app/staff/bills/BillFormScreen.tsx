@@ -18,6 +18,7 @@ import { useFormats } from '@/components/formats';
 import { BILL_CATEGORIES } from '@/domain/bill';
 import { getDefaultDueDate } from '@/domain/billIssuing';
 import { type Period, shiftPeriod } from '@/domain/time';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
 import {
@@ -35,6 +36,7 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   const { bill } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { playHaptic } = useDependencies();
   const { showToast } = useDialogs();
   const { language, formatAddress, formatPeriod } = useFormats();
   const complex = useComplex();
@@ -52,6 +54,7 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   const apartmentError = form.formState.errors.apartmentId?.message;
   const submission = useSubmission(form, async (values) => {
     await saveBill.mutateAsync({ ...values, complexId: complex.id, isCorrection: Boolean(bill) });
+    playHaptic('success');
     showToast(t(bill ? 'common.saved' : 'bills.form.issued'));
     navigation.goBack();
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { ApartmentMatch } from '@/api/apartments';
 import { useWithdrawBill } from '@/api/staffBills';
@@ -12,6 +12,7 @@ import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { Icon } from '@/components/Icon';
+import { useMotion } from '@/components/motion';
 import { Column, Row } from '@/components/Stack';
 import type { Bill } from '@/domain/bill';
 import { isOpenBill } from '@/domain/billIssuing';
@@ -31,6 +32,7 @@ export function StaffBillCard({
   const { navigate } = useNavigation();
   const { showToast } = useDialogs();
   const { formatMoney } = useFormats();
+  const { fadeIn } = useMotion();
   const withdrawBill = useWithdrawBill();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
@@ -60,7 +62,7 @@ export function StaffBillCard({
       >
         <BillHeading bill={bill} />
         {isExpanded && (
-          <Animated.View entering={FadeIn}>
+          <Animated.View entering={fadeIn}>
             <Column>
               <BillLines lines={bill.lines} />
             </Column>

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { DueDatePicker } from '@/app/staff/bills/DueDatePicker';
 import { PeriodPicker } from '@/app/staff/bills/PeriodPicker';
+import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -94,7 +95,7 @@ interface SummaryCardProps {
 
 function SummaryCard({ kind, fileName, summary }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatPeriod } = useFormats();
+  const { formatPeriod } = useFormats();
   const { counts, controlTotal, periods, differences } = summary;
   const count = Object.values(counts).reduce((sum, outcomeCount) => sum + outcomeCount, 0);
   const countText = t(`imports.preview.recordCounts.${kind}`, { count });
@@ -106,9 +107,7 @@ function SummaryCard({ kind, fileName, summary }: SummaryCardProps): ReactElemen
           <Text variant="caption" isSecondary>
             {t('imports.preview.controlTotal')}
           </Text>
-          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-            {formatMoney(controlTotal)}
-          </Text>
+          <Amount value={controlTotal} />
           <Text isSecondary>{[countText, ...periods.map(formatPeriod)].join(' · ')}</Text>
         </Column>
       ) : (

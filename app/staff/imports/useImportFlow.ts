@@ -20,7 +20,7 @@ export interface ImportDraft {
   summary: ImportSummary | null;
 }
 
-export type ImportState =
+type ImportState =
   | { step: 'file' }
   | ({ step: 'columns' } & ImportDraft)
   | ({ step: 'preview' | 'progress'; summary: ImportSummary } & ImportDraft)

@@ -21,6 +21,7 @@ import { useSubmission } from '@/components/form/useSubmission';
 import { useFormats } from '@/components/formats';
 import { formatContact, isEmail } from '@/domain/contact';
 import { type CallerRequest, callerRequestSchema } from '@/domain/operations/requests';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
 type CallerValues = RequestFormValues & {
@@ -33,6 +34,7 @@ export function FileRequestScreen({ route: { params } }: RouteProps<'FileRequest
   const { apartmentId } = params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { playHaptic } = useDependencies();
   const { showToast } = useDialogs();
   const complexId = useComplex().id;
   const fileRequest = useFileRequest();
@@ -47,6 +49,7 @@ export function FileRequestScreen({ route: { params } }: RouteProps<'FileRequest
 
   const submission = useSubmission(form, async (request) => {
     const { number } = await fileRequest.mutateAsync({ ...request, complexId, apartmentId });
+    playHaptic('success');
     showToast(t('requests.caller.filed', { number }));
     navigation.goBack();
   });

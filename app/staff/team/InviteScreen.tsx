@@ -14,6 +14,7 @@ import { useSubmission } from '@/components/form/useSubmission';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { TEAM_ROLES } from '@/domain/invitation';
 import { type InvitationDetails, invitationDetailsSchema } from '@/domain/operations/team';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
 import { ROLE_ICONS } from './roleText';
@@ -21,6 +22,7 @@ import { ROLE_ICONS } from './roleText';
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { playHaptic } = useDependencies();
   const { showToast } = useDialogs();
   const complex = useComplex();
   const { data: team, error, refresh } = useTeam();
@@ -36,6 +38,7 @@ export function InviteScreen(): ReactElement {
     form,
     async (details) => {
       await inviteMember.mutateAsync({ ...details, complexId: complex.id });
+      playHaptic('success');
       showToast(t('team.form.invited'));
       navigation.goBack();
     },
