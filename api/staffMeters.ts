@@ -14,12 +14,13 @@ import {
 } from '@/domain/operations/meters';
 import { type Reading, READINGS } from '@/domain/reading';
 import type { RemoteData, RemoteList } from '@/domain/remoteData';
-import { MINUTE_MS, type Period } from '@/domain/time';
+import type { Period } from '@/domain/time';
 import { useComplex } from '@/lib/session';
 
 import { type ListDefinition, useLiveList } from './core/lists';
 import { type Mutation, useOperation } from './core/operations';
 import { type QueryDefinition, useRemoteData } from './core/queries';
+import { createCountQuery, useCountedList } from './counts';
 import { METERS_KEY } from './meters';
 
 /** Lists and meters are live; only the counts need refetching after a change. */
@@ -81,17 +82,16 @@ export function createSubmissionProgressQuery(
 }
 
 export function useFlaggedReadings(): RemoteList<Reading> {
-  return useLiveList(createFlaggedReadingList(useComplex().id));
+  return useCountedList(COUNT_KEY, createFlaggedReadingList(useComplex().id));
 }
 
 export function useFlaggedReadingCount(): number | undefined {
   const complexId = useComplex().id;
-  return useRemoteData({
-    queryKey: [...COUNT_KEY, complexId, 'flagged'],
-    refetchInterval: MINUTE_MS,
-    fetchData: (backend) =>
-      backend.countRecords(READINGS, createFlaggedReadingList(complexId).filters),
-  }).data;
+  return useRemoteData(
+    createCountQuery([...COUNT_KEY, complexId, 'flagged'], () =>
+      createFlaggedReadingList(complexId),
+    ),
+  ).data;
 }
 
 export function useMissingMeters(period: Period): RemoteList<Meter> {
