@@ -32,11 +32,13 @@ interface SubmittedReading {
   photoUrl: string | null;
 }
 
-export const submitReadingsContract = defineMutation<{
+export interface SubmitReadingsInput {
   apartmentId: string;
   period: Period;
   readings: SubmittedReading[];
-}>(
+}
+
+export const submitReadingsContract = defineMutation<SubmitReadingsInput>(
   'submitReadings',
   Joi.object({
     apartmentId: idSchema,
