@@ -121,6 +121,20 @@ describe('meters', () => {
     ]);
   });
 
+  test.each(['0-replacement', 'z-replacement'])(
+    'the first file does not overwrite meter %s, which has the serial number of the one it replaced',
+    async (id) => {
+      await importFile('meters', buildFile('120'));
+      const [meter] = await server.database.listRecords(METERS);
+      await server.database.putRecord(METERS, { ...meter, isActive: false });
+      await server.database.putRecord(METERS, { ...meter, id, openingThousandths: 0 });
+
+      await importFile('meters', buildFile('120'));
+
+      expect(await server.database.findRecord(METERS, id)).toMatchObject({ openingThousandths: 0 });
+    },
+  );
+
   test('the opening reading of a meter with a monthly reading cannot change', async () => {
     await importFile('meters', buildFile('120'));
     const [meter] = await server.database.listRecords(METERS);

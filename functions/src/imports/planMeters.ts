@@ -43,11 +43,15 @@ export async function planMeters({
     listApartments(dependencies, complex.id),
     getCollection(dependencies, METERS).where('complexId', '==', complex.id).get(),
   ]);
+  const activeDocuments = docs.filter((document) => document.data().isActive);
+  // A replacement may keep the serial number. A row then stands for the replaced meter, which comes last here.
   const snapshots = new Map(
-    docs.map((document) => {
-      const meter = document.data();
-      return [`${meter.apartmentId}|${getMeterKey(meter)}`, document];
-    }),
+    [...activeDocuments, ...docs.filter((document) => !document.data().isActive)].map(
+      (document) => {
+        const meter = document.data();
+        return [`${meter.apartmentId}|${getMeterKey(meter)}`, document];
+      },
+    ),
   );
   const { matches, errors } = matchAccounts(parsed.records, apartments, table.columns);
   const now = dependencies.clock.getTime();
@@ -94,7 +98,7 @@ export async function planMeters({
     };
     return [{ ...source, outcome: 'changed', difference, write }];
   });
-  const activeMeters = docs.map((document) => document.data()).filter(({ isActive }) => isActive);
+  const activeMeters = activeDocuments.map((document) => document.data());
   const limitErrors = listRecordsOverLimit(records, activeMeters).map((record) =>
     createAccountError(table.columns, record, 'tooManyMeters', { limit: MAXIMUM_METER_COUNT }),
   );

@@ -1,5 +1,5 @@
 import { BROADCASTS } from '@/domain/notification';
-import { savePostContract } from '@/domain/operations/news';
+import { deletePostContract, savePostContract } from '@/domain/operations/news';
 import { uploadPhotoContract } from '@/domain/operations/photos';
 import { PHOTOS } from '@/domain/photo';
 import { POSTS } from '@/domain/post';
@@ -64,6 +64,15 @@ test('removing the image deletes its photo', async () => {
   const { postId } = await savePost({ imageUrl: photoUrl });
 
   await savePost({ postId, imageUrl: null });
+
+  expect(await server.database.listRecords(PHOTOS)).toEqual([]);
+});
+
+test('deleting a post deletes its photo', async () => {
+  const { complex, staff } = household;
+  const { photoUrl } = await server.callOperation(staff, uploadPhotoContract, buildPhotoContent());
+  const { postId } = await savePost({ imageUrl: photoUrl });
+  await server.callOperation(staff, deletePostContract, { complexId: complex.id, postId });
 
   expect(await server.database.listRecords(PHOTOS)).toEqual([]);
 });
