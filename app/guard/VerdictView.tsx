@@ -13,6 +13,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { useMotion } from '@/components/motion';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsViewportShort } from '@/components/useIsViewportShort';
 import type { PassCheck } from '@/domain/operations/passes';
 import type { GuardPass, Verdict } from '@/domain/passRules';
 import { useDependencies } from '@/lib/dependencies';
@@ -100,6 +101,7 @@ function Banner({
 }: Appearance & { title: string; message: string; children?: ReactElement }): ReactElement {
   const styles = useStyles();
   const { solidTones, white } = usePalette();
+  const iconSize = useIsViewportShort() ? 64 : 104;
   const { fadeIn } = useMotion();
   const { playHaptic } = useDependencies();
   useEffect(() => {
@@ -109,7 +111,7 @@ function Banner({
   return (
     <Column style={[styles.banner, { backgroundColor: solidTones[tone] }]}>
       <Animated.View entering={fadeIn}>
-        <Icon name={icon} size={104} color={white} />
+        <Icon name={icon} size={iconSize} color={white} />
       </Animated.View>
       <Text
         variant="amount"

@@ -89,7 +89,7 @@ export const requests = {
       paidService: 'This is a paid service',
     },
     searchTitle: 'Find a request',
-    searchLabel: 'Request or apartment number',
+    searchLabel: 'Request or apartment',
     searchPrompt: 'Type a number',
     searchHint: 'The six digits of a request, or an apartment’s number.',
     apartmentEmptyHint: 'This apartment has not sent any requests.',

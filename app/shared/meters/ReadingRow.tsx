@@ -9,6 +9,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { getEffectiveValue, getReadingPhotos, type Reading } from '@/domain/reading';
 import { getDay } from '@/domain/time';
+import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { useMeterFormats } from './appearance';
@@ -22,6 +23,7 @@ export function ReadingRow({
   action?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDay, timezone } = useFormats();
   const { formatAmount, formatValue } = useMeterFormats(reading.kind);
   const { type, serial, adjustment } = reading;
@@ -37,14 +39,14 @@ export function ReadingRow({
   return (
     <Card>
       <Row gap={spacing.small}>
-        <Row accessible isExpanded isSpread isWrapping gap={spacing.small}>
-          <Column gap={spacing.tiny} style={{ alignItems: 'flex-start' }}>
+        <Row accessible isExpanded isWrapping gap={spacing.small}>
+          <Column gap={spacing.tiny} style={styles.date}>
             <Text>{formatDay(getDay(reading.submittedAt, timezone))}</Text>
             {reading.needsReview && (
               <StatusChip tone="warning" label={t('meters.history.needsReview')} />
             )}
           </Column>
-          <Column gap={0} style={{ alignItems: 'flex-end' }}>
+          <Column gap={0} style={styles.values}>
             <Text variant="title">{formatValue(getEffectiveValue(reading))}</Text>
             {type === 'monthly' && (
               <Text variant="caption" isSecondary>
@@ -64,3 +66,8 @@ export function ReadingRow({
     </Card>
   );
 }
+
+const useStyles = createStyles(() => ({
+  date: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  values: { marginLeft: 'auto', alignItems: 'flex-end' },
+}));

@@ -28,7 +28,7 @@ export function PassStatusChip({ pass, now }: { pass: Pass; now: Instant }): Rea
   return <StatusChip tone={STATUS_TONES[status]} label={t(`passes.statuses.${status}`)} />;
 }
 
-/** The plate and `Today, 18:00 – 23:59`, for a list row. */
+/** The plate and `Today, 18:00 – 23:59`, for a list row. A long range wraps at its dash. */
 export function PassSummary({
   pass: { plate, validFrom, validTo },
 }: {
@@ -40,7 +40,10 @@ export function PassSummary({
   return (
     <Row isWrapping gap={spacing.small}>
       {plate && <PlateBadge plate={plate} />}
-      <Text>{`${formatDateTime(validFrom)} – ${end}`}</Text>
+      <Row accessible isWrapping gap={0} style={{ flexShrink: 1 }}>
+        <Text>{`${formatDateTime(validFrom)} – `}</Text>
+        <Text>{end}</Text>
+      </Row>
     </Row>
   );
 }

@@ -17,8 +17,8 @@ export function StaffRequestDetailScreen({
       renderActions={(request) => (
         <>
           {request.orderId && <OrderCard request={request} />}
-          <ContactCard request={request} />
           <StaffRequestActions request={request} />
+          <ContactCard request={request} />
           <RefundOrderButton request={request} />
         </>
       )}

@@ -77,7 +77,7 @@ test.each(['№ 123456', 'apt 48'])('the search finds a request by "%s"', async 
   await openQueue({ number: 123456, description: 'finished request', status: 'done' });
 
   await tapControl('Search');
-  await typeText('Request or apartment number', text);
+  await typeText('Request or apartment', text);
 
   await expectDescriptions(['finished request']);
 });
