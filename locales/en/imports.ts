@@ -118,6 +118,8 @@ export const imports = {
       'The spreadsheet turned this value into “{{value}}”. Format the column as text and enter it again',
     invalidAmount: '“{{value}}” is not an amount',
     ambiguousAmount: '“{{value}}” could be read in two ways. Write it with two decimals',
+    ambiguousReading:
+      '“{{value}}” could be read in two ways, because other readings group their digits. Write them all without grouping',
     invalidPeriod: '“{{value}}” is not a month. Write it as 12.2026',
     invalidDate: '“{{value}}” is not a date. Write it as 15.01.2027',
     ambiguousDate:

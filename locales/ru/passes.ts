@@ -59,7 +59,7 @@ export const passes = {
     torchOn: 'Включить фонарик',
     torchOff: 'Выключить фонарик',
     enterCode: 'Ввести код',
-    useCamera: 'Сканировать QR-код',
+    useCamera: 'Сканировать',
     code: 'Код пропуска',
     codeHint: '8 цифр под QR-кодом',
     submit: 'Проверить',

@@ -5,12 +5,13 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { sumConsumptionByPeriod } from '@/domain/consumption';
 import type { MeterKind } from '@/domain/meter';
 import type { Reading, Thousandths } from '@/domain/reading';
 import { createStyles, usePalette } from '@/styles/theme';
-import { spacing, typography } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 
 import { useMeterFormats } from './appearance';
 
@@ -58,9 +59,8 @@ export function ConsumptionChart({
         {width > 0 && (
           <View aria-hidden>
             <BarChart
-              data={months.map(({ period, consumption }, index) => ({
+              data={months.map(({ consumption }, index) => ({
                 value: consumption,
-                label: formatShortMonth(period),
                 frontColor: index === months.length - 1 ? palette.primary : `${palette.primary}55`,
                 topLabelComponent: () => (
                   <Text
@@ -84,7 +84,7 @@ export function ConsumptionChart({
               initialSpacing={spacing.tiny}
               endSpacing={0}
               barBorderRadius={spacing.small}
-              xAxisLabelTextStyle={styles.monthLabel}
+              xAxisLabelsHeight={0}
               xAxisThickness={0}
               yAxisThickness={0}
               yAxisLabelWidth={0}
@@ -93,6 +93,21 @@ export function ConsumptionChart({
               disablePress
               disableScroll
             />
+            {/* The chart's own labels have no limit on their text scale. */}
+            <Row gap={0}>
+              {months.map(({ period }) => (
+                <Text
+                  key={period}
+                  variant="caption"
+                  isSecondary
+                  isCentered
+                  maxFontSizeMultiplier={1.3}
+                  style={{ width: width / BAR_COUNT }}
+                >
+                  {formatShortMonth(period)}
+                </Text>
+              ))}
+            </Row>
           </View>
         )}
       </View>
@@ -100,7 +115,6 @@ export function ConsumptionChart({
   );
 }
 
-const useStyles = createStyles((palette) => ({
+const useStyles = createStyles(() => ({
   chart: { minHeight: CHART_HEIGHT + 36, overflow: 'hidden', pointerEvents: 'none' },
-  monthLabel: { ...typography.caption, color: palette.secondaryText },
 }));

@@ -15,7 +15,7 @@ export function PlateBadge({ plate, isLarge }: { plate: string; isLarge?: boolea
     variant: isLarge ? 'heading' : 'label',
     role: 'none',
     color: black,
-    maxFontSizeMultiplier: 1.3,
+    maxFontSizeMultiplier: isLarge ? 1.3 : 2,
   } as const;
   return (
     <View accessible role="img" aria-label={formatPlate(plate)} style={styles.plate}>
