@@ -219,7 +219,7 @@ describe('meters', () => {
   ])('reading %s is a row error in a file that groups digits as in %s', async (reading, other) => {
     const rows = [`7;ГАЗ;1;${reading};;`, `8;ГАЗ;2;${other};;`];
 
-    expect(await listErrors('meters', [header, ...rows])).toEqual([[2, 'ambiguousAmount']]);
+    expect(await listErrors('meters', [header, ...rows])).toEqual([[2, 'ambiguousReading']]);
   });
 
   test.each(['1 870,5', '1,870.5', '1.870,5'])('reading %s is 1870.5', async (reading) => {

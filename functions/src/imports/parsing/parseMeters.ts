@@ -39,7 +39,7 @@ function reportAmbiguousReadings(readers: RowReader[]): void {
     for (const field of READING_FIELDS) {
       const isText = typeof reader.getCell(reader.findColumnIndex(field)) === 'string';
       if (isText && ambiguousPattern.test(reader.getText(field)))
-        reader.reportError(field, 'ambiguousAmount');
+        reader.reportError(field, 'ambiguousReading');
     }
   }
 }
