@@ -12,7 +12,7 @@ import { commitBatch } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
-import { listUserMemberships } from '@/functions/src/memberships/updateProfile';
+import { listUserMemberships } from '@/functions/src/memberships/listUserMemberships';
 import { applyStatusChange } from '@/functions/src/requests/events';
 import { applyOrderStatus } from '@/functions/src/shop/orderRecords';
 import { isLastStaffMember } from '@/functions/src/team/teamRecords';

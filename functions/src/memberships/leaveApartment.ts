@@ -1,28 +1,32 @@
-import { getMembershipId, isActiveMembership, MEMBERSHIPS } from '@/domain/membership';
+import { isActiveMembership } from '@/domain/membership';
 import { leaveApartmentContract } from '@/domain/operations/memberships';
 import { allowAnyUser, assertAccess } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getRecord } from '@/functions/src/core/records';
+import { archivePasses, readPassesToArchive } from '@/functions/src/passes/archivePasses';
 
 import { recordMembershipChange } from './announceDecision';
 import { endMembership } from './endMembership';
+import { listUserMemberships } from './listUserMemberships';
 
 export const leaveApartment = defineOperation(leaveApartmentContract, {
   access: allowAnyUser,
   handle: (dependencies, caller, { apartmentId }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const membership = await getRecord(
-        dependencies,
-        MEMBERSHIPS,
-        getMembershipId(caller.user.id, apartmentId),
-        transaction,
-      );
+      const userId = caller.user.id;
+      const [memberships, passes] = await Promise.all([
+        listUserMemberships(dependencies, userId, transaction),
+        readPassesToArchive(transaction, dependencies, { userId, apartmentId }),
+      ]);
+      const membership = memberships
+        .filter(isActiveMembership)
+        .find((candidate) => candidate.apartmentId === apartmentId);
       assertAccess(
-        isActiveMembership(membership),
+        membership !== undefined,
         `a pending or approved member of apartment ${apartmentId}`,
       );
-      await endMembership(transaction, dependencies, membership, { status: 'revoked' });
+      endMembership(transaction, dependencies, membership, memberships, { status: 'revoked' });
+      archivePasses(transaction, dependencies, passes);
       recordMembershipChange(transaction, dependencies, caller.user, membership, 'left');
       return null;
     }),

@@ -17,7 +17,7 @@ import { defineOperation } from '@/functions/src/core/operation';
 import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
 import { enqueueBroadcast } from '@/functions/src/notifications/enqueue';
 
-import { listUserMemberships } from './updateProfile';
+import { listUserMemberships } from './listUserMemberships';
 
 const MAXIMUM_APARTMENT_COUNT = 20;
 

@@ -8,6 +8,7 @@ import { getComplexRecord } from '@/functions/src/core/records';
 
 import { announceDecision } from './announceDecision';
 import { endMembership } from './endMembership';
+import { listUserMemberships } from './listUserMemberships';
 
 export const rejectMembership = defineOperation(rejectMembershipContract, {
   access: requireStaff,
@@ -24,7 +25,8 @@ export const rejectMembership = defineOperation(rejectMembershipContract, {
           'membershipAlreadyDecided',
           `Membership ${membershipId} is ${membership.status}, not pending.`,
         );
-      await endMembership(transaction, dependencies, membership, {
+      const memberships = await listUserMemberships(dependencies, membership.userId, transaction);
+      endMembership(transaction, dependencies, membership, memberships, {
         status: 'rejected',
         rejectionReason: reason,
       });

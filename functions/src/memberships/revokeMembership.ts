@@ -5,9 +5,11 @@ import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getComplexRecord } from '@/functions/src/core/records';
+import { archivePasses, readPassesToArchive } from '@/functions/src/passes/archivePasses';
 
 import { announceDecision } from './announceDecision';
 import { endMembership } from './endMembership';
+import { listUserMemberships } from './listUserMemberships';
 
 /** Moves a resident out. */
 export const revokeMembership = defineOperation(revokeMembershipContract, {
@@ -25,7 +27,12 @@ export const revokeMembership = defineOperation(revokeMembershipContract, {
           'membershipEnded',
           `Membership ${membershipId} is already ${membership.status}.`,
         );
-      await endMembership(transaction, dependencies, membership, { status: 'revoked' });
+      const [memberships, passes] = await Promise.all([
+        listUserMemberships(dependencies, membership.userId, transaction),
+        readPassesToArchive(transaction, dependencies, membership),
+      ]);
+      endMembership(transaction, dependencies, membership, memberships, { status: 'revoked' });
+      archivePasses(transaction, dependencies, passes);
       announceDecision(transaction, dependencies, caller.user, membership, 'revoked');
       return null;
     }),

@@ -1,20 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getResidentFields, type Membership, MEMBERSHIPS } from '@/domain/membership';
+import { getResidentFields, MEMBERSHIPS } from '@/domain/membership';
 import { type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
-import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+import { getReference } from '@/functions/src/core/records';
 
-export function listUserMemberships(
-  dependencies: ServerDependencies,
-  userId: string,
-  transaction?: Transaction,
-): Promise<Membership[]> {
-  return listRecords(
-    getCollection(dependencies, MEMBERSHIPS).where('userId', '==', userId),
-    transaction,
-  );
-}
+import { listUserMemberships } from './listUserMemberships';
 
 /** Changes a name or contact, and its copies on the memberships. It reads, then writes. */
 export async function updateProfile(
