@@ -142,7 +142,9 @@ function GuestDetails({ pass }: { pass: GuardPass }): ReactElement {
           <PlateBadge isLarge plate={pass.plate} />
         </Row>
       )}
-      <DetailRow label={t('passes.check.guest')} value={pass.guestName} />
+      <Text variant={pass.plate ? 'title' : 'section'} role="none">
+        {pass.guestName}
+      </Text>
       <DetailRow label={t('passes.check.destination')} value={formatAddress(pass.address)} />
       <DetailRow label={t('passes.until')} value={formatDateTime(pass.validTo)} />
     </View>

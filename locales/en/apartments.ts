@@ -1,7 +1,7 @@
 export const apartments = {
   account: 'Account {{accountNumber}}',
   collected: 'Collected',
-  collectedShare: 'Collected, {{percentage}}%',
+  collectedSum: 'Collected {{collected, money}} of {{billed, money}}',
   outstanding: 'Outstanding',
   standings: { paid: 'Paid', unpaid: 'Unpaid', overdue: 'Overdue', unbilled: 'No bill' },
   add: 'Add apartments',

@@ -70,7 +70,6 @@ export const passes = {
     checking: 'Checking…',
     failed: 'Not checked',
     scanNext: 'Scan next',
-    guest: 'Guest',
     destination: 'Going to',
     markedUsed: 'Single use · now marked used',
     entryRecorded: 'Multi-use · entry recorded',

@@ -1,7 +1,7 @@
 export const apartments = {
   account: 'Л/с {{accountNumber}}',
   collected: 'Собрано',
-  collectedShare: 'Собрано, {{percentage}}%',
+  collectedSum: 'Собрано {{collected, money}} из {{billed, money}}',
   outstanding: 'Не оплачено',
   standings: { paid: 'Оплачено', unpaid: 'Ждём', overdue: 'Долг', unbilled: 'Без счёта' },
   add: 'Добавить квартиры',

@@ -68,7 +68,6 @@ export const passes = {
     checking: 'Проверяем…',
     failed: 'Не проверен',
     scanNext: 'Следующий',
-    guest: 'Гость',
     destination: 'Куда',
     markedUsed: 'Разовый · теперь использован',
     entryRecorded: 'Многоразовый · проход записан',

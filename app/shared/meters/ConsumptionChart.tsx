@@ -19,6 +19,8 @@ const BAR_COUNT = 6;
 const CHART_HEIGHT = 150;
 /** Leaves room for the label above the highest bar. */
 const SCALE_FACTOR = 1.2;
+/** From here on, a label needs smaller text to fit above its bar. */
+const FIVE_DIGIT_CONSUMPTION: Thousandths = 10_000_000;
 
 /** Draws nothing until the meter has a monthly reading. */
 export function ConsumptionChart({
@@ -64,7 +66,7 @@ export function ConsumptionChart({
                 frontColor: index === months.length - 1 ? palette.primary : `${palette.primary}55`,
                 topLabelComponent: () => (
                   <Text
-                    variant="caption"
+                    variant={consumption < FIVE_DIGIT_CONSUMPTION ? 'caption' : 'tab'}
                     isSecondary
                     isCentered
                     numberOfLines={1}

@@ -52,7 +52,7 @@ export function RequestDetailView({
             })
           : t('requests.detail.title')
       }
-      subtitle={request ? `${complexName} · ${formatAddress(request.address)}` : complexName}
+      subtitle={request ? `${formatAddress(request.address)} · ${complexName}` : complexName}
       footer={request?.userId ? <CommentComposer requestId={requestId} party={party} /> : null}
     >
       <RemoteContent remote={remote}>

@@ -12,6 +12,7 @@ import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { SummaryTiles } from '@/components/SummaryTiles';
+import { Text } from '@/components/Text';
 import type { Period } from '@/domain/time';
 import { useComplex } from '@/lib/session';
 
@@ -37,7 +38,8 @@ function ComplexApartments({ complexId }: { complexId: string }): ReactElement {
 
   const shownPeriod = period ?? summary.data?.period;
   const { collected = 0, outstanding = 0 } = summary.data ?? {};
-  const percentage = Math.floor((100 * collected) / (collected + outstanding));
+  const billed = collected + outstanding;
+  const percentage = billed > 0 ? Math.floor((100 * collected) / billed) : 0;
   const openImport = (): void => navigate('Import', { kind: 'apartments' });
 
   return (
@@ -52,13 +54,7 @@ function ComplexApartments({ complexId }: { complexId: string }): ReactElement {
       band={
         <SummaryTiles
           tiles={[
-            {
-              value: summary.data && formatMoney(collected),
-              label:
-                collected > 0
-                  ? t('apartments.collectedShare', { percentage })
-                  : t('apartments.collected'),
-            },
+            { value: summary.data && `${percentage}%`, label: t('apartments.collected') },
             { value: summary.data && formatMoney(outstanding), label: t('apartments.outstanding') },
           ]}
         />
@@ -71,14 +67,21 @@ function ComplexApartments({ complexId }: { complexId: string }): ReactElement {
         }}
         header={
           buildings.data?.[0] ? (
-            <ChoiceChips
-              choices={buildings.data.map((name) => ({
-                value: name,
-                label: t('common.building', { building: name }),
-              }))}
-              value={building ?? buildings.data[0]}
-              onChange={(name) => setBuilding(name === buildings.data?.[0] ? null : name)}
-            />
+            <>
+              {billed > 0 && (
+                <Text variant="caption" isSecondary>
+                  {t('apartments.collectedSum', { collected, billed })}
+                </Text>
+              )}
+              <ChoiceChips
+                choices={buildings.data.map((name) => ({
+                  value: name,
+                  label: t('common.building', { building: name }),
+                }))}
+                value={building ?? buildings.data[0]}
+                onChange={(name) => setBuilding(name === buildings.data?.[0] ? null : name)}
+              />
+            </>
           ) : null
         }
         renderItem={({ tiles }) => (

@@ -74,6 +74,18 @@ test('a building past the first page of buildings can be chosen', async () => {
   ).toBeOnTheScreen();
 });
 
+test("the grid shows what share of the month's bills is collected", async () => {
+  const { apartment, staff } = await createHousehold(database);
+  await database.putRecord(BILLS, buildBill(apartment, { total: 300_000, status: 'paid' }));
+  await database.putRecord(BILLS, buildBill(apartment, { total: 100_000, category: 'other' }));
+  await renderApp({ user: staff });
+
+  await tapControl('Apartments');
+
+  expect(await screen.findByText('Collected 3,000.00 ₽ of 4,000.00 ₽')).toBeOnTheScreen();
+  expect(screen.getByLabelText('75% Collected')).toBeOnTheScreen();
+});
+
 test('staff move a resident out', async () => {
   await openApartment(await createHousehold(database));
 

@@ -14,6 +14,7 @@ import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
 import { ReasonSheet } from '@/components/ReasonSheet';
 import { RecordList } from '@/components/RecordList';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { TopTab } from '@/components/TopTabs';
 import { formatContact } from '@/domain/contact';
@@ -102,9 +103,12 @@ function MembershipQueue(): ReactElement {
             <ListRow
               icon="account-outline"
               title={membership.userName}
-              subtitle={`${formatContact(membership.userContact)} · ${formatDateTime(membership.createdAt)}`}
+              subtitle={`${formatContact(membership.userContact)}\n${formatDateTime(membership.createdAt)}`}
             />
-            <Text>{`${formatAddress(membership)} · ${t('memberships.account', { accountNumber: membership.accountNumber })}`}</Text>
+            <Column gap={2}>
+              <Text variant="bodyStrong">{formatAddress(membership)}</Text>
+              <Text>{t('memberships.account', { accountNumber: membership.accountNumber })}</Text>
+            </Column>
           </Card>
         )}
         empty={{

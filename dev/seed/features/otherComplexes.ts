@@ -30,7 +30,7 @@ export const LONG_VALUES = {
   complexName: 'Резиденции на Петроградской набережной',
   building: '14 корп. 3 стр. 1',
   commercialUnit: 'пом. 12-Н',
-  guestName: 'Бригада по монтажу панорамного остекления «Балтстройконструкция»',
+  guestName: 'Бригада по монтажу панорамного остекления «Северный фасад»',
   passCode: '20481536',
 };
 
@@ -125,9 +125,9 @@ async function seedLongValues(context: SeedContext, complex: Complex): Promise<v
       buildMembership(users.neighbour, commercialUnit, { createdAt: now - 900 * DAY_MS }),
     ),
     createResident(database, commercialUnit, {
-      name: 'Аполлинария Вениаминовна Константинопольская',
+      name: 'Аполлинария Вениаминовна Крестовская-Оболенская',
       phone: null,
-      email: 'apollinaria.konstantinopolskaya@kalitka.example',
+      email: 'apollinaria.krestovskaya@kalitka.example',
       language: 'ru',
       status: 'pending',
     }),
