@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { useMotion } from './motion';
 import { Text } from './Text';
 
-export interface StatusChipProps {
+interface StatusChipProps {
   label: string;
   tone: Tone;
   icon?: IconName;

@@ -8,7 +8,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SummaryTile {
+interface SummaryTile {
   /** Undefined while it loads. */
   value: string | number | undefined;
   label: string;

@@ -10,7 +10,7 @@ import {
 import { type ColorScheme, createPalette, type Palette, type ThemeRole } from './palette';
 import { fonts } from './tokens';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   palette: Palette;
 }
 

@@ -5,7 +5,7 @@ import type { PartnerRoutes, PartnerTab } from './PartnerNavigator';
 import type { ResidentRoutes, ResidentTab } from './ResidentNavigator';
 import type { StaffRoutes, StaffTab } from './StaffNavigator';
 
-export type TabName = ResidentTab | StaffTab | GuardTab | PartnerTab;
+type TabName = ResidentTab | StaffTab | GuardTab | PartnerTab;
 
 type AppRoutes = AuthRoutes & OnboardingRoutes & ResidentRoutes & StaffRoutes & PartnerRoutes;
 

@@ -1,7 +1,7 @@
 import { SEED_PARTNER_ID } from './context';
 import type { PictureName } from './pictures';
 
-export interface SeedSeller {
+interface SeedSeller {
   /** Null for the management company's paid services. */
   partner: { id: string; name: string; description: string; logo: PictureName } | null;
   isService: boolean;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePayOnGatewayPage } from '@/api/payments';
-import { describeSubject, getSubjectIcon } from '@/app/shared/payments/paymentText';
+import { getSubjectIcon } from '@/app/shared/payments/paymentText';
 import { Amount } from '@/components/Amount';
 import { Button, type ButtonProps } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
@@ -13,6 +13,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useMembership } from '@/lib/session';
 import { useIsOnline } from '@/lib/useIsOnline';
+import { describeSubject } from '@/locales/paymentSubject';
 
 import { PaymentProgress } from './PaymentProgress';
 import type { PaymentTarget } from './paymentTarget';

@@ -7,8 +7,9 @@ import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import type { Payment } from '@/domain/payment';
+import { describeSubject } from '@/locales/paymentSubject';
 
-import { describeSubject, getSubjectIcon, PAYMENT_TONES } from './paymentText';
+import { getSubjectIcon, PAYMENT_TONES } from './paymentText';
 
 interface PaymentCardProps {
   payment: Payment;

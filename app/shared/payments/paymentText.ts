@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import type { BillCategory } from '@/domain/bill';
 import type { Payment, PaymentStatus, PaymentSubject } from '@/domain/payment';
 import type { Formats } from '@/locales/formats';
+import { describeSubject } from '@/locales/paymentSubject';
 import type { Tone } from '@/styles/palette';
 
 const CATEGORY_ICONS: Record<BillCategory, IconName> = {
@@ -22,16 +23,6 @@ export const PAYMENT_TONES: Record<PaymentStatus, Tone> = {
 
 export function getSubjectIcon(subject: PaymentSubject): IconName {
   return subject.type === 'bill' ? CATEGORY_ICONS[subject.category] : 'package-variant-closed';
-}
-
-/** `Utilities, December 2026` or `Order № 1045, Spring Water` */
-export function describeSubject(subject: PaymentSubject, t: TFunction): string {
-  return subject.type === 'bill'
-    ? t('payments.billSubject', {
-        category: t(`payments.categories.${subject.category}`),
-        period: subject.period,
-      })
-    : t('payments.orderSubject', { number: subject.orderNumber, seller: subject.sellerName });
 }
 
 export interface ReceiptField {
