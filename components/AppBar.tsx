@@ -70,7 +70,14 @@ export function AppBar({
   );
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
-      <Row gap={spacing.tiny} style={[styles.titleRow, hasBackButton && styles.titleRowWithBack]}>
+      <Row
+        gap={spacing.tiny}
+        style={[
+          styles.titleRow,
+          hasBackButton && styles.titleRowWithBack,
+          actions.length > 0 && styles.titleRowWithActions,
+        ]}
+      >
         {hasBackButton && (
           <IconButton
             icon="arrow-left"
@@ -97,8 +104,14 @@ export function AppBar({
 
 const useStyles = createStyles((palette) => ({
   bar: { backgroundColor: palette.band },
-  titleRow: { minHeight: 58, paddingVertical: 6, paddingLeft: spacing.page, paddingRight: 6 },
+  titleRow: {
+    minHeight: 58,
+    paddingVertical: 6,
+    paddingLeft: spacing.page,
+    paddingRight: spacing.page,
+  },
   titleRowWithBack: { paddingLeft: 6 },
+  titleRowWithActions: { paddingRight: 6 },
   titles: { flex: 1, minHeight: size.touchTarget, justifyContent: 'center' },
   band: { paddingHorizontal: spacing.page, paddingBottom: spacing.page },
 }));

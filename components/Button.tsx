@@ -6,8 +6,9 @@ import { createStyles, usePalette } from '@/styles/theme';
 import { radius, size, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAXIMUM_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export type ButtonVariant = 'primary' | 'tonal' | 'text' | 'danger' | 'onBand';
 
@@ -20,6 +21,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Limits the label of a button that does not scroll away. */
+  maximumFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,10 +45,12 @@ export function Button({
   isCompact,
   isLoading,
   isDisabled,
+  maximumFontScale = MAXIMUM_FONT_SCALE,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   const colors = isDisabled
     ? {
         text: palette.secondaryText,
@@ -63,9 +68,14 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors.text} />
       ) : (
-        icon && <Icon name={icon} size={20} color={colors.text} />
+        icon && !isTextLarge && <Icon name={icon} size={20} color={colors.text} />
       )}
-      <Text variant={isCompact ? 'bodyStrong' : 'title'} color={colors.text} isCentered>
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'title'}
+        color={colors.text}
+        isCentered
+        maxFontSizeMultiplier={maximumFontScale}
+      >
         {label}
       </Text>
     </Touchable>

@@ -41,7 +41,9 @@ export function ConfirmationDialog({
         contentContainerStyle={styles.dialog}
       >
         <ScrollView style={styles.scrollView} contentContainerStyle={styles.texts}>
-          <Text variant="section">{title}</Text>
+          <Text variant="section" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
           <Text isSecondary>{message}</Text>
         </ScrollView>
         <ButtonRow

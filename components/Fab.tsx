@@ -11,7 +11,12 @@ export function Fab(props: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>): Rea
   const styles = useStyles();
   const bottomInset = useContext(BottomInsetContext);
   return (
-    <Button icon="plus" style={[styles.fab, { bottom: spacing.page + bottomInset }]} {...props} />
+    <Button
+      icon="plus"
+      maximumFontScale={1.4}
+      style={[styles.fab, { bottom: spacing.page + bottomInset }]}
+      {...props}
+    />
   );
 }
 

@@ -8,52 +8,54 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Shortens a longer subtitle with an ellipsis. */
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
-  /** Shown instead of the icon tile. */
+  /** Shown instead of the icon tile. Large text moves it above the title. */
   leading?: ReactNode;
   /** A chip or a value. It moves below the title when the row is too narrow. */
   trailing?: ReactNode;
 }
 
 const MINIMUM_TITLE_WIDTH = 136;
-/** Above it, long words need the icon's room. */
-const MAXIMUM_FONT_SCALE_WITH_ICON = 1.5;
 
 /** The head of a card: icon tile, title, subtitle and a trailing chip. */
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading,
   trailing,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const picture =
-    leading ??
-    (icon && fontScale <= MAXIMUM_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} />);
+  const isTextLarge = useIsTextLarge();
+  const picture = leading ?? (icon && !isTextLarge && <IconTile icon={icon} tone={tone} />);
+  const Container = isTextLarge ? Column : Row;
   return (
-    <Row>
+    <Container>
       {picture && <View style={{ alignSelf: 'flex-start' }}>{picture}</View>}
-      <Row isExpanded isWrapping gap={spacing.small}>
+      <Row isExpanded={!isTextLarge} isWrapping gap={spacing.small}>
         <Column
           gap={2}
           style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}
         >
           <Text variant="title">{title}</Text>
           {subtitle ? (
-            <Text variant="caption" isSecondary>
+            <Text variant="caption" isSecondary numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}
         </Column>
         {trailing}
       </Row>
-    </Row>
+    </Container>
   );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { RemoteList } from '@/domain/remoteData';
-import { usePalette } from '@/styles/theme';
+import { createStyles, usePalette } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -17,6 +17,8 @@ interface RecordListProps<T> {
   list: RemoteList<T>;
   renderItem(item: T, index: number): ReactElement;
   empty: EmptyStateProps;
+  /** Continues the app bar, like `Screen`'s band, but scrolls with the rows. */
+  band?: ReactNode;
   /** Shown above the rows in every state: filters, a summary. */
   header?: ReactNode;
   /** A heading is drawn above each row whose title differs from the previous row's. */
@@ -30,10 +32,12 @@ export function RecordList<T extends { id: string }>({
   list,
   renderItem,
   empty,
+  band,
   header,
   getSectionTitle,
   hasFab,
 }: RecordListProps<T>): ReactElement {
+  const styles = useStyles();
   const palette = usePalette();
   const { layoutTransition } = useMotion();
   const contentStyle = useContentStyle({ hasFab });
@@ -62,8 +66,9 @@ export function RecordList<T extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={
-        header || isStale ? (
+        band || header || isStale ? (
           <Column>
+            {band ? <Column style={styles.band}>{band}</Column> : null}
             <StaleDataNote remote={list} />
             {header}
           </Column>
@@ -82,3 +87,13 @@ export function RecordList<T extends { id: string }>({
     />
   );
 }
+
+const useStyles = createStyles((palette) => ({
+  band: {
+    margin: -spacing.page,
+    marginBottom: spacing.tiny,
+    padding: spacing.page,
+    paddingTop: 0,
+    backgroundColor: palette.band,
+  },
+}));

@@ -12,6 +12,10 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+export const MAXIMUM_FONT_SCALE = 2;
+/** A heading is large already, and beyond this its long words break. */
+const MAXIMUM_HEADING_SCALE = 1.5;
+
 export function Text({
   variant = 'body',
   color,
@@ -25,11 +29,11 @@ export function Text({
   return (
     <NativeText
       role={variant === 'section' || variant === 'heading' ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'heading' ? MAXIMUM_HEADING_SCALE : MAXIMUM_FONT_SCALE}
       style={[
         typography[variant],
         { color: textColor, flexShrink: 1 },
-        isCentered && { textAlign: 'center' },
+        isCentered && { textAlign: 'center', maxWidth: '100%' },
         style,
       ]}
       {...props}

@@ -69,10 +69,10 @@ export function SignInScreen({ route }: RouteProps<'SignIn'>): ReactElement {
       >
         <Column gap={spacing.tiny} style={[styles.hero, isShort && styles.shortHero]}>
           {!isShort && <Image source={appIcon} alt="" style={styles.logo} />}
-          <Text variant="amount" role="heading" color={onBand}>
+          <Text variant="amount" role="heading" color={onBand} maxFontSizeMultiplier={1.3}>
             {t('common.appName')}
           </Text>
-          <Text color={onBand} style={styles.tagline}>
+          <Text color={onBand} maxFontSizeMultiplier={1.3} style={styles.tagline}>
             {t('accounts.tagline')}
           </Text>
         </Column>

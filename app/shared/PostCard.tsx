@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { UnreadDot } from '@/components/UnreadDot';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import type { Post } from '@/domain/post';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
@@ -23,6 +24,7 @@ export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatDateTime } = useFormats();
+  const isTextLarge = useIsTextLarge();
   const dateRow = (
     <Row gap={6}>
       {isUnread && <UnreadDot label={t('news.unread')} isAlert={isPinned} />}
@@ -47,7 +49,9 @@ export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): 
           </Text>
           {!isPinned && dateRow}
         </Column>
-        {post.thumbnail && <JpegImage base64={post.thumbnail} style={styles.thumbnail} />}
+        {post.thumbnail && !isTextLarge && (
+          <JpegImage base64={post.thumbnail} style={styles.thumbnail} />
+        )}
       </Row>
     </Card>
   );

@@ -8,6 +8,7 @@ import {
 
 import { Icon, type IconName } from '@/components/Icon';
 import { IsInSheetContext } from '@/components/Sheet';
+import { MAXIMUM_FONT_SCALE } from '@/components/Text';
 import { createStyles, usePalette } from '@/styles/theme';
 import { fonts, radius, size, spacing } from '@/styles/tokens';
 
@@ -54,7 +55,7 @@ export function TextInput({
       )}
       <Input
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.primary}
         onFocus={(event) => {

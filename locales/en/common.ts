@@ -26,7 +26,7 @@ export const common = {
   nothingFound: 'Nothing found',
   nothingFoundHint: 'Check the spelling or try a shorter search.',
   loadFailed: 'Could not load',
-  lastUpdated: '{{cause}} · last updated {{time}}',
+  lastUpdated: '{{cause}} · last updated\u00A0{{time}}',
   notRefreshed: 'Could not refresh',
   apartmentAddress: 'Building {{building}}, apt {{number}}',
   unitAddress: 'Building {{building}}, {{number}}',

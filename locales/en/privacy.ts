@@ -18,7 +18,7 @@ export const privacy = {
   },
   retention: {
     title: 'How long it is kept',
-    body: 'Codes: 10 minutes. Notifications: 90 days. The entry log and expired passes: 180 days. Everything else stays until you delete your account. Backups keep deleted data until they expire.',
+    body: 'Codes: 10 minutes. Notifications: 90 days. The entry log and expired passes: 180 days. Everything else stays until you delete your account. A request taken by phone from someone without an account keeps their name and number until they write to {{email}}. Backups keep deleted data until they expire.',
   },
   rights: {
     title: 'Your choices',

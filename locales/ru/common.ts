@@ -28,7 +28,7 @@ export const common = {
   loadFailed: 'Не удалось загрузить',
   lastUpdated: '{{cause}} · обновлено\u00A0{{time}}',
   notRefreshed: 'Не удалось обновить',
-  apartmentAddress: 'Дом {{building}}, кв. {{number}}',
+  apartmentAddress: 'Дом {{building}}, кв.\u00A0{{number}}',
   unitAddress: 'Дом {{building}}, {{number}}',
   building: 'Дом {{building}}',
   reason: 'Причина',

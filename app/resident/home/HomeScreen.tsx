@@ -11,14 +11,17 @@ import { AmountDue } from '@/app/resident/payments/AmountDue';
 import { Card } from '@/components/Card';
 import { IconGrid } from '@/components/IconGrid';
 import { SummaryTiles } from '@/components/SummaryTiles';
+import { useIsViewportShort } from '@/components/useIsViewportShort';
 
 import { ApartmentScreen } from './ApartmentScreen';
 import { useSharedShortcuts } from './useSharedShortcuts';
 
 export function HomeScreen(): ReactElement {
+  // A fixed summary would leave a short viewport little room for the news.
+  const isSummaryScrolling = useIsViewportShort();
   return (
-    <ApartmentScreen actions={[useInboxAction()]} band={<HomeSummary />}>
-      <NewsFeed header={<HomeShortcuts />} />
+    <ApartmentScreen actions={[useInboxAction()]} band={!isSummaryScrolling && <HomeSummary />}>
+      <NewsFeed band={isSummaryScrolling && <HomeSummary />} header={<HomeShortcuts />} />
     </ApartmentScreen>
   );
 }

@@ -8,7 +8,7 @@ import { RecordList } from '@/components/RecordList';
 import { Text } from '@/components/Text';
 
 /** Pinned alerts, then the news, newest first. */
-export function NewsFeed({ header }: { header: ReactNode }): ReactElement {
+export function NewsFeed({ band, header }: { band?: ReactNode; header: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const feed = useFeed();
@@ -30,6 +30,7 @@ export function NewsFeed({ header }: { header: ReactNode }): ReactElement {
   return (
     <RecordList
       list={{ ...feed, data: posts }}
+      band={band}
       header={
         <>
           {header}

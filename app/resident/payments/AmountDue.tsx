@@ -49,6 +49,7 @@ export function AmountDue(): ReactElement {
         <Button
           label={t('payments.pay')}
           variant="onBand"
+          maximumFontScale={1.3}
           isCompact
           onPress={() => setTargets(bills.map(getBillTarget))}
           style={styles.payButton}

@@ -8,9 +8,10 @@ import type { RouteProps } from '@/app/navigation/types';
 import { ItemPicture } from '@/app/shared/shop/Pictures';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
+import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Seller } from '@/domain/cart';
 import type { CatalogItem } from '@/domain/partner';
@@ -55,15 +56,12 @@ function ItemCard({ seller, item }: { seller: Seller; item: CatalogItem }): Reac
         </Row>
       }
     >
-      <Row>
-        <ItemPicture item={item} size={72} />
-        <Column isExpanded gap={2}>
-          <Text variant="title">{item.title}</Text>
-          <Text variant="caption" isSecondary numberOfLines={2}>
-            {item.description}
-          </Text>
-        </Column>
-      </Row>
+      <ListRow
+        leading={<ItemPicture item={item} size={72} />}
+        title={item.title}
+        subtitle={item.description}
+        subtitleLineCount={2}
+      />
     </Card>
   );
 }

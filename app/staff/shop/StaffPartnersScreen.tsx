@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
+import { Column, Row } from '@/components/Stack';
 import type { Partner } from '@/domain/partner';
 import { useComplex } from '@/lib/session';
 
@@ -68,12 +69,16 @@ function PartnerCard({ partner }: { partner: Partner }): ReactElement {
         />
       }
     >
-      <ListRow
-        leading={<PartnerLogo partner={partner} />}
-        title={name}
-        subtitle={partner.description}
-        trailing={<Icon name="pencil-outline" />}
-      />
+      <Row>
+        <Column isExpanded>
+          <ListRow
+            leading={<PartnerLogo partner={partner} />}
+            title={name}
+            subtitle={partner.description}
+          />
+        </Column>
+        <Icon name="pencil-outline" />
+      </Row>
     </Card>
   );
 }

@@ -3,8 +3,13 @@ import { createPayButtonPattern } from '@/dev/screenshots/paymentSteps';
 import type { Driver, Scenario } from '@/dev/screenshots/types';
 import { TEST_PASSWORD } from '@/dev/seed/people';
 
-async function capturePartnerMode({ t, tapControl, captureScreen }: Driver): Promise<void> {
-  await tapControl(t('shop.orders.stages.new'));
+async function capturePartnerMode({
+  t,
+  tapControl,
+  waitForText,
+  captureScreen,
+}: Driver): Promise<void> {
+  await waitForText('Капитальный ремонт');
   await captureScreen('long-partner-orders');
   await tapControl(t('common.tabs.catalog'));
   await captureScreen('long-partner-catalog');
@@ -46,15 +51,23 @@ async function captureShop({ t, tapControl, captureScreen }: Driver): Promise<vo
   for (let depth = 4; depth > 0; depth -= 1) await tapControl(t('common.back'));
 }
 
-async function captureVote({ t, tapControl, waitForText, captureScreen }: Driver): Promise<void> {
+async function captureVote({
+  t,
+  page,
+  tapControl,
+  waitForText,
+  captureScreen,
+}: Driver): Promise<void> {
   await tapControl(t('home.votes'));
   await tapControl('распорядиться');
-  await tapControl('видеонаблюдения');
   await captureScreen('long-vote');
+  await tapControl('видеонаблюдения');
+  await captureScreen('long-vote-options');
   await tapControl(t('votes.submit'));
   await captureScreen('long-vote-confirmation');
   await tapControl(t('votes.confirm'));
   await waitForText(t('votes.youVoted'));
+  await page.getByText('Перенести').scrollIntoViewIfNeeded();
   await captureScreen('long-vote-results');
   await tapControl(t('common.back'));
   await tapControl(t('common.back'));
@@ -63,7 +76,7 @@ async function captureVote({ t, tapControl, waitForText, captureScreen }: Driver
 async function captureHome({ t, tapControl, captureScreen }: Driver): Promise<void> {
   await tapControl(t('common.tabs.news'));
   await captureScreen('long-home');
-  await tapControl('Гидропневматическая');
+  await tapControl('промывка');
   await captureScreen('long-post');
   await tapControl(t('common.back'));
   await tapControl('Северные высоты');
