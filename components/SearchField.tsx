@@ -25,6 +25,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
       autoCorrect={false}
       returnKeyType="search"
       maxLength={100}
+      maxFontSizeMultiplier={1.4}
       trailing={
         value ? (
           <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />

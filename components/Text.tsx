@@ -32,8 +32,8 @@ export function Text({
       maxFontSizeMultiplier={variant === 'heading' ? MAXIMUM_HEADING_SCALE : MAXIMUM_FONT_SCALE}
       style={[
         typography[variant],
-        { color: textColor, flexShrink: 1 },
-        isCentered && { textAlign: 'center', maxWidth: '100%' },
+        { color: textColor, flexShrink: 1, maxWidth: '100%' },
+        isCentered && { textAlign: 'center' },
         style,
       ]}
       {...props}
