@@ -30,6 +30,17 @@ async function changeContact(contact, password = PASSWORD) {
   return server.callOperation(resident, confirmContactContract, { contact, code });
 }
 
+test('a new phone number does not reach the staff of a complex that the user has left', async () => {
+  const [membership] = await server.database.listRecords(MEMBERSHIPS);
+  await server.database.putRecord(MEMBERSHIPS, { ...membership, status: 'revoked' });
+
+  await changeContact(createRandomPhone());
+
+  expect(await server.database.listRecords(MEMBERSHIPS)).toMatchObject([
+    { userContact: resident.phone },
+  ]);
+});
+
 test('a new name reaches the memberships that staff see', async () => {
   await server.callOperation(resident, changeNameContract, { name: 'Anna Orlova' });
 

@@ -1,20 +1,21 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getResidentFields, MEMBERSHIPS } from '@/domain/membership';
+import { getResidentFields, isActiveMembership, MEMBERSHIPS } from '@/domain/membership';
 import { type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getReference } from '@/functions/src/core/records';
 
 import { listUserMemberships } from './listUserMemberships';
 
-/** Changes a name or contact, and its copies on the memberships. It reads, then writes. */
+/** Changes a name or contact, and its copies on the active memberships. It reads, then writes. */
 export async function updateProfile(
   transaction: Transaction,
   dependencies: ServerDependencies,
   user: User,
   fields: Partial<Pick<User, 'name' | 'email' | 'phone'>>,
 ): Promise<void> {
-  for (const { id } of await listUserMemberships(dependencies, user.id, transaction)) {
+  const memberships = await listUserMemberships(dependencies, user.id, transaction);
+  for (const { id } of memberships.filter(isActiveMembership)) {
     transaction.update(
       getReference(dependencies, MEMBERSHIPS, id),
       getResidentFields({ ...user, ...fields }),
