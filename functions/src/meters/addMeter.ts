@@ -1,29 +1,15 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { APARTMENTS } from '@/domain/apartment';
 import { AppError } from '@/domain/errors';
-import {
-  buildMeterRecords,
-  MAXIMUM_METER_COUNT,
-  type Meter,
-  type MeterDetails,
-  METERS,
-} from '@/domain/meter';
+import { getMeterKey, MAXIMUM_METER_COUNT, METERS } from '@/domain/meter';
 import { addMeterContract } from '@/domain/operations/meters';
-import { READINGS } from '@/domain/reading';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
-import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
-import {
-  getCollection,
-  getComplexRecord,
-  getReference,
-  listRecords,
-} from '@/functions/src/core/records';
+import { getCollection, getComplexRecord, listRecords } from '@/functions/src/core/records';
 import { assertNoImportLock } from '@/functions/src/imports/importLock';
 
 import { getTimezone, recordMeterActivity } from './readings';
+import { writeNewMeter } from './writeNewMeter';
 
 export const addMeter = defineOperation(addMeterContract, {
   access: requireStaff,
@@ -47,7 +33,7 @@ export const addMeter = defineOperation(addMeterContract, {
           { limit: MAXIMUM_METER_COUNT },
         );
       }
-      if (meters.some((meter) => meter.kind === kind && meter.serial === serial)) {
+      if (meters.some((meter) => getMeterKey(meter) === getMeterKey({ kind, serial }))) {
         throw new AppError(
           'meterExists',
           `Apartment ${apartmentId} has a ${kind} meter with this serial.`,
@@ -69,15 +55,3 @@ export const addMeter = defineOperation(addMeterContract, {
       return { meterId: meter.id };
     }),
 });
-
-export function writeNewMeter(
-  transaction: Transaction,
-  dependencies: ServerDependencies,
-  details: Omit<MeterDetails, 'id'>,
-): Meter {
-  const reference = getReference(dependencies, METERS);
-  const { meter, reading } = buildMeterRecords({ ...details, id: reference.id });
-  transaction.create(reference, meter);
-  transaction.create(getReference(dependencies, READINGS, reading.id), reading);
-  return meter;
-}

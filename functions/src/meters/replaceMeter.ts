@@ -7,7 +7,6 @@ import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { findRecord } from '@/functions/src/core/records';
 
-import { writeNewMeter } from './addMeter';
 import {
   buildAdjustedReading,
   buildMonthlyReading,
@@ -16,6 +15,7 @@ import {
   recordMeterActivity,
   writeReading,
 } from './readings';
+import { writeNewMeter } from './writeNewMeter';
 
 /** The old meter's final value is its reading for the current month, or an adjustment of that reading. */
 export const replaceMeter = defineOperation(replaceMeterContract, {

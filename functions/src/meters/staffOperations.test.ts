@@ -209,6 +209,14 @@ test('the same meter cannot be added twice', async () => {
   ).rejects.toMatchObject({ reason: 'meterExists' });
 });
 
+test('a serial number in another case and spacing is the same meter', async () => {
+  const { apartmentId, kind } = await addMeter({ serial: 'A039908' });
+
+  await expect(
+    callAsStaff(addMeterContract, { apartmentId, kind, serial: 'а03 9908', valueThousandths: 0 }),
+  ).rejects.toMatchObject({ reason: 'meterExists' });
+});
+
 describe('a meter replaced at 812 by one at 0', () => {
   let oldMeter;
 
