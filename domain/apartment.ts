@@ -16,7 +16,7 @@ export interface Apartment extends ApartmentDetails, ApartmentKeys {
   complexId: string;
 }
 
-export interface ApartmentKeys {
+interface ApartmentKeys {
   /** `getAddressKey` of the address. Unique within the complex. */
   addressKey: string;
   /** `getAccountKey` of the account number. Unique within the complex. */

@@ -1,13 +1,20 @@
 import { checkIndexes, updateIndexes } from '@/dev/release/indexes';
 import { provideEmulators } from '@/dev/services/emulators';
+import { SetupError } from '@/dev/services/prerequisites';
 import { runCommand, startProcess, waitForExit } from '@/dev/services/runCommand';
 
 const UPDATE_FLAG = '--update-indexes';
 
-// Usage: npm test -- [Jest arguments] [--update-indexes]
+// Usage: npm test -- [Jest arguments | --update-indexes]
 runCommand(async () => {
-  await provideEmulators();
   const jestArguments = process.argv.slice(2).filter((argument) => argument !== UPDATE_FLAG);
+  const shouldUpdateIndexes = process.argv.includes(UPDATE_FLAG);
+  if (shouldUpdateIndexes && jestArguments.length > 0)
+    throw new SetupError(
+      `${UPDATE_FLAG} needs the whole suite: it drops the indexes that a run does not use.`,
+    );
+
+  await provideEmulators();
   const jest = startProcess(
     process.execPath,
     [require.resolve('jest/bin/jest'), ...jestArguments],
@@ -17,7 +24,7 @@ runCommand(async () => {
     },
   );
   const exitCode = await waitForExit(jest);
-  if (process.argv.includes(UPDATE_FLAG)) await updateIndexes();
+  if (shouldUpdateIndexes) await updateIndexes();
   if (jestArguments.length > 0) return exitCode;
 
   // The emulator ignores indexes, but reports those that the suite's queries would need.

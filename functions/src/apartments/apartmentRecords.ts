@@ -54,7 +54,7 @@ export async function listApartmentRecords<T>(
 }
 
 /** The current records that hold a copy of an apartment's address. Past ones keep the address that they had. */
-export interface AddressCopies {
+interface AddressCopies {
   memberships: Membership[];
   meters: Meter[];
 }

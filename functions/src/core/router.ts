@@ -19,7 +19,7 @@ export interface Identity {
   authTime: number;
 }
 
-export type Router = (
+type Router = (
   dependencies: ServerDependencies,
   identity: Identity | null,
   call: unknown,
