@@ -24,6 +24,8 @@ interface ConfirmationDialogProps {
   onAnswer(isConfirmed: boolean): void;
 }
 
+const PADDING = 20;
+
 /** Screens open it with `askConfirmation`. Long or large text scrolls, and the buttons stay in view. */
 export function ConfirmationDialog({
   confirmation: { title, message, confirmLabel, cancelLabel, isDestructive },
@@ -41,7 +43,7 @@ export function ConfirmationDialog({
         contentContainerStyle={styles.dialog}
       >
         <ScrollView style={styles.scrollView} contentContainerStyle={styles.texts}>
-          <Text variant="section" maxFontSizeMultiplier={1.5}>
+          <Text variant="section" maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
           <Text isSecondary>{message}</Text>
@@ -69,12 +71,12 @@ const useStyles = createStyles((palette) => ({
   dialog: {
     maxHeight: '90%',
     marginHorizontal: spacing.large,
-    padding: 20,
+    padding: PADDING,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radius.sheet,
     backgroundColor: palette.card,
   },
-  scrollView: { flexGrow: 0, marginBottom: 20 },
-  texts: { gap: spacing.gap },
+  scrollView: { flexGrow: 0, marginHorizontal: -PADDING, marginBottom: PADDING },
+  texts: { gap: spacing.gap, paddingHorizontal: PADDING },
 }));

@@ -33,7 +33,7 @@ export function IconButton({
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Badge count={badgeCount} offset={0} />
+      <Badge count={badgeCount} offset={-2} />
     </Touchable>
   );
 }

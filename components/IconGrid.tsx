@@ -5,6 +5,7 @@ import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { Badge } from './Badge';
+import { getLongestWordLength } from './getLongestWordLength';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -23,8 +24,7 @@ const LETTER_WIDTH = 7.2;
 const MINIMUM_CELL_WIDTH = 62;
 
 function getRequiredWidth({ label }: IconGridItem, fontScale: number): number {
-  const longestWordLength = Math.max(...label.split(' ').map((word) => word.length));
-  return Math.max(MINIMUM_CELL_WIDTH, longestWordLength * LETTER_WIDTH * fontScale);
+  return Math.max(MINIMUM_CELL_WIDTH, getLongestWordLength(label) * LETTER_WIDTH * fontScale);
 }
 
 /** Shortcuts inside a card. When equal columns would break a word, one row gets unequal cells, or the grid fewer columns. */

@@ -18,7 +18,7 @@ export const accounts = {
   code: {
     title: 'Введите код',
     label: 'Код',
-    sentTo: 'Мы отправили код из 6 цифр на {{contact}}. Он действует 10\u00A0минут.',
+    sentTo: 'Мы отправили код из 6\u00A0цифр на {{contact}}. Он действует 10\u00A0минут.',
     confirm: 'Подтвердить',
     resend: 'Отправить новый код',
     resendIn: 'Новый код через {{seconds}} с',

@@ -9,18 +9,29 @@ import { useSharedShortcuts } from '@/app/resident/home/useSharedShortcuts';
 import { PartnerLogo } from '@/app/shared/shop/Pictures';
 import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { Card } from '@/components/Card';
+import { getLongestWordLength } from '@/components/getLongestWordLength';
 import { IconGrid } from '@/components/IconGrid';
+import { ListRow } from '@/components/ListRow';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { countCartUnits } from '@/domain/cart';
 import type { Partner } from '@/domain/partner';
 import { useComplex } from '@/lib/session';
 import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
 
-/** The screen width that two partner cards need at 100% text. */
-const TWO_COLUMN_WIDTH = 300;
+/** The average width of a letter in a partner's name at 100% text. */
+const LETTER_WIDTH = 9.5;
+
+/** Two, unless a word of some partner would break in a card of half the width. */
+function useColumnCount(partners: Partner[] = []): number {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = (width - spacing.gap) / 2 - 3 * spacing.page;
+  const text = partners.map(({ name, description }) => `${name} ${description}`).join(' ');
+  return getLongestWordLength(text) * LETTER_WIDTH * fontScale <= textWidth ? 2 : 1;
+}
 
 function groupIntoRows(
   partners: Partner[],
@@ -35,9 +46,8 @@ export function ServicesScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width >= TWO_COLUMN_WIDTH * fontScale ? 2 : 1;
   const partners = usePartners('active');
+  const columnCount = useColumnCount(partners.data);
   return (
     <Screen
       title={t('common.tabs.services')}
@@ -62,7 +72,7 @@ export function ServicesScreen(): ReactElement {
         renderItem={({ cells }) => (
           <Row style={styles.row}>
             {cells.map((partner) => (
-              <PartnerTile key={partner.id} partner={partner} />
+              <PartnerTile key={partner.id} partner={partner} isWide={columnCount === 1} />
             ))}
             {cells.length < columnCount && <View style={styles.cell} />}
           </Row>
@@ -105,10 +115,11 @@ function HomeServices(): ReactElement {
   );
 }
 
-function PartnerTile({ partner }: { partner: Partner }): ReactElement {
+function PartnerTile({ partner, isWide }: { partner: Partner; isWide: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id: partnerId, name: sellerName, description } = partner;
+  const logo = <PartnerLogo partner={partner} size={56} />;
   return (
     <Card
       style={styles.cell}
@@ -116,13 +127,14 @@ function PartnerTile({ partner }: { partner: Partner }): ReactElement {
         navigation.navigate('SellerCatalog', { seller: { partnerId, sellerName }, description })
       }
     >
-      <PartnerLogo partner={partner} size={56} />
-      <Column gap={2}>
-        <Text variant="title">{sellerName}</Text>
-        <Text variant="caption" isSecondary>
-          {description}
-        </Text>
-      </Column>
+      {isWide ? (
+        <ListRow leading={logo} title={sellerName} subtitle={description} />
+      ) : (
+        <>
+          {logo}
+          <ListRow title={sellerName} subtitle={description} />
+        </>
+      )}
     </Card>
   );
 }

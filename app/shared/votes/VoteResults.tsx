@@ -32,21 +32,20 @@ export function ResultBar({
   const palette = usePalette();
   const percentage = getPercentage(count, ballotCount);
   const ballots = t('votes.ballots', { count });
-  const description = [label, `${percentage}%`, ballots, isOwnChoice && t('votes.yourChoice')];
+  const details = isOwnChoice ? `${ballots}, ${t('votes.yourChoice')}` : ballots;
   return (
-    <Column accessible aria-label={description.filter(Boolean).join(', ')} gap={spacing.tiny}>
-      <Row gap={spacing.small}>
-        <Row isExpanded gap={spacing.tiny}>
-          <Text variant="bodyStrong">{label}</Text>
-          {isOwnChoice && <Icon name="check-circle" size={18} color={palette.primary} />}
-        </Row>
-
+    <Column accessible aria-label={`${label}, ${percentage}%, ${details}`} gap={spacing.tiny}>
+      <Row isSpread isWrapping gap={spacing.tiny}>
+        <Text variant="bodyStrong">{label}</Text>
         <Text variant="bodyStrong">{percentage}%</Text>
       </Row>
       <PercentageBar percentage={percentage} isMuted={!isLeading} />
-      <Text variant="caption" isSecondary>
-        {ballots}
-      </Text>
+      <Row gap={spacing.tiny}>
+        {isOwnChoice && <Icon name="check-circle" size={16} color={palette.primary} />}
+        <Text variant="caption" isSecondary>
+          {details}
+        </Text>
+      </Row>
     </Column>
   );
 }

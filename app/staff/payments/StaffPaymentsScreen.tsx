@@ -19,6 +19,7 @@ import { Notice } from '@/components/Notice';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SummaryTiles } from '@/components/SummaryTiles';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { OPEN_PAYMENT_STATUSES, type Payment } from '@/domain/payment';
 import { useComplex } from '@/lib/session';
 
@@ -28,6 +29,7 @@ export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAddress, formatDate } = useFormats();
+  const isTextLarge = useIsTextLarge();
   const filter = route.params?.filter ?? 'paid';
   const [openPayment, setOpenPayment] = useState<Payment | null>(null);
 
@@ -60,7 +62,7 @@ export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): Rea
         list={useStaffPayments(filter)}
         header={
           <ChoiceChips
-            isWrapping
+            isWrapping={!isTextLarge}
             choices={STAFF_PAYMENT_FILTERS.map((value) => ({
               value,
               label: t(`payments.staff.filters.${value}`),

@@ -68,7 +68,7 @@ export const scenarios: Scenario[] = [
     user: 'partner',
     async runSteps({ t, tapControl, captureScreen, captureStates }) {
       async function openAcceptedOrder(): Promise<void> {
-        await tapControl(t('shop.orders.stages.inProgress'));
+        await tapControl(new RegExp(`^${t('shop.orders.stages.inProgress')}`));
         await tapControl(t('shop.statuses.accepted'));
       }
       await captureStates('shop-partner-orders', () => Promise.resolve());
