@@ -17,6 +17,8 @@ import { SECOND_MS } from '@/domain/time';
 import type { Backend } from '@/lib/backend';
 import { useDependencies } from '@/lib/dependencies';
 
+import { refetchQueries } from './refetchQueries';
+
 export type Mutation<Input, Output = null> = UseMutationResult<Output, Error, Input>;
 
 export function assertOnline(): void {
@@ -63,7 +65,7 @@ export function useIdempotentMutation<Input, Output>(
       return output;
     },
     onSettled() {
-      for (const queryKey of invalidatedKeys) void queryClient.invalidateQueries({ queryKey });
+      for (const queryKey of invalidatedKeys) void refetchQueries(queryClient, queryKey);
     },
   });
 }
