@@ -30,10 +30,10 @@ const CONTROL_SELECTOR =
   'button, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=link]';
 const FAULTY_STATES = { loading: 'stalled', error: 'failing', empty: 'empty' } as const;
 
-/** A control's label gains a count, as in `Meters, 2`, when its badge loads. */
+/** A control's label gains a count, as in `Meters, 2` or `Passes 2`, when its badge loads. */
 function createLabelPattern(label: string): RegExp {
   const escapedLabel = label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
-  return new RegExp(`^${escapedLabel}(, \\d+)?$`);
+  return new RegExp(`^${escapedLabel}(,? \\d+\\+?)?$`);
 }
 
 /** Runs one scenario in a browser context of its own, like a freshly installed app. */
