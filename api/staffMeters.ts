@@ -26,7 +26,7 @@ import { METERS_KEY } from './meters';
 /** Lists and meters are live; only the counts need refetching after a change. */
 const COUNT_KEY = [METERS_KEY, 'count'];
 
-export interface SubmissionProgress {
+interface SubmissionProgress {
   submittedCount: number;
   missingCount: number;
 }

@@ -1,6 +1,6 @@
 import { defineCollection } from './collection';
 
-export interface ComplexContacts {
+interface ComplexContacts {
   phone: string | null;
   emergencyPhone: string | null;
   email: string | null;

@@ -20,7 +20,7 @@ export interface Account {
   complexes: Complex[];
 }
 
-export interface Workspace {
+interface Workspace {
   /** `resident`, or the user's role. */
   mode: Role;
   /** The current pending or approved membership. Null in the other modes and without an apartment. */

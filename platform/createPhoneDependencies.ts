@@ -19,7 +19,7 @@ import { createPushNotifications } from './pushNotifications';
 import { scanner } from './scanner';
 import { createStores } from './stores';
 
-export type DeviceDependencies = Omit<AppDependencies, 'backend' | 'operator' | 'reportError'>;
+type DeviceDependencies = Omit<AppDependencies, 'backend' | 'operator' | 'reportError'>;
 
 const HAPTIC_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,

@@ -2,7 +2,7 @@ import type { FirebaseOptions } from 'firebase/app';
 
 import type { Operator } from '@/lib/dependencies';
 
-export interface AppSettings {
+interface AppSettings {
   firebase: FirebaseOptions;
   functionsRegion: string;
   sentryDsn: string;

@@ -21,7 +21,7 @@ export interface PreviewSettings {
   networkState: NetworkState;
 }
 
-export interface PreviewControls {
+interface PreviewControls {
   phone: FakePhone;
   routeNames: string[];
   setNetwork(state: NetworkState): void;

@@ -84,7 +84,7 @@ function addListener<T>(listeners: Set<T>, listener: T): () => void {
   return () => void listeners.delete(listener);
 }
 
-export type StandIns = Omit<
+type StandIns = Omit<
   AppDependencies,
   'backend' | 'clock' | 'operator' | 'reportError' | 'loadFonts'
 >;

@@ -16,7 +16,7 @@ import { createRandomId } from './core';
 
 const TIMEZONE = 'Europe/Moscow';
 
-export interface MeterHistory {
+interface MeterHistory {
   kind?: MeterKind;
   serial?: string;
   openingValue?: Thousandths;

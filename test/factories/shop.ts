@@ -48,7 +48,7 @@ export function buildCatalogItem(
   };
 }
 
-export interface Shop {
+interface Shop {
   partner: Partner;
   operator: User;
   /** Water, 390.00 ₽. */
