@@ -12,7 +12,7 @@ import { RemoteContent } from '@/components/ScrollContent';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { isOpenRequest, type Request, type RequestParty } from '@/domain/request';
-import { useComplex } from '@/lib/session';
+import { useComplex, useSession } from '@/lib/session';
 
 import { CATEGORY_ICONS } from './appearance';
 import { CommentBubble, CommentComposer } from './Comments';
@@ -41,6 +41,7 @@ export function RequestDetailView({
   const { t } = useTranslation();
   const { formatAddress } = useFormats();
   const complexName = useComplex().name;
+  const { mode } = useSession();
   const remote = useRequest(requestId, listedRequest);
   const request = remote.data;
   return (
@@ -50,7 +51,7 @@ export function RequestDetailView({
           ? t(request.orderId ? 'shop.order.title' : 'requests.detail.numberedTitle', {
               number: request.number,
             })
-          : t('requests.detail.title')
+          : t(mode === 'partner' ? 'requests.categories.order' : 'requests.detail.title')
       }
       subtitle={request ? `${formatAddress(request.address)} · ${complexName}` : complexName}
       footer={request?.userId ? <CommentComposer requestId={requestId} party={party} /> : null}
