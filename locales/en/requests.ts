@@ -63,6 +63,7 @@ export const requests = {
     parties: { author: 'Resident', management: 'Dispatcher', shop: 'Partner' },
     comment: 'Write a comment',
     cancel: 'Cancel request',
+    eventsMissing: 'Photos and comments did not load.',
     commentSent: 'Comment sent',
     cancelTitle: 'Cancel this request?',
     cancelMessage: 'Nobody will work on it. You can always send a new one.',

@@ -63,6 +63,7 @@ export const requests = {
     parties: { author: 'Житель', management: 'Диспетчер', shop: 'Партнёр' },
     comment: 'Написать комментарий',
     cancel: 'Отменить заявку',
+    eventsMissing: 'Фото и комментарии не загрузились.',
     commentSent: 'Комментарий отправлен',
     cancelTitle: 'Отменить заявку?',
     cancelMessage: 'По ней не будут работать. Новую можно отправить в любой момент.',

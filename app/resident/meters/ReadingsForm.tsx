@@ -162,7 +162,7 @@ export function ReadingsForm({
           message={t('meters.form.nextWindow', { day: formatDay(opensOn) })}
         />
       )}
-      {isOpen && isComplete && (
+      {isOpen && isComplete && drafts.length === 0 && (
         <Notice
           tone="success"
           message={t('meters.form.complete', { period, day: formatDay(closesOn) })}

@@ -184,9 +184,9 @@ describe('a stored request', () => {
   async function openRegister(fields = {}, options = {}) {
     const { apartment, resident } = await createHousehold(database);
     const request = await database.putRecord(REQUESTS, buildRequest(apartment, resident, fields));
-    await renderApp({ user: resident, ...options });
+    const app = await renderApp({ user: resident, ...options });
     await tapControl('Requests', 'tab');
-    return request;
+    return { ...app, request };
   }
 
   test('that is an open order is counted on the Shop tab', async () => {
@@ -196,7 +196,7 @@ describe('a stored request', () => {
   });
 
   test('takes a comment', async () => {
-    const request = await openRegister();
+    const { request } = await openRegister();
     await tapControl(/dripping/);
 
     await typeText('Write a comment', 'The valve is closed');
@@ -225,6 +225,16 @@ describe('a stored request', () => {
     await tapControl('Back');
 
     await waitFor(() => expect(stopListener).toHaveBeenCalledTimes(1));
+  });
+
+  test('says so when its comments cannot be loaded', async () => {
+    const { setOnline } = await openRegister();
+    await screen.findByText(/dripping/);
+    setOnline(false);
+
+    await tapControl(/dripping/);
+
+    expect(await screen.findByText('Photos and comments did not load.')).toBeOnTheScreen();
   });
 
   test('is cancelled after a confirmation', async () => {

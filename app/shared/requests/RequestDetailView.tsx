@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequest, useRequestEvents } from '@/api/requests';
 import { PhotoStrip } from '@/app/shared/Photos';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { RemoteContent } from '@/components/ScrollContent';
 import { Row } from '@/components/Stack';
@@ -78,7 +80,8 @@ function RequestBody({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormats();
-  const events = useRequestEvents(request).data ?? [];
+  const remoteEvents = useRequestEvents(request);
+  const events = remoteEvents.data ?? [];
   const comments = events.filter(({ type }) => type === 'comment').reverse();
   const { category, description, preferredTime, rating } = request;
   return (
@@ -107,6 +110,16 @@ function RequestBody({
       </Card>
       {children}
       <StatusTimeline request={request} />
+      {!remoteEvents.data && remoteEvents.error && (
+        <Notice tone="neutral" message={t('requests.detail.eventsMissing')}>
+          <Button
+            isCompact
+            variant="text"
+            label={t('common.retry')}
+            onPress={remoteEvents.refresh}
+          />
+        </Notice>
+      )}
       {comments.map((comment) => (
         <CommentBubble
           key={comment.id}

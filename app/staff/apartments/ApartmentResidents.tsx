@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApartmentResidents, useRevokeMembership } from '@/api/memberships';
+import { useRevokeMembership } from '@/api/memberships';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useDialogs } from '@/components/Dialogs';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice } from '@/components/Notice';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatContact } from '@/domain/contact';
 import type { Membership } from '@/domain/membership';
+import type { RemoteData } from '@/domain/remoteData';
 
-export function ApartmentResidents({ apartmentId }: { apartmentId: string }): ReactElement {
+export function ApartmentResidents({
+  residents,
+}: {
+  residents: RemoteData<Membership[]>;
+}): ReactElement {
   const { t } = useTranslation();
   const { askConfirmation, showError, showToast } = useDialogs();
-  const residents = useApartmentResidents(apartmentId);
   const revokeMembership = useRevokeMembership();
 
   async function confirmMoveOut({
@@ -34,15 +39,11 @@ export function ApartmentResidents({ apartmentId }: { apartmentId: string }): Re
       .then(() => showToast(t('apartments.residents.movedOut')), showError);
   }
 
+  if (!residents.data && !residents.error) return <Skeleton cardCount={1} />;
   return (
     <Card>
       <Text variant="section">{t('apartments.residents.title')}</Text>
-      {!residents.data &&
-        (residents.error ? (
-          <ErrorNotice error={residents.error} />
-        ) : (
-          <Text isSecondary>{t('common.loading')}…</Text>
-        ))}
+      {!residents.data && <ErrorNotice error={residents.error} />}
       {residents.data?.length === 0 && <Text isSecondary>{t('apartments.residents.empty')}</Text>}
       {residents.data?.map((membership) => (
         <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApartment } from '@/api/apartments';
+import { useApartmentResidents } from '@/api/memberships';
 import { useApartmentBills } from '@/api/staffBills';
 import type { RouteProps } from '@/app/navigation/types';
 import { StaffBillCard } from '@/app/staff/bills/StaffBillCard';
@@ -21,6 +22,8 @@ export function StaffApartmentScreen({ route }: RouteProps<'StaffApartment'>): R
   const listedApartment = route.params.apartment;
   const apartment = useApartment(listedApartment.id).data ?? listedApartment;
   const { id: apartmentId, building, number, accountNumber } = apartment;
+  const residents = useApartmentResidents(apartmentId);
+  const bills = useApartmentBills(apartmentId);
   const routeParams = { apartmentId, building, number };
   return (
     <Screen
@@ -36,10 +39,10 @@ export function StaffApartmentScreen({ route }: RouteProps<'StaffApartment'>): R
     >
       <RecordList
         hasFab
-        list={useApartmentBills(apartmentId)}
+        list={{ ...bills, refresh: () => Promise.all([bills.refresh(), residents.refresh()]) }}
         header={
           <>
-            <ApartmentResidents apartmentId={apartmentId} />
+            <ApartmentResidents residents={residents} />
             <MenuGroup
               items={[
                 {

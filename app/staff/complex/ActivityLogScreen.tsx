@@ -11,6 +11,7 @@ import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import type { ActivityEntry } from '@/domain/activity';
 import { useComplex } from '@/lib/session';
 import { createStyles } from '@/styles/theme';
@@ -28,6 +29,7 @@ export function ActivityLogScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatTime, timezone } = useFormats();
+  const isTextLarge = useIsTextLarge();
   const [filter, setFilter] = useState<ActivityFilter>('all');
   return (
     <Screen title={t('complex.log.title')} subtitle={useComplex().name}>
@@ -47,7 +49,7 @@ export function ActivityLogScreen(): ReactElement {
         renderItem={({ subject, template, params, actorName, at }) => (
           <Card>
             <Row accessible style={styles.entry}>
-              <IconTile icon={SUBJECT_ICONS[subject]} />
+              {!isTextLarge && <IconTile icon={SUBJECT_ICONS[subject]} />}
               <Column isExpanded gap={spacing.tiny}>
                 <Text>{t(template, { replace: { ...params, timezone } })}</Text>
                 <Text variant="caption" isSecondary>

@@ -11,6 +11,7 @@ import { DetailRow } from '@/components/DetailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { IMPORT_OUTCOMES, type ImportKind } from '@/domain/import';
 import type { ImportResult } from '@/domain/operations/imports';
@@ -30,7 +31,7 @@ export function ProgressStep({
   return (
     <Screen title={t(`imports.titles.${kind}`)}>
       <ScrollContent>
-        <View style={styles.centered}>
+        <Column style={styles.centered}>
           <EmptyState
             icon="tray-arrow-up"
             title={t('imports.progress.title')}
@@ -52,7 +53,7 @@ export function ProgressStep({
               />
             </View>
           </Card>
-        </View>
+        </Column>
       </ScrollContent>
     </Screen>
   );
@@ -75,7 +76,7 @@ export function ResultStep({
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       <ScrollContent>
-        <View style={styles.centered}>
+        <Column style={styles.centered}>
           <EmptyState
             icon="check"
             tone="success"
@@ -96,7 +97,7 @@ export function ResultStep({
               <DetailRow label={t('imports.result.skipped')} value={String(skippedRowCount)} />
             )}
           </Card>
-        </View>
+        </Column>
       </ScrollContent>
     </Screen>
   );

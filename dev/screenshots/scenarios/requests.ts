@@ -14,11 +14,11 @@ export const scenarios: Scenario[] = [
     async runSteps({ t, tapControl, captureScreen, page }) {
       await tapControl(new RegExp(`^${t('common.tabs.requests')}$`));
       await tapControl('капает труба');
-      await page.getByText('Перекрыла, спасибо').scrollIntoViewIfNeeded();
-      await captureScreen('requests-detail-comments');
       await tapControl(t('common.photos.open', { position: 1 }));
       await captureScreen('requests-photo');
       await tapControl(t('common.close'));
+      await page.getByText('Перекрыла, спасибо').scrollIntoViewIfNeeded();
+      await captureScreen('requests-detail-comments');
       await tapControl(t('common.back'));
       await tapControl('не горит свет');
       await captureScreen('requests-detail-new');
