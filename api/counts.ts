@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@/domain/time';
 
 import { type ListDefinition, useLiveList } from './core/lists';
 import type { QueryDefinition } from './core/queries';
+import { refetchQueries } from './core/refetchQueries';
 
 /** The size of a whole list of the staff Queue, polled. `createList` runs for each fetch, since a filter may hold the current time. */
 export function createCountQuery<T extends StoredRecord>(
@@ -31,7 +32,7 @@ export function useCountedList<T extends StoredRecord>(
   const queryClient = useQueryClient();
   const remote = useLiveList(list);
   const previousRows = useRef(remote.data);
-  const refetchCounts = useEffectEvent(() => queryClient.invalidateQueries({ queryKey: countKey }));
+  const refetchCounts = useEffectEvent(() => refetchQueries(queryClient, countKey));
   useEffect(() => {
     if (previousRows.current && remote.data && previousRows.current !== remote.data)
       void refetchCounts();

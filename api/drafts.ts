@@ -15,6 +15,7 @@ import { useMembership, useSession } from '@/lib/session';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
 import { callOperation } from './core/operations';
+import { refetchQueries } from './core/refetchQueries';
 import { uploadPhotos } from './photos';
 import { REQUEST_COUNT_KEY } from './requests';
 
@@ -60,7 +61,7 @@ export function useRunningDraftQueue(): DraftQueue {
         storage: createDraftStorage(accountStorage),
         async sendDraft(draft, photos) {
           await sendDraft(dependencies.backend, draft, photos);
-          void queryClient.invalidateQueries({ queryKey: REQUEST_COUNT_KEY });
+          void refetchQueries(queryClient, REQUEST_COUNT_KEY);
         },
       }),
   );
