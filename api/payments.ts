@@ -17,6 +17,7 @@ import { BILLS_KEY } from './bills';
 import { createPagedQuery, type ListDefinition, usePagedList } from './core/lists';
 import { callOperation, type Mutation } from './core/operations';
 import { createRecordQuery, type QueryDefinition, useRemoteData } from './core/queries';
+import { refetchQueries } from './core/refetchQueries';
 
 export const PAYMENTS_KEY = 'payments';
 const CHECK_INTERVAL_MS = 5 * SECOND_MS;
@@ -59,8 +60,8 @@ export function useCheckedPayment(paymentId: string): RemoteData<Payment> {
     async fetchData(backend) {
       const payment = await callOperation(backend, checkPaymentContract, { paymentId });
       if (payment.status !== 'created') {
-        void queryClient.invalidateQueries({ queryKey: [BILLS_KEY, apartmentId] });
-        void queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY, apartmentId, 'history'] });
+        void refetchQueries(queryClient, [BILLS_KEY, apartmentId]);
+        void refetchQueries(queryClient, [PAYMENTS_KEY, apartmentId, 'history']);
       }
       return payment;
     },
@@ -83,7 +84,7 @@ export function usePayOnGatewayPage(): Mutation<StartPaymentInput, StartedPaymen
       await links.openPaymentPage(started.confirmationUrl);
       return started;
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY] }),
+    onSettled: () => void refetchQueries(queryClient, [PAYMENTS_KEY]),
   });
 }
 
@@ -132,6 +133,6 @@ export function useCheckPayment(): Mutation<{ paymentId: string }, Payment> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input) => callOperation(backend, checkPaymentContract, input),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY] }),
+    onSuccess: () => void refetchQueries(queryClient, [PAYMENTS_KEY]),
   });
 }
