@@ -63,7 +63,8 @@ export function usePushRegistration(): void {
         )
       );
     },
-    staleTime: Infinity,
+    // A static query is skipped by pull to refresh, but would not be retried after a failure.
+    staleTime: ({ state }) => (state.status === 'success' ? 'static' : 0),
     meta: { isPersisted: false },
   });
 

@@ -16,7 +16,8 @@ import { Text } from './Text';
 interface RecordListProps<T> {
   list: RemoteList<T>;
   renderItem(item: T, index: number): ReactElement;
-  empty: EmptyStateProps;
+  /** Null when the header already shows the only records. */
+  empty: EmptyStateProps | null;
   /** Continues the app bar, like `Screen`'s band, but scrolls with the rows. */
   band?: ReactNode;
   /** Shown above the rows in every state: filters, a summary. */
@@ -74,7 +75,9 @@ export function RecordList<T extends { id: string }>({
           </Column>
         ) : null
       }
-      ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <MissingData remote={list} />}
+      ListEmptyComponent={
+        list.data ? empty && <EmptyState {...empty} /> : <MissingData remote={list} />
+      }
       ListFooterComponent={
         list.isLoadingMore ? <ActivityIndicator color={palette.primary} /> : null
       }

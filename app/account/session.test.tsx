@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { BILLS } from '@/domain/bill';
 import { MEMBERSHIPS } from '@/domain/membership';
@@ -131,6 +132,25 @@ describe('the phone', () => {
     expect(screen.queryByText(/6,712.16|Building 2/)).toBeNull();
   });
 
+  test('does not register its push token again when Home is refreshed', async () => {
+    const { backend } = await renderApp({
+      user: household.resident,
+      wrapBackend: (realBackend) => ({
+        ...realBackend,
+        callFunction: jest.fn(realBackend.callFunction),
+      }),
+    });
+    await waitFor(() => expect(backend.callFunction).toHaveBeenCalledTimes(1));
+    await act(() => backend.callFunction.mock.results[0].value);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false),
+    );
+
+    expect(backend.callFunction).toHaveBeenCalledTimes(1);
+  });
+
   test('removes its push token at sign-out', async () => {
     await renderApp({ user: household.resident });
     await waitFor(async () =>
@@ -159,6 +179,7 @@ describe('the phone', () => {
   test("drops a staff member's cache when the role is removed", async () => {
     const applicant = await createResident(database, household.apartment, { status: 'pending' });
     const { phone } = await renderApp({ user: household.staff });
+    await tapControl(/^Residents/);
     await waitUntilCached(phone, household.staff, [applicant.id]);
 
     await database.putRecord(USERS, { ...household.staff, role: 'resident', roleComplexIds: [] });

@@ -41,17 +41,15 @@ export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): 
           {dateRow}
         </Row>
       )}
-      <Row>
-        <Column isExpanded gap={spacing.tiny}>
+      <Row style={isTextLarge && styles.stacked}>
+        <Column isExpanded={!isTextLarge} gap={spacing.tiny}>
           <Text variant="title">{post.title}</Text>
           <Text isSecondary numberOfLines={2} style={styles.excerpt}>
             {post.body}
           </Text>
           {!isPinned && dateRow}
         </Column>
-        {post.thumbnail && !isTextLarge && (
-          <JpegImage base64={post.thumbnail} style={styles.thumbnail} />
-        )}
+        {post.thumbnail && <JpegImage base64={post.thumbnail} style={styles.thumbnail} />}
       </Row>
     </Card>
   );
@@ -59,6 +57,7 @@ export function PostCard({ post, isPinned, isUnread, onPress }: PostCardProps): 
 
 const useStyles = createStyles((palette) => ({
   alertCard: { backgroundColor: palette.alertCard, borderColor: palette.alertBorder },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   excerpt: { fontSize: 14, lineHeight: 20 },
   thumbnail: { width: 76, height: 76, borderRadius: radius.card },
 }));

@@ -39,11 +39,15 @@ export function NewsFeed({ band, header }: { band?: ReactNode; header: ReactNode
         </>
       }
       renderItem={(post) => renderPost(post, false)}
-      empty={{
-        icon: 'newspaper-variant-outline',
-        title: t('news.empty'),
-        message: t('news.emptyHint'),
-      }}
+      empty={
+        alerts.length > 0
+          ? null
+          : {
+              icon: 'newspaper-variant-outline',
+              title: t('news.empty'),
+              message: t('news.emptyHint'),
+            }
+      }
     />
   );
 }

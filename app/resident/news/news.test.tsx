@@ -23,6 +23,18 @@ test('opening an alert marks it read', async () => {
   );
 });
 
+test('a pinned alert that is the only post is not followed by "No news yet"', async () => {
+  const { complex, resident } = await createHousehold(database);
+  const alert = await database.putRecord(POSTS, buildPost(complex, { isAlert: true }));
+
+  await renderApp({ user: resident });
+  await screen.findByLabelText('1 Unread alert');
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+  expect(screen.getByText(alert.title)).toBeOnTheScreen();
+  expect(screen.queryByText('No news yet')).toBeNull();
+});
+
 test('an alert past its end date is listed with the news, without the marker', async () => {
   const { complex, resident } = await createHousehold(database);
   await database.putRecord(
