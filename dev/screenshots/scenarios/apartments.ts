@@ -15,6 +15,10 @@ export const scenarios: Scenario[] = [
     async runSteps(driver) {
       const { t, tapControl, captureScreen, captureStates } = driver;
       await captureStates('apartments', () => tapControl(t('common.tabs.apartments')));
+      // The month's totals load apart from the grid and have no skeleton to wait for.
+      await tapControl(t('common.tabs.apartments'));
+      await driver.waitForText(/^\d+%$/);
+      await captureScreen('apartments');
       // The grid is an operation's output, which the `empty` network state leaves as it is.
       await switchComplex(driver, EMPTY_COMPLEX_NAME);
       await tapControl(t('common.tabs.apartments'));
