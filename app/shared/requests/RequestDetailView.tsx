@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequest, useRequestEvents } from '@/api/requests';
 import { PhotoStrip } from '@/app/shared/Photos';
+import { formatResidence } from '@/app/shared/useResidenceLabel';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
@@ -55,7 +56,9 @@ export function RequestDetailView({
             })
           : t(mode === 'partner' ? 'requests.categories.order' : 'requests.detail.title')
       }
-      subtitle={request ? `${formatAddress(request.address)} · ${complexName}` : complexName}
+      subtitle={
+        request ? formatResidence(complexName, formatAddress(request.address)) : complexName
+      }
       footer={request?.userId ? <CommentComposer requestId={requestId} party={party} /> : null}
     >
       <RemoteContent remote={remote}>
