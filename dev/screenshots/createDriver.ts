@@ -26,6 +26,8 @@ export interface ScreenshotRun {
 
 const STEP_TIMEOUT_MS = 40_000;
 const ANIMATION_MS = 600;
+/** A failed query is retried once, a second later, before the screen shows its error. */
+const RETRY_DELAY_MS = 1000;
 const CONTROL_SELECTOR =
   'button, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=link]';
 const FAULTY_STATES = { loading: 'stalled', error: 'failing', empty: 'empty' } as const;
@@ -96,7 +98,7 @@ export async function runScenario(
   }
 
   async function waitUntilLoaded(): Promise<void> {
-    await page.waitForTimeout(ANIMATION_MS / 2);
+    await page.waitForTimeout(ANIMATION_MS / 2 + (networkState === 'failing' ? RETRY_DELAY_MS : 0));
     if (networkState !== 'stalled')
       await page
         .locator(

@@ -56,7 +56,7 @@ function buildHistory(
       period,
       issuedAt,
       dueDate: `${shiftPeriod(period, 1)}-25`,
-      lines: buildLines(isNeighbour ? 14 : 0.7 + (index % 7) / 10, age + index),
+      lines: buildLines(isNeighbour ? 1.4 : 0.7 + (index % 7) / 10, age + index),
     });
     if (age <= countUnpaidMonths(context, apartment, index)) {
       bills.push(bill);
