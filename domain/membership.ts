@@ -28,6 +28,11 @@ export function getMembershipId(userId: string, apartmentId: string): string {
   return `${userId}_${apartmentId}`;
 }
 
+/** A user's id has no underscore. */
+export function getMembershipUserId(membershipId: string): string {
+  return membershipId.replace(/_.*/, '');
+}
+
 export function isActiveMembership({ status }: Membership): boolean {
   return status === 'pending' || status === 'approved';
 }

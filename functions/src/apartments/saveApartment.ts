@@ -32,10 +32,17 @@ export const saveApartment = defineOperation(saveApartmentContract, {
       const [matches, copies] = await Promise.all([
         listRecords(sameKeyQuery, transaction),
         listAddressCopies(dependencies, apartmentId ? [apartmentId] : [], transaction),
-        apartmentId &&
-          getComplexRecord(dependencies, APARTMENTS, { id: apartmentId, complexId }, transaction),
+
         assertNoImportLock(transaction, dependencies, complexId),
       ]);
+      // An edited apartment that keeps either key is among the matches, which saves this read.
+      if (apartmentId && !matches.some(({ id }) => id === apartmentId))
+        await getComplexRecord(
+          dependencies,
+          APARTMENTS,
+          { id: apartmentId, complexId },
+          transaction,
+        );
       const others = matches.filter(({ id }) => id !== apartment.id);
       if (others.some((other) => other.addressKey === addressKey))
         throw new AppError('apartmentExists', 'Another apartment has this addressKey.');
