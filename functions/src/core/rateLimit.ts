@@ -4,6 +4,7 @@ import { type Instant, MINUTE_MS } from '@/domain/time';
 
 import type { ServerDependencies } from './dependencies';
 import { isAlreadyExistsError, isPreconditionError } from './firestoreErrors';
+import { readSnapshot } from './readSnapshot';
 import { getReference } from './records';
 
 export interface RateLimit {
@@ -36,7 +37,7 @@ export async function consumeRateLimit(
   limit: RateLimit,
 ): Promise<void> {
   const reference = getReference(dependencies, RATE_LIMIT_COUNTERS, counterId);
-  const snapshot = await reference.get();
+  const snapshot = await readSnapshot(dependencies.firestore, reference);
   const storedCounter = snapshot.data();
   const now = dependencies.clock.getTime();
   const { count, windowEndsAt } =

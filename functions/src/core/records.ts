@@ -9,6 +9,7 @@ import type { Collection, StoredRecord } from '@/domain/collection';
 import { AppError } from '@/domain/errors';
 
 import type { ServerDependencies } from './dependencies';
+import { readSnapshot } from './readSnapshot';
 
 export type Database = Pick<ServerDependencies, 'firestore'>;
 
@@ -43,7 +44,7 @@ export async function findRecord<T extends StoredRecord>(
   transaction?: Transaction,
 ): Promise<T | null> {
   const reference = getReference(database, collection, id);
-  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  const snapshot = await readSnapshot(transaction ?? database.firestore, reference);
   return snapshot.data() ?? null;
 }
 

@@ -44,11 +44,13 @@ async function applyGatewayStatus(
   if (!findNewOutcome(knownPayment, report, askedAt)) return knownPayment;
 
   return dependencies.firestore.runTransaction(async (transaction) => {
-    const payment = await getRecord(dependencies, PAYMENTS, knownPayment.id, transaction);
+    const [payment, payable] = await Promise.all([
+      getRecord(dependencies, PAYMENTS, knownPayment.id, transaction),
+      readPayableOfPayment(transaction, dependencies, knownPayment),
+    ]);
     const outcome = findNewOutcome(payment, report, askedAt);
     if (!outcome) return payment;
 
-    const payable = await readPayableOfPayment(transaction, dependencies, payment);
     if (outcome === 'failed' || report.status === 'not_found') {
       return recordFailure(transaction, dependencies, payment, payable);
     }
