@@ -75,8 +75,12 @@ export interface Formats {
   formatTime(instant: Instant): string;
   /** `Today, 09:41` */
   formatDateTime(instant: Instant): string;
+  /** `today, 09:41`, for the middle of a sentence. */
+  formatInlineDateTime(instant: Instant): string;
   /** `18 January 2027, 09:41` */
   formatFullDateTime(instant: Instant): string;
+  /** `UTC+03:00` */
+  formatUtcOffset(): string;
 }
 
 export function createFormats(
@@ -107,7 +111,10 @@ export function createFormats(
     },
     formatTime: (instant) => formatInTimeZone(instant, timezone, 'HH:mm'),
     formatDateTime: (instant) => `${formats.formatDate(instant)}, ${formats.formatTime(instant)}`,
+    formatInlineDateTime: (instant) =>
+      formats.formatDateTime(instant).replace(/^./, (letter) => letter.toLowerCase()),
     formatFullDateTime: (instant) => formatFullDateTime(instant, language, timezone),
+    formatUtcOffset: () => formatInTimeZone(clock.getTime(), timezone, "'UTC'xxx"),
   };
   return formats;
 }

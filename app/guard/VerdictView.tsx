@@ -71,13 +71,15 @@ export function VerdictView({
 function CheckResult({ verdict, usedAt, pass }: PassCheck): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDateTime } = useFormats();
+  const { formatInlineDateTime } = useFormats();
 
   function explainVerdict(): string {
     if (verdict === 'valid')
       return t(pass?.multiUse ? 'passes.check.entryRecorded' : 'passes.check.markedUsed');
     const instant = verdict === 'notYetValid' ? pass?.validFrom : (usedAt ?? pass?.validTo);
-    return t(`passes.check.explanations.${verdict}`, { time: instant && formatDateTime(instant) });
+    return t(`passes.check.explanations.${verdict}`, {
+      time: instant && formatInlineDateTime(instant),
+    });
   }
 
   return (

@@ -10,6 +10,7 @@ export const votes = {
   takePart: 'Take part',
   youVoted: 'You voted',
   yourChoice: 'your choice',
+  opensOn: 'Opens {{time}}',
   closesToday: 'Closes today at {{time}}',
   closesInDays_one: 'Closes in {{count}}\u00A0day',
   closesInDays_other: 'Closes in {{count}}\u00A0days',

@@ -3,7 +3,7 @@ export const apartments = {
   collected: 'Собрано',
   collectedSum: 'Собрано {{collected, money}} из {{billed, money}}',
   outstanding: 'Не оплачено',
-  standings: { paid: 'Оплачено', unpaid: 'Ждём', overdue: 'Долг', unbilled: 'Без счёта' },
+  standings: { paid: 'Оплачено', unpaid: 'К оплате', overdue: 'Долг', unbilled: 'Без счёта' },
   add: 'Добавить квартиры',
   addOne: 'Добавить одну квартиру',
   import: 'Загрузить из файла',

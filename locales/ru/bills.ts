@@ -15,7 +15,7 @@ export const bills = {
     withdrawTitle: 'Отозвать счета',
     withdrawHint:
       'Неоплаченные счета из «{{fileName}}» будут отозваны, оплаченные останутся. Жители увидят причину.',
-    withdrawn: 'Отозвано: {{withdrawnCount}}. Оплачены или в оплате: {{keptCount}}',
+    withdrawn: 'Отозвано: {{withdrawnCount}}. Оплачены или оплачиваются: {{keptCount}}',
   },
   detail: {
     total: 'Итого',

@@ -56,7 +56,7 @@ export const imports = {
     unnamedCharge: 'У столбца {{column}} нет заголовка с названием услуги.',
   },
   preview: {
-    controlTotal: 'Контрольная сумма файла',
+    controlTotal: 'Итого по файлу',
     recordCounts: {
       apartments_one: '{{count}} квартира',
       apartments_few: '{{count}} квартиры',
@@ -75,7 +75,7 @@ export const imports = {
       created: 'Будут добавлены',
       changed: 'Будут изменены',
       unchanged: 'Уже есть, не изменятся',
-      locked: 'Оплачены или в оплате, не изменятся',
+      locked: 'Оплачены или оплачиваются, не изменятся',
       withdrawn: 'Отозваны и не вернутся',
     },
     more: 'И ещё {{remainingCount}}',
@@ -111,7 +111,7 @@ export const imports = {
       created: 'Добавлено',
       changed: 'Изменено',
       unchanged: 'Уже были',
-      locked: 'Оплачены или в оплате',
+      locked: 'Оплачены или оплачиваются',
       withdrawn: 'Отозваны раньше',
     },
     skipped: 'Пропущено строк',

@@ -11,7 +11,7 @@ export const payments = {
     created: 'В обработке',
     succeeded: 'Оплачено',
     failed: 'Не прошёл',
-    refunding: 'Возврат в пути',
+    refunding: 'Идёт возврат',
     refunded: 'Возвращено',
   },
   withdrawalReasons: {
@@ -85,7 +85,7 @@ export const payments = {
       paid: 'Оплаченные',
       refunds: 'Возвраты',
       failedRefunds: 'Сбои возврата',
-      stale: 'Без ответа сутки',
+      stale: 'Нет ответа банка',
     },
     empty: {
       paid: 'Платежей пока нет',

@@ -92,7 +92,7 @@ export const requests = {
     searchTitle: 'Поиск заявки',
     searchLabel: 'Заявка или квартира',
     searchPrompt: 'Введите номер',
-    searchHint: 'Шесть цифр номера заявки или номер квартиры.',
+    searchHint: 'Ищите по номеру заявки (6 цифр) или квартиры.',
     apartmentEmptyHint: 'Из этой квартиры ещё не обращались.',
   },
   caller: {

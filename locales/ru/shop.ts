@@ -18,7 +18,7 @@ export const shop = {
     processing: 'Идёт оплата',
     failed: 'Платёж отклонён',
     paid: 'Оплачен',
-    refunding: 'Возврат в пути',
+    refunding: 'Идёт возврат',
     refunded: 'Возвращено',
   },
   reasons: {

@@ -10,6 +10,7 @@ export const votes = {
   takePart: 'Принять участие',
   youVoted: 'Вы проголосовали',
   yourChoice: 'ваш выбор',
+  opensOn: 'Начало: {{time}}',
   closesToday: 'Сегодня до {{time}}',
   closesInDays_one: 'Остался {{count}}\u00A0день',
   closesInDays_few: 'Осталось {{count}}\u00A0дня',

@@ -12,6 +12,7 @@ import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
 import { Screen } from '@/components/Screen';
 import { RemoteContent } from '@/components/ScrollContent';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { getPassStatus, type Pass } from '@/domain/pass';
 import { useDependencies } from '@/lib/dependencies';
@@ -86,7 +87,8 @@ function MainAction({ pass, isActive }: ActivePassProps): ReactElement {
 function EntryHistory({ pass, isActive }: ActivePassProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormats();
-  const entries = usePassEntries(pass).data;
+  const { data: entries, error } = usePassEntries(pass);
+  if (!entries && !error) return <Skeleton cardCount={1} />;
   if (!entries || (entries.length === 0 && !isActive)) return null;
   return (
     <Card>

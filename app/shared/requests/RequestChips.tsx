@@ -20,3 +20,8 @@ export function EmergencyChip(): ReactElement {
   const { t } = useTranslation();
   return <StatusChip tone="error" icon="alert" label={t('requests.emergency')} />;
 }
+
+export function OverdueChip(): ReactElement {
+  const { t } = useTranslation();
+  return <StatusChip tone="warning" icon="clock-alert-outline" label={t('requests.overdue')} />;
+}

@@ -12,15 +12,17 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { RemoteContent } from '@/components/ScrollContent';
+import { Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { isOpenRequest, type Request, type RequestParty } from '@/domain/request';
+import { isOpenRequest, isOverdueRequest, type Request, type RequestParty } from '@/domain/request';
+import { useDependencies } from '@/lib/dependencies';
 import { useComplex, useSession } from '@/lib/session';
 
 import { CATEGORY_ICONS } from './appearance';
 import { CommentBubble, CommentComposer } from './Comments';
 import { RatingStars } from './RatingStars';
-import { EmergencyChip, RequestStatusChip } from './RequestChips';
+import { EmergencyChip, OverdueChip, RequestStatusChip } from './RequestChips';
 import { StatusTimeline } from './StatusTimeline';
 
 export interface RequestDetailParams {
@@ -83,10 +85,13 @@ function RequestBody({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormats();
+  const { clock } = useDependencies();
+  const { mode } = useSession();
   const remoteEvents = useRequestEvents(request);
   const events = remoteEvents.data ?? [];
   const comments = events.filter(({ type }) => type === 'comment').reverse();
   const { category, description, preferredTime, rating } = request;
+  const isOverdue = mode === 'staff' && isOverdueRequest(request, clock.getTime());
   return (
     <>
       <Card>
@@ -96,9 +101,10 @@ function RequestBody({
           subtitle={formatDateTime(request.createdAt)}
           trailing={<RequestStatusChip request={request} />}
         />
-        {request.isEmergency && (
-          <Row>
-            <EmergencyChip />
+        {(request.isEmergency || isOverdue) && (
+          <Row isWrapping>
+            {request.isEmergency && <EmergencyChip />}
+            {isOverdue && <OverdueChip />}
           </Row>
         )}
         {description ? <Text selectable>{description}</Text> : null}
@@ -113,6 +119,7 @@ function RequestBody({
       </Card>
       {children}
       <StatusTimeline request={request} />
+      {!remoteEvents.data && !remoteEvents.error && <Skeleton cardCount={1} />}
       {!remoteEvents.data && remoteEvents.error && (
         <Notice tone="neutral" message={t('requests.detail.eventsMissing')}>
           <Button

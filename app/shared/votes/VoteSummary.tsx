@@ -33,12 +33,12 @@ interface VoteHeadingProps {
 /** The status chip, the deadline, the question and the kind. */
 export function VoteHeading({ vote, hasVoted, questionVariant }: VoteHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatDay, formatTime, timezone } = useFormats();
+  const { formatDay, formatInlineDateTime, formatTime, timezone } = useFormats();
   const phase = useVotePhase(vote);
   const closingDay = getDay(vote.closesAt, timezone);
   const remainingDayCount = countDaysBetween(getDay(useCurrentTime(), timezone), closingDay);
   const deadlines: Record<VotePhase, string> = {
-    scheduled: formatDateTime(vote.opensAt),
+    scheduled: t('votes.opensOn', { time: formatInlineDateTime(vote.opensAt) }),
     open:
       remainingDayCount > 0
         ? t('votes.closesInDays', { count: remainingDayCount })

@@ -8,6 +8,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
+import { useFormats } from '@/components/formats';
 import { Text } from '@/components/Text';
 import { formatContact } from '@/domain/contact';
 import { type ComplexSettings, complexSettingsSchema } from '@/domain/operations/complex';
@@ -15,6 +16,7 @@ import { useComplex } from '@/lib/session';
 
 export function ComplexSettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatUtcOffset } = useFormats();
   const navigation = useNavigation();
   const { showToast } = useDialogs();
   const complex = useComplex();
@@ -48,7 +50,7 @@ export function ComplexSettingsScreen(): ReactElement {
         control={control}
         name="name"
         label={t('complex.settings.name')}
-        hint={t('complex.settings.timezone', { timezone: complex.timezone })}
+        hint={t('complex.settings.timezone', { timezone: formatUtcOffset() })}
       />
       <TextField
         control={control}

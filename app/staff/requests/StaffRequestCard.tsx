@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '@/app/shared/requests/appearance';
 import { AssigneeActions } from '@/app/shared/requests/AssigneeActions';
 import { RatingStars } from '@/app/shared/requests/RatingStars';
-import { EmergencyChip, RequestStatusChip } from '@/app/shared/requests/RequestChips';
+import { EmergencyChip, OverdueChip, RequestStatusChip } from '@/app/shared/requests/RequestChips';
 import { OrderSummaryRow } from '@/app/shared/shop/OrderParts';
 import { Card } from '@/components/Card';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
-import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { isOpenRequest, isOverdueRequest, type Request } from '@/domain/request';
 import { useDependencies } from '@/lib/dependencies';
@@ -48,9 +47,7 @@ export function StaffRequestCard({ request }: { request: Request }): ReactElemen
       {request.orderSummary && <OrderSummaryRow summary={request.orderSummary} />}
       <Row isWrapping gap={spacing.small}>
         {request.isEmergency && <EmergencyChip />}
-        {isOverdueRequest(request, clock.getTime()) && (
-          <StatusChip tone="warning" icon="clock-alert-outline" label={t('requests.overdue')} />
-        )}
+        {isOverdueRequest(request, clock.getTime()) && <OverdueChip />}
         {rating !== null && <RatingStars rating={rating} />}
         <Text variant="caption" isSecondary>
           {t('requests.number', { number })} ·{' '}
