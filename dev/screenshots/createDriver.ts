@@ -157,7 +157,7 @@ export async function runScenario(
       ];
       for (const problem of problems) run.problems.add(`${variant.name}/${name}: ${problem}`);
     },
-    async captureStates(name, openScreen, { isFaultFromStart = false } = {}) {
+    async captureStates(name, openScreen, { isFaultFromStart = false, canBeEmpty = true } = {}) {
       if (tapCount > 0) await startApp();
       await openScreen();
       const faultTapIndex = isFaultFromStart ? 0 : tapCount;
@@ -166,6 +166,7 @@ export async function runScenario(
       await driver.captureScreen(`${name}-offline`);
       // The fault begins with the tap that opens the screen, or at start-up for a first screen.
       for (const [suffix, state] of Object.entries(FAULTY_STATES)) {
+        if (state === 'empty' && !canBeEmpty) continue;
         await startApp(faultTapIndex === 0 ? state : 'online');
         scheduledFault = { tapIndex: faultTapIndex, state };
         await openScreen();

@@ -34,7 +34,7 @@ export interface Driver {
   captureStates(
     name: string,
     openScreen: () => Promise<void>,
-    options?: { isFaultFromStart?: boolean },
+    options?: { isFaultFromStart?: boolean; canBeEmpty?: boolean },
   ): Promise<void>;
 }
 

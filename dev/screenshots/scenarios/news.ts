@@ -10,10 +10,14 @@ export const scenarios: Scenario[] = [
     name: 'news-alert',
     user: 'neighbour',
     runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('news-alert', async () => {
-        await tapControl(t('inbox.title'));
-        await tapControl('горячей воды');
-      }),
+      captureStates(
+        'news-alert',
+        async () => {
+          await tapControl(t('inbox.title'));
+          await tapControl('горячей воды');
+        },
+        { canBeEmpty: false },
+      ),
   },
   {
     name: 'news-post',

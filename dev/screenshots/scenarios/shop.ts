@@ -74,7 +74,7 @@ export const scenarios: Scenario[] = [
       await captureStates('shop-partner-orders', () => Promise.resolve());
       await tapControl(t('shop.orders.stages.closed'));
       await captureScreen('shop-partner-closed');
-      await captureStates('shop-partner-order', openAcceptedOrder);
+      await captureStates('shop-partner-order', openAcceptedOrder, { canBeEmpty: false });
       await openAcceptedOrder();
       await tapControl(t('shop.refund.open'));
       await captureScreen('shop-partner-refund');

@@ -23,10 +23,14 @@ export const scenarios: Scenario[] = [
     name: 'votes-results',
     user: 'neighbour',
     runSteps: ({ t, tapControl, captureStates }) =>
-      captureStates('votes-results', async () => {
-        await tapControl(new RegExp(`^${t('home.votes')}`));
-        await tapControl('шлагбаум');
-      }),
+      captureStates(
+        'votes-results',
+        async () => {
+          await tapControl(new RegExp(`^${t('home.votes')}`));
+          await tapControl('шлагбаум');
+        },
+        { canBeEmpty: false },
+      ),
   },
   {
     name: 'votes-staff',
@@ -37,10 +41,14 @@ export const scenarios: Scenario[] = [
         await tapControl(t('home.manage.votes'));
       }
       await captureStates('votes-staff', openVotes);
-      await captureStates('votes-staff-turnout', async () => {
-        await openVotes();
-        await tapControl('шлагбаум');
-      });
+      await captureStates(
+        'votes-staff-turnout',
+        async () => {
+          await openVotes();
+          await tapControl('шлагбаум');
+        },
+        { canBeEmpty: false },
+      );
       await openVotes();
       await tapControl(t('votes.form.createTitle'));
       await tapControl(t('votes.form.addOption'));
