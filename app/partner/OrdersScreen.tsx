@@ -66,7 +66,7 @@ function OrderList({ stage }: { stage: OrderStage }): ReactElement {
 function PartnerOrderCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAddress, formatDateTime } = useFormats();
+  const { formatAddress, formatDateTime, formatInlineDateTime } = useFormats();
   const { status, paymentStatus, preferredTime } = order;
   const isOpen = isOpenRequest(order);
   return (
@@ -91,7 +91,7 @@ function PartnerOrderCard({ order }: { order: Order }): ReactElement {
       <Row isWrapping gap={spacing.small}>
         {status !== 'new' && <RequestStatusChip request={{ orderId: order.id, status }} />}
         <Text variant="caption" isSecondary>
-          {formatDateTime(order.createdAt)}
+          {t('shop.order.placedAt', { time: formatInlineDateTime(order.createdAt) })}
         </Text>
       </Row>
     </Card>

@@ -31,10 +31,14 @@ export const getTeamContract = defineQuery<{ complexId: string }, Team>(
 
 export type InvitationDetails = Pick<Invitation, 'contact' | 'role' | 'partnerId'>;
 
+const partnerIdSchema = Joi.any().custom((partnerId: unknown, helpers) =>
+  idSchema.validate(partnerId).error ? helpers.error('invitationPartnerMissing') : partnerId,
+);
+
 export const invitationDetailsSchema = Joi.object({
   contact: contactSchema,
   role: Joi.valid(...TEAM_ROLES),
-  partnerId: Joi.when('role', { is: 'partner', then: idSchema, otherwise: Joi.valid(null) }),
+  partnerId: Joi.when('role', { is: 'partner', then: partnerIdSchema, otherwise: Joi.valid(null) }),
 });
 
 export type InviteMemberInput = InvitationDetails & { complexId: string };

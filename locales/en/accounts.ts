@@ -7,7 +7,7 @@ export const accounts = {
   repeatedPassword: 'Repeat password',
   passwordHint: 'At least {{length}} characters',
   name: 'Name',
-  nameHint: 'As the management company knows you',
+  nameHint: 'As it appears on your bill',
   signInTitle: 'Sign in',
   signIn: 'Sign in',
   register: 'Register',

@@ -45,7 +45,7 @@ export const memberships = {
     approveAllMessage: 'They will see the bills, meters and passes of their apartments.',
     approved: 'Approved: {{count}}',
     rejected: 'Rejected',
-    rejectTitle: 'Why is it rejected?',
+    rejectTitle: 'Reason for rejection',
     reasons: {
       notListed: 'Not listed as an owner or tenant',
       wrongApartment: 'Wrong apartment',

@@ -38,7 +38,7 @@ export const meters = {
   history: {
     title: 'History',
     lastReading: 'Last reading, {{unit}}',
-    monthlyUse: '{{period}}, used',
+    monthlyUse: 'Used in {{period}}',
     chart: 'Monthly use, {{unit}}',
     opening: 'Opening reading of №\u00A0{{serial}}',
     adjusted: 'Adjusted from {{value}}: {{reason}}',

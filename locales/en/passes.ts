@@ -23,7 +23,7 @@ export const passes = {
     guestNamePlaceholder: 'A name, or “Taxi”',
     plate: 'Car plate',
     plateHint: 'Management approves a pass for a car before it works',
-    multiUseHint: 'The guest can enter any number of times until it ends',
+    multiUseHint: 'The guest can enter any number of times until the pass expires',
     submit: 'Create pass',
   },
   detail: {
@@ -48,7 +48,7 @@ export const passes = {
     emptyHint: 'Passes for cars wait here for your decision.',
     approved: 'Pass approved',
     rejected: 'Pass rejected',
-    rejectTitle: 'Why is it rejected?',
+    rejectTitle: 'Reason for rejection',
     reasons: {
       noSpaces: 'No guest parking spaces',
       wrongPlate: 'The plate is incorrect',
@@ -65,7 +65,7 @@ export const passes = {
     code: 'Pass code',
     codeHint: 'The 8 digits under the QR code',
     submit: 'Check',
-    cameraRefused: 'The camera is not allowed. Type the code, or allow the camera in the settings.',
+    cameraRefused: 'Camera access is off. Type the code, or allow the camera in the settings.',
     openSettings: 'Open settings',
     checking: 'Checking…',
     failed: 'Not checked',

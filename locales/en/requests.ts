@@ -83,7 +83,7 @@ export const requests = {
     empty: 'No requests here',
     emptyHint: 'Requests from residents appear as soon as they are sent.',
     changed: '№\u00A0{{number}}: {{status}}',
-    rejectTitle: 'Why is it rejected?',
+    rejectTitle: 'Reason for rejection',
     reasons: {
       duplicate: 'Already reported',
       notResponsible: 'Not the management company’s responsibility',
@@ -92,7 +92,7 @@ export const requests = {
     searchTitle: 'Find a request',
     searchLabel: 'Request or apartment',
     searchPrompt: 'Type a number',
-    searchHint: 'The six digits of a request, or an apartment’s number.',
+    searchHint: 'Enter a request’s six digits or an apartment number.',
     apartmentEmptyHint: 'This apartment has not sent any requests.',
   },
   caller: {

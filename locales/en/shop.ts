@@ -62,6 +62,7 @@ export const shop = {
   },
   order: {
     title: 'Order №\u00A0{{number}}',
+    placedAt: 'Ordered {{time}}',
     items: 'Items',
     unpaidHint: 'This order is not paid yet. Work on it starts after payment.',
     repriced:

@@ -54,6 +54,7 @@ export const team = {
 
 export const teamErrors = {
   alreadyInTeam: 'This person is already in the team. To change their role, remove them first.',
+  invitationPartnerMissing: 'Choose a partner',
   invitationExpired: 'This invitation has expired or was cancelled',
   roleConflict:
     'An account can have only one role. Ask to be removed from your current one, or use another account.',

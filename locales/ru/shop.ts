@@ -62,6 +62,7 @@ export const shop = {
   },
   order: {
     title: 'Заказ №\u00A0{{number}}',
+    placedAt: 'Оформлен {{time}}',
     items: 'Состав заказа',
     unpaidHint: 'Заказ ещё не оплачен. Исполнитель получит его после оплаты.',
     repriced:

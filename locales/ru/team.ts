@@ -55,6 +55,7 @@ export const team = {
 
 export const teamErrors = {
   alreadyInTeam: 'Этот человек уже в команде. Чтобы сменить роль, сначала исключите его.',
+  invitationPartnerMissing: 'Выберите партнёра',
   invitationExpired: 'Приглашение отменено или его срок истёк',
   roleConflict:
     'У аккаунта может быть только одна роль. Попросите снять нынешнюю или войдите в другой аккаунт.',

@@ -83,7 +83,7 @@ export function ConsumptionChart({
               minHeight={3}
               barWidth={width / BAR_COUNT - spacing.small}
               spacing={spacing.small}
-              initialSpacing={spacing.tiny}
+              initialSpacing={0}
               endSpacing={0}
               barBorderRadius={spacing.small}
               xAxisLabelsHeight={0}
