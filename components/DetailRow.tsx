@@ -30,7 +30,9 @@ export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactEleme
       >
         {label}
       </Text>
-      <Text variant={isTotal ? 'title' : 'bodyStrong'}>{value}</Text>
+      <Text variant={isTotal ? 'title' : 'bodyStrong'} style={!isStacked && { marginLeft: 'auto' }}>
+        {value}
+      </Text>
     </Row>
   );
 }

@@ -28,6 +28,9 @@ const useStyles = createStyles((palette) => ({
     minHeight: 56,
     paddingHorizontal: 20,
     borderRadius: 16,
+    // Separates it from a button of the same colour that scrolls under it.
+    borderWidth: 2,
+    borderColor: palette.page,
     boxShadow: `0 4px 12px ${palette.shadow}`,
   },
 }));
