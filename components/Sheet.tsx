@@ -86,7 +86,12 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 const useStyles = createStyles((palette) => ({
-  background: { backgroundColor: palette.card, borderRadius: radius.sheet },
+  background: {
+    backgroundColor: palette.card,
+    borderRadius: radius.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   handle: { width: 36, backgroundColor: palette.inputBorder },
   content: { gap: spacing.gap, paddingHorizontal: 20, paddingTop: spacing.small },
 }));
