@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { type Order, ORDERS, type OrderSummary } from '@/domain/order';
 import { PAYMENTS, type RefundReason } from '@/domain/payment';
@@ -11,7 +11,10 @@ export function getOrderSummary({ sellerName, total, paymentStatus }: Order): Or
   return { sellerName, total, paymentStatus };
 }
 
-/** Changes an order together with the fields that its request repeats. */
+/**
+ * Changes an order together with the fields that its request repeats. The seller first sees an order
+ * when it is paid, so payment postpones `dueAt` by the time since `createdAt`.
+ */
 export function updateOrder(
   transaction: Transaction,
   dependencies: ServerDependencies,
@@ -19,10 +22,13 @@ export function updateOrder(
   fields: Partial<Pick<Order, 'status' | 'paymentStatus' | 'isPaid' | 'paymentId'>>,
 ): void {
   const nextOrder = { ...order, ...fields };
+  const isFirstPayment = nextOrder.isPaid && !order.isPaid;
+  const unpaidDurationMs = dependencies.clock.getTime() - order.createdAt;
   transaction.update(getReference(dependencies, ORDERS, order.id), fields);
   transaction.update(getReference(dependencies, REQUESTS, order.requestId), {
     isPaid: nextOrder.isPaid,
     orderSummary: getOrderSummary(nextOrder),
+    ...(isFirstPayment && { dueAt: FieldValue.increment(unpaidDurationMs) }),
   });
 }
 

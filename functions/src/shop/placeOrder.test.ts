@@ -4,6 +4,7 @@ import { placeOrderContract } from '@/domain/operations/shop';
 import { ORDERS } from '@/domain/order';
 import { CATALOG_ITEMS, PARTNERS } from '@/domain/partner';
 import { REQUESTS } from '@/domain/request';
+import { DAY_MS } from '@/domain/time';
 import { createHousehold } from '@/test/factories/core';
 import { buildCatalogItem, createShop } from '@/test/factories/shop';
 import { completePayment } from '@/test/support/paymentServer';
@@ -115,6 +116,18 @@ test('an order that is paid on the second attempt reaches the partner once', asy
   expect(await server.database.listRecords(BROADCASTS)).toMatchObject([
     { audience: { type: 'partner', partnerId: shop.partner.id } },
   ]);
+});
+
+test('an order is due requestDueDays after its payment', async () => {
+  const { orderId } = await placeOrder();
+  await payOrder(orderId, 'failed');
+  server.clock.time += 20 * DAY_MS;
+
+  await payOrder(orderId, 'succeeded');
+
+  expect(await server.database.findRecord(REQUESTS, orderId)).toMatchObject({
+    dueAt: server.clock.time + household.complex.requestDueDays * DAY_MS,
+  });
 });
 
 test('a paid service goes to staff, in the management register', async () => {
