@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { EXPECTED_GUESTS_INTERVAL_MS } from '@/api/gate';
 import { RecordList } from '@/components/RecordList';
@@ -103,20 +104,73 @@ test('a verdict is gone when the guard returns from another tab', async () => {
   expect(await screen.findByText('Point the camera at the QR code')).toBeOnTheScreen();
 });
 
-test('a new pass appears while the list of expected guests is open', async () => {
-  const { apartment, resident, pass } = await openGate();
-  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-  await tapControl('Expected');
-  await screen.findByText(pass.guestName);
-  await database.putRecord(PASSES, buildPass(apartment, resident, { guestName: 'Courier' }));
+describe('polling of the expected guests', () => {
+  let startTimerSpy;
+  let clearTimerSpy;
+  beforeEach(() => {
+    startTimerSpy = jest.spyOn(globalThis, 'setInterval');
+    clearTimerSpy = jest.spyOn(globalThis, 'clearInterval');
+  });
+  afterEach(() => {
+    startTimerSpy.mockRestore();
+    clearTimerSpy.mockRestore();
+  });
 
-  const timers = setIntervalSpy.mock.calls.filter(
-    ([, delayMs]) => delayMs === EXPECTED_GUESTS_INTERVAL_MS,
-  );
-  setIntervalSpy.mockRestore();
-  act(() => timers.forEach(([runTimer]) => runTimer()));
+  async function openExpectedGuests() {
+    const gate = await openGate();
+    await tapControl('Expected');
+    await screen.findByText(gate.pass.guestName);
+    return { ...gate, callSpy: jest.spyOn(gate.backend, 'callFunction') };
+  }
 
-  expect(await screen.findByText('Courier')).toBeOnTheScreen();
+  /** Fires each polling timer that has not been cleared. */
+  async function elapsePollingInterval() {
+    const clearedTimers = clearTimerSpy.mock.calls.flat();
+    const { calls, results } = startTimerSpy.mock;
+    const activeCalls = calls.filter(
+      ([, delayMs], index) =>
+        delayMs === EXPECTED_GUESTS_INTERVAL_MS && !clearedTimers.includes(results[index].value),
+    );
+    await act(async () => activeCalls.forEach(([runTimer]) => runTimer()));
+  }
+
+  async function setAppState(state) {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    await act(async () =>
+      calls.forEach(([type, listener]) => type === 'change' && listener(state)),
+    );
+  }
+
+  test('it shows a new pass', async () => {
+    const { apartment, resident } = await openExpectedGuests();
+    await database.putRecord(PASSES, buildPass(apartment, resident, { guestName: 'Courier' }));
+
+    await elapsePollingInterval();
+
+    expect(await screen.findByText('Courier')).toBeOnTheScreen();
+  });
+
+  test('it stops on another tab', async () => {
+    const { callSpy } = await openExpectedGuests();
+    await tapControl('Log');
+
+    await elapsePollingInterval();
+
+    expect(callSpy).not.toHaveBeenCalled();
+  });
+
+  test('it pauses while the app is in the background', async () => {
+    const { callSpy } = await openExpectedGuests();
+
+    await setAppState('background');
+    await elapsePollingInterval();
+    const backgroundCallCount = callSpy.mock.calls.length;
+    await setAppState('active');
+    await elapsePollingInterval();
+
+    expect(backgroundCallCount).toBe(0);
+    expect(callSpy).toHaveBeenCalled();
+  });
 });
 
 test('an expected guest whose pass starts later has the reason and no button', async () => {
