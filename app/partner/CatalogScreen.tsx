@@ -19,6 +19,7 @@ export function CatalogScreen(): ReactElement {
     <Screen title={t('common.tabs.catalog')} subtitle={partner?.name} band={<SalesTiles />}>
       <CatalogEditor
         partnerId={useOwnPartnerId()}
+        sellerName={partner?.name}
         header={partner && <PartnerProfile partner={partner} />}
       />
     </Screen>

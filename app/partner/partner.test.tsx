@@ -48,7 +48,7 @@ test('a partner accepts an order, calls the customer and refunds it', async () =
   await tapControl('In progress 1');
   await tapControl(/Order №/);
   await tapControl(/^Call/);
-  await tapControl('Cannot fulfil: refund');
+  await tapControl('Close and refund');
   await tapControl('Out of stock');
   await tapControl('Refund 780.00 ₽');
 
@@ -74,6 +74,17 @@ test('a partner adds an item with a price in roubles', async () => {
   ).toHaveLength(1);
 });
 
+test('the item form names the partner', async () => {
+  await renderApp({ user: shop.operator });
+  await tapControl('Catalogue');
+  await screen.findByText('Name and logo');
+
+  await tapControl('New item');
+
+  await screen.findByLabelText('Price, ₽');
+  expect(screen.getByText(shop.partner.name)).toBeOnTheScreen();
+});
+
 test('staff switch a partner off', async () => {
   await renderApp({ user: household.staff });
 
@@ -93,7 +104,7 @@ test("staff refund a partner's accepted order from its payment", async () => {
   await tapControl('Manage');
   await tapControl('Payments');
   await tapControl(/Spring Water/);
-  await tapControl('Cannot fulfil: refund');
+  await tapControl('Close and refund');
   await tapControl('Out of stock');
   await tapControl('Refund 780.00 ₽');
 

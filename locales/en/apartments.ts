@@ -14,6 +14,7 @@ export const apartments = {
   search: {
     title: 'Find an apartment',
     label: 'Number, account or resident',
+    prompt: 'Which apartment?',
     hint: 'For example: 48, 2-48 for building 2, an account number or a surname.',
     pick: 'Choose an apartment',
   },

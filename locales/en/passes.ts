@@ -31,6 +31,7 @@ export const passes = {
     qrCode: 'QR code of the pass',
     pending: 'The QR code will appear when management approves the pass. We will notify you.',
     entries: 'Entries',
+    entriesMissing: 'Could not load the guest’s entries.',
     noEntries: 'The guest has not arrived yet',
     send: 'Send to guest',
     repeat: 'Repeat pass',

@@ -97,6 +97,8 @@ export const payments = {
       failedRefunds: 'A refund that the payment service refuses appears here.',
       stale: 'A payment that the bank leaves unanswered for a day appears here.',
     },
+    failedRefundCount_one: 'Failed refund',
+    failedRefundCount_other: 'Failed refunds',
     refundFailures_one: 'The refund failed {{count}}\u00A0time. It is retried automatically.',
     refundFailures_other: 'The refund failed {{count}}\u00A0times. It is retried automatically.',
     retryRefund: 'Retry the refund',

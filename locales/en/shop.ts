@@ -45,6 +45,8 @@ export const shop = {
     replaceTitle: 'Start a new cart?',
     replaceMessage: 'Your cart has items from “{{seller}}”. They will be removed.',
     replace: 'Start a new one',
+    pricesUnchecked:
+      'Could not check the prices. If they have changed, you will see the new total before you pay.',
     changedTitle: 'Something has changed',
     repriced: '{{title}}: was {{price, money}}, now {{currentPrice, money}}',
     withdrawn: '{{title}}: no longer available',
@@ -74,8 +76,8 @@ export const shop = {
     cancelled: 'Order cancelled',
   },
   refund: {
-    open: 'Cannot fulfil: refund',
-    title: 'Why can it not be fulfilled?',
+    open: 'Close and refund',
+    title: 'Why can’t you complete this order?',
     submit: 'Refund {{amount, money}}',
     done: 'The order is closed and will be refunded',
   },

@@ -27,6 +27,7 @@ export const team = {
       partner: 'Handles one partner’s orders and catalogue.',
     },
     partner: 'Works for',
+    partnersMissing: 'Could not load the partners.',
     noPartners: 'Add the partner first, then invite its operator.',
     send: 'Send the invitation',
     invited: 'Invitation created',

@@ -45,6 +45,8 @@ export const shop = {
     replaceTitle: 'Начать новый заказ?',
     replaceMessage: 'В корзине собран заказ: «{{seller}}». Мы уберём его из корзины.',
     replace: 'Начать новый',
+    pricesUnchecked:
+      'Не удалось проверить цены. Если они изменились, вы увидите новую сумму до оплаты.',
     changedTitle: 'Кое-что изменилось',
     repriced: '{{title}}: было {{price, money}}, стало {{currentPrice, money}}',
     withdrawn: '{{title}}: больше не продаётся',

@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { useDialogs } from '@/components/Dialogs';
 import { useFormats } from '@/components/formats';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Screen } from '@/components/Screen';
 import { RemoteContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
@@ -87,9 +88,11 @@ function MainAction({ pass, isActive }: ActivePassProps): ReactElement {
 function EntryHistory({ pass, isActive }: ActivePassProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormats();
-  const { data: entries, error } = usePassEntries(pass);
-  if (!entries && !error) return <Skeleton cardCount={1} />;
-  if (!entries || (entries.length === 0 && !isActive)) return null;
+  const remote = usePassEntries(pass);
+  const entries = remote.data;
+  if (!entries && !remote.error) return <Skeleton cardCount={1} />;
+  if (!entries) return <RetryNotice remote={remote} message={t('passes.detail.entriesMissing')} />;
+  if (entries.length === 0 && !isActive) return null;
   return (
     <Card>
       <Text variant="title">{t('passes.detail.entries')}</Text>

@@ -5,6 +5,7 @@ import { useCart } from '@/api/cart';
 import { useCartCatalogItems } from '@/api/catalog';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
 import { applyCartChanges, type Cart, type CartChange, findCartChanges } from '@/domain/cart';
 
 /** How the live catalogue differs from the cart. Empty until the catalogue has loaded. */
@@ -13,16 +14,19 @@ export function useCartChanges(cart: Cart): CartChange[] {
   return catalogItems ? findCartChanges(cart, catalogItems) : [];
 }
 
+/** Lists `changes`, or says that the catalogue could not be read. */
 export function CartChangesNotice({
   cart,
   changes,
 }: {
   cart: Cart;
   changes: CartChange[];
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation();
   const { saveCart } = useCart();
-  if (changes.length === 0) return null;
+  const catalogItems = useCartCatalogItems(cart);
+  if (changes.length === 0)
+    return <RetryNotice remote={catalogItems} message={t('shop.cart.pricesUnchecked')} />;
   const descriptions = changes.map(({ item: { title, price }, currentPrice }) =>
     currentPrice === null
       ? t('shop.cart.withdrawn', { title })

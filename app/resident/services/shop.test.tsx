@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { CATALOG_ITEMS } from '@/domain/partner';
+import { addNetworkFaults } from '@/dev/app/networkFaults';
+import { CATALOG_ITEMS, PARTNERS } from '@/domain/partner';
 import { createHousehold } from '@/test/factories/core';
 import { buildCatalogItem, buildOrder, createShop, storeOrder } from '@/test/factories/shop';
 import { database } from '@/test/support/clientDatabase';
@@ -113,6 +114,40 @@ test('an unpaid order is cancelled even after its payment page was left open', a
 
   expect(await screen.findByText('Order again')).toBeOnTheScreen();
   expect(screen.queryByText(/This order is not paid yet/)).toBeNull();
+});
+
+test('an unpaid order of a partner that was switched off says why it cannot be paid', async () => {
+  await database.putRecord(PARTNERS, { ...shop.partner, active: false });
+  await openOrder({ isPaid: false });
+
+  await tapControl('Pay 780.00 ₽');
+  await screen.findByText(/bank’s secure page/);
+  await tapControl('Pay 780.00 ₽');
+
+  expect(await screen.findByText('This partner is not taking orders now')).toBeOnTheScreen();
+});
+
+test('an unpaid order is marked in the list', async () => {
+  await openOrder({ isPaid: false });
+
+  await tapControl('Back');
+
+  expect(await screen.findByText('Not paid')).toBeOnTheScreen();
+});
+
+test('a cart whose prices cannot be read says so until a retry succeeds', async () => {
+  let isFailing = false;
+  await addWaterToCart({
+    wrapBackend: (backend) => addNetworkFaults(backend, () => (isFailing ? 'failing' : 'online')),
+  });
+  isFailing = true;
+  await tapControl('Cart · 390.00 ₽');
+  await screen.findByText(/Could not check the prices/);
+  isFailing = false;
+
+  await tapControl('Retry');
+
+  await waitFor(() => expect(screen.queryByText(/Could not check the prices/)).toBeNull());
 });
 
 test('the cart is cleared after a question', async () => {

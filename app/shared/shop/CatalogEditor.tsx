@@ -15,11 +15,13 @@ import { ItemPicture } from './Pictures';
 interface CatalogEditorProps {
   /** Null edits the management company's paid services. */
   partnerId: string | null;
+  /** Undefined while the partner loads. */
+  sellerName: string | undefined;
   header?: ReactNode;
 }
 
 /** A seller's whole catalogue, hidden items included. */
-export function CatalogEditor({ partnerId, header }: CatalogEditorProps): ReactElement {
+export function CatalogEditor({ partnerId, sellerName, header }: CatalogEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormats();
@@ -30,7 +32,9 @@ export function CatalogEditor({ partnerId, header }: CatalogEditorProps): ReactE
         list={useCatalog(partnerId, 'all')}
         header={header}
         renderItem={(item) => (
-          <Card onPress={() => navigation.navigate('CatalogItemForm', { partnerId, item })}>
+          <Card
+            onPress={() => navigation.navigate('CatalogItemForm', { partnerId, sellerName, item })}
+          >
             <ListRow
               leading={<ItemPicture item={item} size={56} />}
               title={item.title}
@@ -55,7 +59,9 @@ export function CatalogEditor({ partnerId, header }: CatalogEditorProps): ReactE
       />
       <Fab
         label={t('shop.editor.createTitle')}
-        onPress={() => navigation.navigate('CatalogItemForm', { partnerId, item: null })}
+        onPress={() =>
+          navigation.navigate('CatalogItemForm', { partnerId, sellerName, item: null })
+        }
       />
     </>
   );

@@ -18,7 +18,6 @@ import { type Kopecks, parseMoney } from '@/domain/money';
 import { catalogItemContentSchema, priceSchema } from '@/domain/operations/shop';
 import { getItemImage } from '@/domain/partner';
 import { createParsedSchema } from '@/domain/schemas';
-import { useComplex } from '@/lib/session';
 
 type FormValues = Omit<CatalogItemDraft, 'price'> & { price: string };
 
@@ -33,7 +32,7 @@ const formSchema = catalogItemContentSchema.keys({
 });
 
 export function CatalogItemFormScreen({ route }: RouteProps<'CatalogItemForm'>): ReactElement {
-  const { partnerId, item } = route.params;
+  const { partnerId, sellerName, item } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormats();
@@ -58,7 +57,7 @@ export function CatalogItemFormScreen({ route }: RouteProps<'CatalogItemForm'>):
   return (
     <FormScreen
       title={t(item ? 'shop.editor.editTitle' : 'shop.editor.createTitle')}
-      subtitle={useComplex().name}
+      subtitle={sellerName}
       submission={submission}
       submitLabel={t('common.save')}
     >

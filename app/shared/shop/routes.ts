@@ -6,7 +6,7 @@ import { PartnerFormScreen } from './PartnerFormScreen';
 
 /** The forms that staff and partners share. */
 export type SellerRoutes = {
-  CatalogItemForm: { partnerId: string | null; item: CatalogItem | null };
+  CatalogItemForm: { partnerId: string | null; sellerName?: string; item: CatalogItem | null };
   PartnerForm: { partner: Partner | null };
 };
 

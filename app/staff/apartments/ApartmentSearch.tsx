@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ApartmentMatch, useApartmentSearch } from '@/api/apartments';
@@ -7,36 +7,24 @@ import { EmptyState } from '@/components/EmptyState';
 import { useFormats } from '@/components/formats';
 import { MenuGroup } from '@/components/MenuGroup';
 import { MissingData, StaleDataNote } from '@/components/RemoteStates';
-import { Text } from '@/components/Text';
 
-interface ApartmentSearchProps {
-  onSelect(apartment: ApartmentMatch): void;
-}
-
-/** A search field and its results, for a scrolling screen or a sheet. */
-export function ApartmentSearch({ onSelect }: ApartmentSearchProps): ReactElement {
+export function ApartmentSearchField({ onSearch }: { onSearch(text: string): void }): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
   return (
-    <>
-      <DebouncedSearchField
-        autoFocus
-        label={t('apartments.search.label')}
-        onSearch={setSearchText}
-      />
-      {searchText ? (
-        <SearchResults text={searchText} onSelect={onSelect} />
-      ) : (
-        <Text isSecondary>{t('apartments.search.hint')}</Text>
-      )}
-    </>
+    <DebouncedSearchField autoFocus label={t('apartments.search.label')} onSearch={onSearch} />
   );
 }
 
-function SearchResults({ text, onSelect }: ApartmentSearchProps & { text: string }): ReactElement {
+interface ApartmentMatchesProps {
+  searchText: string;
+  onSelect(apartment: ApartmentMatch): void;
+}
+
+/** The results of a search, for a scrolling screen or a sheet. */
+export function ApartmentMatches({ searchText, onSelect }: ApartmentMatchesProps): ReactElement {
   const { t } = useTranslation();
   const { formatAddress } = useFormats();
-  const matches = useApartmentSearch(text);
+  const matches = useApartmentSearch(searchText);
   if (!matches.data) return <MissingData remote={matches} />;
   return (
     <>

@@ -31,6 +31,7 @@ export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): Rea
   const { formatAddress, formatDate } = useFormats();
   const isTextLarge = useIsTextLarge();
   const filter = route.params?.filter ?? 'paid';
+  const failedRefundCount = useStaffPaymentCount('failedRefunds');
   const [openPayment, setOpenPayment] = useState<Payment | null>(null);
 
   function selectFilter(nextFilter: StaffPaymentFilter): void {
@@ -45,8 +46,8 @@ export function StaffPaymentsScreen({ route }: RouteProps<'StaffPayments'>): Rea
         <SummaryTiles
           tiles={[
             {
-              value: useStaffPaymentCount('failedRefunds'),
-              label: t('payments.staff.filters.failedRefunds'),
+              value: failedRefundCount,
+              label: t('payments.staff.failedRefundCount', { count: failedRefundCount ?? 0 }),
               onPress: () => selectFilter('failedRefunds'),
             },
             {

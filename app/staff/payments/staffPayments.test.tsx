@@ -38,7 +38,7 @@ test('staff retry a failed refund', async () => {
   await database.putRecord(GATEWAY_ATTEMPTS, { id, amount, createdAt, status: 'succeeded' });
   await openPayments();
 
-  await tapControl('1 Failed refunds');
+  await tapControl('1 Failed refund');
   await tapControl('Retry the refund');
   await screen.findByText('No failed refunds');
   await tapControl('Refunds');

@@ -7,9 +7,10 @@ import { useComplex } from '@/lib/session';
 
 export function StaffPaidServicesScreen(): ReactElement {
   const { t } = useTranslation();
+  const complexName = useComplex().name;
   return (
-    <Screen title={t('shop.paidServices')} subtitle={useComplex().name}>
-      <CatalogEditor partnerId={null} />
+    <Screen title={t('shop.paidServices')} subtitle={complexName}>
+      <CatalogEditor partnerId={null} sellerName={complexName} />
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
+import { Skeleton } from '@/components/Skeleton';
 import { TEAM_ROLES } from '@/domain/invitation';
 import { type InvitationDetails, invitationDetailsSchema } from '@/domain/operations/team';
 import { useDependencies } from '@/lib/dependencies';
@@ -25,7 +27,8 @@ export function InviteScreen(): ReactElement {
   const { playHaptic } = useDependencies();
   const { showToast } = useDialogs();
   const complex = useComplex();
-  const { data: team, error, refresh } = useTeam();
+  const remoteTeam = useTeam();
+  const { data: team, error, refresh } = remoteTeam;
   const inviteMember = useInviteMember();
   // The role with the least access is the default.
   const form = useSchemaForm<InvitationDetails>(invitationDetailsSchema, {
@@ -83,7 +86,8 @@ export function InviteScreen(): ReactElement {
             label={t('team.form.partner')}
             choices={team?.partners.map(({ id, name }) => ({ value: id, label: name })) ?? []}
           />
-          {!team && <ErrorNotice error={error} />}
+          {!team && !error && <Skeleton cardCount={1} />}
+          <RetryNotice remote={remoteTeam} message={t('team.form.partnersMissing')} />
           {team?.partners.length === 0 && (
             <Notice tone="info" message={t('team.form.noPartners')}>
               <Button
