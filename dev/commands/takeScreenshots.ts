@@ -8,6 +8,7 @@ import { parseArgs } from 'node:util';
 import { chromium } from 'playwright-core';
 import serveFiles from 'serve-handler';
 
+import { findCoverageGaps } from '@/dev/screenshots/coverage';
 import { runScenario, type ScreenshotRun } from '@/dev/screenshots/createDriver';
 import type { Scenario } from '@/dev/screenshots/types';
 import { ALL_VARIANT_NAMES, parseVariant } from '@/dev/screenshots/variants';
@@ -99,10 +100,8 @@ runCommand(async () => {
     );
   }
 
-  if (isCompleteRun)
-    run.uncapturedRoutes?.forEach((routeName) =>
-      run.problems.add(`Route ${routeName} has no screenshot.`),
-    );
+  if (isCompleteRun && run.coverage)
+    findCoverageGaps(run.coverage).forEach((gap) => run.problems.add(gap));
   run.problems.forEach((problem) => console.error(problem));
   console.log(`${run.screenshotCount} screenshots in screenshots/, ${run.problems.size} problems.`);
   return run.problems.size === 0 ? 0 : 1;

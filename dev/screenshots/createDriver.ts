@@ -6,6 +6,7 @@ import { readClockOffset } from '@/dev/services/environment';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { createTranslator } from '@/locales/createTranslator';
 
+import { type Coverage, createCoverage } from './coverage';
 import {
   findClippedTexts,
   findInaccessibleControls,
@@ -20,7 +21,7 @@ export interface ScreenshotRun {
   previewUrl: string;
   dependencies: ServerDependencies;
   problems: Set<string>;
-  uncapturedRoutes?: Set<string>;
+  coverage?: Coverage;
   screenshotCount: number;
 }
 
@@ -94,7 +95,7 @@ export async function runScenario(
       )
       .first()
       .waitFor();
-    run.uncapturedRoutes ??= new Set(await page.evaluate(() => window.preview.routeNames));
+    run.coverage ??= createCoverage(await page.evaluate(() => window.preview.routeNames));
   }
 
   async function waitUntilLoaded(): Promise<void> {
@@ -150,27 +151,31 @@ export async function runScenario(
       await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
       run.screenshotCount += 1;
       for (const routeName of await page.evaluate(getVisibleRouteNames))
-        run.uncapturedRoutes?.delete(routeName);
+        run.coverage?.get(routeName)?.add(networkState);
       const problems = [
         ...(await page.evaluate(findInaccessibleControls)),
         ...(await page.evaluate(findClippedTexts)),
       ];
       for (const problem of problems) run.problems.add(`${variant.name}/${name}: ${problem}`);
     },
-    async captureStates(name, openScreen, { isFaultFromStart = false, canBeEmpty = true } = {}) {
+    async captureStates(name, openScreen, options = {}) {
+      const { isFaultFromStart, faultyTapCount = 1, canBeEmpty = true, scrollToState } = options;
       if (tapCount > 0) await startApp();
       await openScreen();
-      const faultTapIndex = isFaultFromStart ? 0 : tapCount;
+      const faultTapIndex = isFaultFromStart ? 0 : tapCount - faultyTapCount + 1;
       await driver.captureScreen(name);
       await driver.setNetwork('offline');
       await driver.captureScreen(`${name}-offline`);
-      // The fault begins with the tap that opens the screen, or at start-up for a first screen.
       for (const [suffix, state] of Object.entries(FAULTY_STATES)) {
         if (state === 'empty' && !canBeEmpty) continue;
         await startApp(faultTapIndex === 0 ? state : 'online');
         scheduledFault = { tapIndex: faultTapIndex, state };
         await openScreen();
         scheduledFault = null;
+        if (scrollToState) {
+          await waitUntilLoaded();
+          await scrollToState();
+        }
         await driver.captureScreen(`${name}-${suffix}`);
       }
       await startApp();

@@ -7,6 +7,16 @@ import type { TFunction } from 'i18next';
 
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 
+interface StateOptions {
+  /** A fault covers this many of the last taps of `openScreen`; 1 by default. */
+  faultyTapCount?: number;
+  /** A fault begins at start-up, before any data is cached, as it does when `openScreen` has no tap. */
+  isFaultFromStart?: boolean;
+  canBeEmpty?: boolean;
+  /** For a screen whose loading, error and empty states are below the fold. */
+  scrollToState?(): Promise<void>;
+}
+
 /** Drives the browser preview as a user would. */
 export interface Driver {
   page: Page;
@@ -30,11 +40,11 @@ export interface Driver {
   setNetwork(state: NetworkState): Promise<void>;
   /** Waits until nothing is loading, unless the network is stalled, and saves a screenshot. */
   captureScreen(name: string): Promise<void>;
-  /** Restarts the app for each of the full, offline, loading, error and empty states, runs `openScreen` and saves a screenshot. A fault begins with the last tap, or with `isFaultFromStart` at start-up, before any data is cached. */
+  /** Restarts the app for each of the full, offline, loading, error and empty states, runs `openScreen` and saves a screenshot. */
   captureStates(
     name: string,
     openScreen: () => Promise<void>,
-    options?: { isFaultFromStart?: boolean; canBeEmpty?: boolean },
+    options?: StateOptions,
   ): Promise<void>;
 }
 

@@ -56,10 +56,12 @@ export const scenarios: Scenario[] = [
       await captureScreen('link-apartment-complexes');
       await setNetwork('offline');
       await captureScreen('link-apartment-complexes-offline');
+      await setNetwork('failing');
       await typeText(t('common.search'), 'Дубрава');
       await waitForText(t('common.loadFailed'));
       await captureScreen('link-apartment-complexes-error');
       await setNetwork('online');
+      await tapControl(t('common.retry'));
       await waitForText(t('common.nothingFound'));
       await captureScreen('link-apartment-complexes-empty');
       await setNetwork('stalled');

@@ -14,7 +14,9 @@ export const scenarios: Scenario[] = [
     user: 'staff',
     async runSteps(driver) {
       const { t, tapControl, captureScreen, captureStates } = driver;
-      await captureStates('apartments', () => tapControl(t('common.tabs.apartments')));
+      await captureStates('apartments', () => tapControl(t('common.tabs.apartments')), {
+        canBeEmpty: false,
+      });
       // The month's totals load apart from the grid and have no skeleton to wait for.
       await tapControl(t('common.tabs.apartments'));
       await driver.waitForText(/^\d+%$/);
@@ -47,6 +49,7 @@ export const scenarios: Scenario[] = [
       const address = t('common.apartmentAddress', { building: '2', number: '17' });
       await tapControl(t('common.tabs.apartments'));
       await tapControl(t('common.search'));
+      await captureScreen('apartments-search-prompt');
       await typeText(t('apartments.search.label'), '17');
       await waitForText(address);
       await tapControl(address);

@@ -10,25 +10,43 @@ async function openSection(
   await tapControl(t(`home.manage.${section}`));
 }
 
+async function openPartnerInvitation({ t, tapControl }: Driver): Promise<void> {
+  await tapControl(t('team.invite'));
+  await tapControl(t('common.roles.partner'));
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'complex-team',
     user: 'staff',
     async runSteps(driver) {
       const { t, tapControl, captureScreen } = driver;
-      await driver.captureStates('complex-team', () => openSection(driver, 'team'));
-      // A team always has its caller, so the emptiest one is that of a new complex.
+      await driver.captureStates('complex-team', () => openSection(driver, 'team'), {
+        canBeEmpty: false,
+      });
+      // A team always has its caller, so it has no empty state.
       await switchComplex(driver, EMPTY_COMPLEX_NAME);
       await openSection(driver, 'team');
-      await captureScreen('complex-team-empty');
-      await tapControl(t('common.back'));
-      await switchComplex(driver, 'Берёзовая роща');
-      await openSection(driver, 'team');
-      await tapControl(t('team.invite'));
-      await tapControl(t('common.roles.partner'));
+      await captureScreen('complex-team-one-member');
+      await openPartnerInvitation(driver);
+      await captureScreen('complex-invite-empty');
       await tapControl(t('team.form.send'));
-      await captureScreen('complex-invite');
+      await captureScreen('complex-invite-errors');
     },
+  },
+  {
+    name: 'complex-invite',
+    user: 'staff',
+    runSteps: (driver) =>
+      driver.captureStates(
+        'complex-invite',
+        async () => {
+          await openSection(driver, 'team');
+          await openPartnerInvitation(driver);
+        },
+        // The Team screen loads the partners.
+        { faultyTapCount: 3, canBeEmpty: false },
+      ),
   },
   {
     name: 'complex-invitation',

@@ -36,7 +36,6 @@ export const scenarios: Scenario[] = [
         await tapControl(t('home.manage.news'));
       });
       await tapControl(t('common.tabs.manage'));
-      await captureScreen('manage');
       await tapControl(t('home.manage.news'));
       await tapControl(t('news.form.createTitle'));
       await tapControl(t('news.form.isAlert'));

@@ -14,6 +14,15 @@ async function checkCode({ t, tapControl, typeText }: Driver, code: string): Pro
   await tapControl(new RegExp(`^${t('passes.check.submit')}$`));
 }
 
+async function captureCheckFaults(driver: Driver, name: string): Promise<void> {
+  const states = { offline: 'offline', error: 'failing', loading: 'stalled' } as const;
+  for (const [suffix, state] of Object.entries(states)) {
+    await driver.setNetwork(state);
+    await checkCode(driver, SEED_PASS_CODES.valid);
+    await driver.captureScreen(`${name}-${suffix}`);
+  }
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'passes',
@@ -62,6 +71,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'passes-staff-check',
+    user: 'staff',
+    async runSteps(driver) {
+      await driver.tapControl(driver.t('common.tabs.manage'));
+      await driver.tapControl(driver.t('home.manage.checkPass'));
+      await captureCheckFaults(driver, 'passes-staff-check');
+    },
+  },
+  {
     name: 'guard-check',
     user: 'guard',
     async runSteps(driver) {
@@ -70,12 +88,7 @@ export const scenarios: Scenario[] = [
         await checkCode(driver, code);
         await driver.captureScreen(`guard-verdict-${verdict}`);
       }
-      await driver.setNetwork('offline');
-      await checkCode(driver, SEED_PASS_CODES.valid);
-      await driver.captureScreen('guard-verdict-offline');
-      await driver.setNetwork('stalled');
-      await checkCode(driver, SEED_PASS_CODES.valid);
-      await driver.captureScreen('guard-verdict-loading');
+      await captureCheckFaults(driver, 'guard-verdict');
     },
   },
   {
@@ -83,7 +96,9 @@ export const scenarios: Scenario[] = [
     user: 'guard',
     async runSteps(driver) {
       const { t, tapControl, captureScreen, captureStates } = driver;
-      await captureStates('guard-expected', () => tapControl(t('common.tabs.expected')));
+      await captureStates('guard-expected', () => tapControl(t('common.tabs.expected')), {
+        canBeEmpty: false,
+      });
       // The list is an operation's output, which the `empty` network state leaves as it is.
       await switchComplex(driver, EMPTY_COMPLEX_NAME);
       await tapControl(t('common.tabs.expected'));
@@ -110,9 +125,16 @@ export const scenarios: Scenario[] = [
     name: 'passes-detail-states',
     user: 'resident',
     runSteps: (driver) =>
-      driver.captureStates('passes-detail', async () => {
-        await openPasses(driver);
-        await driver.tapControl(driver.t('passes.statuses.active'));
-      }),
+      driver.captureStates(
+        'passes-detail',
+        async () => {
+          await openPasses(driver);
+          await driver.tapControl(driver.t('passes.statuses.active'));
+        },
+        {
+          scrollToState: () =>
+            driver.page.getByText(driver.t('passes.detail.revoke')).scrollIntoViewIfNeeded(),
+        },
+      ),
   },
 ];

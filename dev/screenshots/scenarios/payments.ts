@@ -13,25 +13,48 @@ export const scenarios: Scenario[] = [
   {
     name: 'payments',
     user: 'resident',
-    async runSteps({ t, tapControl, setNetwork, captureScreen, captureStates }) {
+    async runSteps({ t, tapControl, captureStates }) {
       const openBills = (): Promise<void> => tapControl(t('common.tabs.payments'));
       await captureStates('payments', openBills, { isFaultFromStart: true });
       await captureStates('payments-history', async () => {
         await openBills();
         await tapControl(t('payments.history.title'));
       });
-      await openBills();
-      await tapControl(t('payments.statuses.unpaid'));
-      await captureScreen('payments-bill');
-      await setNetwork('offline');
-      await captureScreen('payments-bill-offline');
-      await setNetwork('online');
-      await tapControl(t('common.back'));
-      await tapControl(t('payments.history.title'));
-      await tapControl(t('payments.categories.utilities'));
-      await captureScreen('payments-receipt');
-      await setNetwork('offline');
-      await captureScreen('payments-receipt-offline');
+    },
+  },
+  {
+    name: 'payments-bill',
+    user: 'resident',
+    runSteps: ({ t, tapControl, captureStates }) =>
+      captureStates(
+        'payments-bill',
+        async () => {
+          await tapControl(t('common.tabs.payments'));
+          await tapControl(t('payments.statuses.unpaid'));
+        },
+        { canBeEmpty: false },
+      ),
+  },
+  {
+    name: 'payments-receipt',
+    user: 'resident',
+    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+      async function openPaidBill(): Promise<void> {
+        await tapControl(t('common.tabs.payments'));
+        // A pattern is case-sensitive, so it does not match the unpaid status.
+        await tapControl(new RegExp(t('payments.statuses.paid')));
+      }
+      await openPaidBill();
+      await captureScreen('payments-bill-paid');
+      await captureStates(
+        'payments-receipt',
+        async () => {
+          await openPaidBill();
+          await tapControl(new RegExp(`^${t('payments.receipt.title')}`));
+        },
+        // The bill's screen loads its payment.
+        { faultyTapCount: 2, canBeEmpty: false },
+      );
     },
   },
   {

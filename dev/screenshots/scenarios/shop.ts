@@ -1,20 +1,19 @@
-import type { Scenario } from '@/dev/screenshots/types';
+import type { Driver, Scenario } from '@/dev/screenshots/types';
 import { CATALOG_ITEMS } from '@/domain/partner';
 import { getReference } from '@/functions/src/core/records';
+
+async function openFilledCart({ t, tapControl }: Driver): Promise<void> {
+  await tapControl(t('common.tabs.services'));
+  await tapControl('Родник');
+  await tapControl(t('shop.cart.add'));
+  await tapControl(`${t('shop.cart.title')} ·`);
+}
 
 export const scenarios: Scenario[] = [
   {
     name: 'shop',
     user: 'resident',
-    async runSteps({
-      t,
-      dependencies,
-      tapControl,
-      captureScreen,
-      captureStates,
-      waitForText,
-      setNetwork,
-    }) {
+    async runSteps({ t, dependencies, tapControl, captureScreen, captureStates, waitForText }) {
       await captureStates('shop-services', () => tapControl(t('common.tabs.services')));
       await captureStates('shop-paid-services', async () => {
         await tapControl(t('common.tabs.services'));
@@ -32,10 +31,6 @@ export const scenarios: Scenario[] = [
       await tapControl(t('common.back'));
       await tapControl(t('shop.cart.add'));
       await tapControl(`${t('shop.cart.title')} ·`);
-      await captureScreen('shop-cart');
-      await setNetwork('offline');
-      await captureScreen('shop-cart-offline');
-      await setNetwork('online');
 
       const pump = getReference(dependencies, CATALOG_ITEMS, 'pump');
       try {
@@ -45,8 +40,23 @@ export const scenarios: Scenario[] = [
       } finally {
         await pump.update({ active: true });
       }
-      await tapControl(t('shop.checkout.title'));
-      await captureScreen('shop-checkout');
+    },
+  },
+  {
+    name: 'shop-cart',
+    user: 'resident',
+    async runSteps(driver) {
+      const { t, tapControl, captureStates } = driver;
+      await captureStates('shop-cart', () => openFilledCart(driver), { canBeEmpty: false });
+      await captureStates(
+        'shop-checkout',
+        async () => {
+          await openFilledCart(driver);
+          await tapControl(t('shop.checkout.title'));
+        },
+        // The cart loads the current prices.
+        { faultyTapCount: 2, canBeEmpty: false },
+      );
     },
   },
   {
