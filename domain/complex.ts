@@ -1,4 +1,5 @@
 import { defineCollection } from './collection';
+import { convertToLatinLookalikes } from './lookalikes';
 
 interface ComplexContacts {
   phone: string | null;
@@ -19,3 +20,8 @@ export interface Complex extends ComplexContacts {
 export const COMPLEXES = defineCollection<Complex>('complexes');
 
 export const DEFAULT_REQUEST_DUE_DAYS = 8;
+
+/** Equal for names that residents could not tell apart in a list: in another case, alphabet or spacing. */
+export function getComplexNameKey(name: string): string {
+  return convertToLatinLookalikes(name.replace(/\s/g, ''));
+}

@@ -2,6 +2,8 @@ import { checkIndexes, updateIndexes } from '@/dev/release/indexes';
 import { provideEmulators } from '@/dev/services/emulators';
 import { SetupError } from '@/dev/services/prerequisites';
 import { runCommand, startProcess, waitForExit } from '@/dev/services/runCommand';
+import { CURRENT_FORMAT, STORED_FORMATS } from '@/functions/src/lookups/storedFormat';
+import { createAdminDatabase } from '@/test/support/adminDatabase';
 
 const UPDATE_FLAG = '--update-indexes';
 
@@ -14,7 +16,8 @@ runCommand(async () => {
       `${UPDATE_FLAG} needs the whole suite: it drops the indexes that a run does not use.`,
     );
 
-  await provideEmulators();
+  const { firestore } = await provideEmulators();
+  await createAdminDatabase(firestore).putRecord(STORED_FORMATS, CURRENT_FORMAT);
   const jest = startProcess(
     process.execPath,
     [require.resolve('jest/bin/jest'), ...jestArguments],

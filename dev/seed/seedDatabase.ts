@@ -9,6 +9,7 @@ import { DAY_MS } from '@/domain/time';
 import { type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { createRouter } from '@/functions/src/core/router';
+import { CURRENT_FORMAT, STORED_FORMATS } from '@/functions/src/lookups/storedFormat';
 import { operations } from '@/functions/src/topics';
 import {
   buildApartment,
@@ -112,6 +113,7 @@ async function seedPeople(
 /** Fills an empty database with one complex, its people, and the data of each file in `features/`. */
 export async function seedDatabase(dependencies: ServerDependencies): Promise<void> {
   const database = createAdminDatabase(dependencies.firestore);
+  await database.putRecord(STORED_FORMATS, CURRENT_FORMAT);
   const now = dependencies.clock.getTime();
   const complex = await database.putRecord(
     COMPLEXES,

@@ -10,6 +10,7 @@ import { createRouter } from './core/router';
 import { runJobs } from './core/runJobs';
 import { createNotificationFunctions } from './notifications/functions';
 import { createPaymentFunctions } from './payments/functions';
+import { createTaskFunctions } from './tasks/functions';
 import { frequentJobs, hourlyJobs, operations } from './topics';
 
 /** `getDependencies` is a function because secrets can be read only while a function runs. */
@@ -42,5 +43,6 @@ export function createFunctions(
     ...createAccountFunctions(getDependencies),
     ...createPaymentFunctions(getDependencies),
     ...createNotificationFunctions(getDependencies),
+    ...createTaskFunctions(getDependencies),
   };
 }

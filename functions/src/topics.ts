@@ -13,6 +13,7 @@ import { photosTopic } from './photos';
 import { reportsTopic } from './reports';
 import { requestsTopic } from './requests';
 import { shopTopic } from './shop';
+import { tasksTopic } from './tasks';
 import { teamTopic } from './team';
 import { votesTopic } from './votes';
 
@@ -32,6 +33,7 @@ const topics = [
   reportsTopic,
   requestsTopic,
   shopTopic,
+  tasksTopic,
   teamTopic,
   votesTopic,
 ];

@@ -38,3 +38,7 @@ export const complex = {
     emptyHint: 'Changes to roles, residents, bills and readings appear here, with who made them.',
   },
 };
+
+export const complexErrors = {
+  complexNameTaken: 'Another complex already has this name',
+};

@@ -38,3 +38,7 @@ export const complex = {
     emptyHint: 'Здесь видно, кто и когда менял роли, жителей, счета и показания.',
   },
 };
+
+export const complexErrors = {
+  complexNameTaken: 'Комплекс с таким названием уже есть',
+};

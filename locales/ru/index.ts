@@ -2,7 +2,7 @@ import { accounts, accountsErrors } from './accounts';
 import { apartments, apartmentsErrors } from './apartments';
 import { bills, billsErrors } from './bills';
 import { common, commonErrors } from './common';
-import { complex } from './complex';
+import { complex, complexErrors } from './complex';
 import { drafts } from './drafts';
 import { reports, reportsErrors } from './reports';
 import { imports, importsErrors } from './imports';
@@ -45,6 +45,7 @@ export const ru = {
     ...apartmentsErrors,
     ...billsErrors,
     ...commonErrors,
+    ...complexErrors,
     ...reportsErrors,
     ...importsErrors,
     ...membershipsErrors,

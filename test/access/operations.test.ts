@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { AppError } from '@/domain/errors';
 import { createRouter } from '@/functions/src/core/router';
 import { operations } from '@/functions/src/topics';
+import { readLookupEntries, rebuildLookupEntries } from '@/test/support/lookups';
 import { createTestServer, readAllDocuments } from '@/test/support/server';
 
 import { createAccessFixture, getCaseName, getIdentity, operationCases } from './fixture';
@@ -112,6 +113,14 @@ describe.each(operationCases.map((accessCase) => [getCaseName(accessCase), acces
           ...firstOutput,
           customToken: null,
         });
+      });
+
+      test('leaves the lookups equal to those built from the records', async () => {
+        const { server, sendCall } = await prepareCall(callers[0]);
+
+        await sendCall(callers[0]);
+
+        expect(await readLookupEntries(server)).toEqual(await rebuildLookupEntries(server));
       });
     }
 

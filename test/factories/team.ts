@@ -1,8 +1,7 @@
 import { TEST_START_TIME } from '@/dev/services/environment';
 import type { Complex } from '@/domain/complex';
 import { type Invitation, INVITATION_LIFETIME_MS } from '@/domain/invitation';
-
-import { createRandomId } from './core';
+import { getInvitationId } from '@/functions/src/team/getInvitationId';
 
 export function buildInvitation(
   complex: Complex,
@@ -11,7 +10,7 @@ export function buildInvitation(
 ): Invitation {
   const { expiresAt = TEST_START_TIME + INVITATION_LIFETIME_MS } = fields;
   return {
-    id: createRandomId(),
+    id: getInvitationId(complex.id, contact),
     complexId: complex.id,
     complexName: complex.name,
     contact,

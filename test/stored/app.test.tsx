@@ -6,9 +6,9 @@ import { REQUESTS } from '@/domain/request';
 import { database } from '@/test/support/clientDatabase';
 import { createPhone, renderApp, tapControl } from '@/test/support/renderApp';
 
-import { findStoredUser, loadStoredCollections, storedCollections, storedPhone } from './fixture';
+import { findStoredUser, loadStoredCollections, storedPhone, version1Collections } from './fixture';
 
-beforeAll(() => loadStoredCollections(database));
+beforeAll(() => loadStoredCollections(database, version1Collections));
 
 describe('documents stored by version 1', () => {
   async function waitUntilLoaded() {
@@ -64,7 +64,7 @@ describe('a phone that version 1 wrote to', () => {
     await restorePhone(false);
 
     expect(
-      await screen.findByText(storedCollections.posts.find(({ isAlert }) => isAlert).title),
+      await screen.findByText(version1Collections.posts.find(({ isAlert }) => isAlert).title),
     ).toBeOnTheScreen();
   });
 

@@ -5,13 +5,22 @@ import { TEST_PASSWORD } from '@/dev/seed/people';
 import { seedDatabase } from '@/dev/seed/seedDatabase';
 import { DAY_MS } from '@/domain/time';
 import indexFile from '@/firestore.indexes.json';
+import { migrateDatabase } from '@/functions/src/lookups/migrateDatabase';
+import { TASKS } from '@/functions/src/tasks/enqueueTask';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { frequentJobs, hourlyJobs } from '@/functions/src/topics';
 import { createEncryptedStore } from '@/lib/encryptedStore';
 import { collectionCases } from '@/test/access/fixture';
 import { receiveCode } from '@/test/support/accounts';
 import { createTestServer, readAllDocuments } from '@/test/support/server';
 
-import { findStoredUser, loadStoredCollections, storedCollections, storedPhone } from './fixture';
+import {
+  findStoredUser,
+  loadStoredCollections,
+  storedCollections,
+  storedPhone,
+  version1Collections,
+} from './fixture';
 
 test('every collection has a stored sample', () => {
   const collectionNames = new Set(collectionCases.map(({ collection }) => collection.name));
@@ -49,6 +58,36 @@ test('every collection with a deleteAt field has a TTL policy', () => {
       .map(({ collectionGroup }) => collectionGroup)
       .sort(),
   ).toEqual(expiringNames.sort());
+});
+
+test('migrating version 1 gives the documents of version 2', async () => {
+  const server = await createTestServer();
+  const { firestore } = server.dependencies;
+  const listDocuments = (collections) =>
+    Object.entries(collections).flatMap(([name, records]) =>
+      records.map((record) => [`${name}/${record.id}`, record]),
+    );
+  await Promise.all(
+    listDocuments(version1Collections).map(([path, record]) => firestore.doc(path).set(record)),
+  );
+  const version1Documents = await readAllDocuments(server, ['storedFormats']);
+
+  await migrateDatabase(server.dependencies);
+
+  const { lookups, storedFormats } = storedCollections;
+  expect(await readAllDocuments(server)).toEqual({
+    ...version1Documents,
+    ...Object.fromEntries(listDocuments({ lookups, storedFormats })),
+  });
+});
+
+test('the stored tasks are done', async () => {
+  const server = await createTestServer();
+  await loadStoredCollections(server.database);
+
+  await runPendingTasks(server.dependencies);
+
+  expect(await server.database.listRecords(TASKS)).toEqual([]);
 });
 
 test('a stored contact and password still sign in', async () => {

@@ -1,13 +1,20 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { findRecord, getCollection, getReference, listRecords } from '@/functions/src/core/records';
+import { listCollectionLookups } from '@/functions/src/lookups/definitions';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 
 import { createRecordLister, type TestDatabase } from './database';
 
 export function createAdminDatabase(firestore: Firestore): TestDatabase {
   return {
     async putRecord(collection, record) {
-      await getReference({ firestore }, collection, record.id).set(record);
+      const hasLookups = listCollectionLookups(collection).length > 0;
+      const before = hasLookups ? await findRecord({ firestore }, collection, record.id) : null;
+      const batch = firestore.batch();
+      batch.set(getReference({ firestore }, collection, record.id), record);
+      updateLookups(batch, { firestore }, collection, { before, after: record });
+      await batch.commit();
       return record;
     },
     findRecord: (collection, id) => findRecord({ firestore }, collection, id),

@@ -2,18 +2,21 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
   connectFirestoreEmulator,
+  deleteField,
   doc,
   getDocFromServer,
   getDocsFromServer,
   getFirestore,
   query,
-  setDoc,
   terminate,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { FIREBASE_OPTIONS } from '@/dev/app/emulatorBackend';
 import { getPorts } from '@/dev/ports';
+import { listCollectionLookups, LOOKUP_DOCUMENTS } from '@/functions/src/lookups/definitions';
+import { listLookupChanges } from '@/functions/src/lookups/listLookupChanges';
 
 import { createRecordLister, type TestDatabase } from './database';
 
@@ -29,8 +32,24 @@ afterAll(async () => {
 
 /** The database that the rendered app and the emulated functions use. Test files share it, so each test makes its own complex. */
 export const database: TestDatabase = {
-  async putRecord({ name }, record) {
-    await setDoc(doc(firestore, name, record.id), record);
+  async putRecord(recordCollection, record) {
+    const hasLookups = listCollectionLookups(recordCollection).length > 0;
+    const before = hasLookups ? await database.findRecord(recordCollection, record.id) : null;
+    const batch = writeBatch(firestore).set(
+      doc(firestore, recordCollection.name, record.id),
+      record,
+    );
+    for (const { documentId, entry } of listLookupChanges(recordCollection, {
+      before,
+      after: record,
+    })) {
+      batch.set(
+        doc(firestore, LOOKUP_DOCUMENTS.name, documentId),
+        { id: documentId, entries: { [record.id]: entry ?? deleteField() } },
+        { merge: true },
+      );
+    }
+    await batch.commit();
     return record;
   },
   findRecord: async ({ name }, id) =>

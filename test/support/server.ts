@@ -10,6 +10,7 @@ import type { Contract } from '@/domain/operations/contract';
 import type { User } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { createRouter } from '@/functions/src/core/router';
+import { CURRENT_FORMAT, STORED_FORMATS } from '@/functions/src/lookups/storedFormat';
 import { operations } from '@/functions/src/topics';
 
 import { createAdminDatabase } from './adminDatabase';
@@ -56,10 +57,12 @@ export async function createTestServer(): Promise<TestServer> {
         deepLink: null,
       }),
   };
+  const database = createAdminDatabase(dependencies.firestore);
+  await database.putRecord(STORED_FORMATS, CURRENT_FORMAT);
   return {
     dependencies,
     clock,
-    database: createAdminDatabase(dependencies.firestore),
+    database,
     callOperation: (user, { name }, input, idempotencyKey = randomUUID()) =>
       routeOperation(
         dependencies,

@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createApartmentSearchQuery } from '@/api/apartments';
 import { APARTMENTS } from '@/domain/apartment';
 import { BILLS } from '@/domain/bill';
 import { BUILDING_PAGE_SIZE } from '@/domain/operations/apartments';
+import { PASSES } from '@/domain/pass';
 import { buildBill } from '@/test/factories/bills';
 import { buildApartment, createHousehold } from '@/test/factories/core';
+import { buildPass } from '@/test/factories/passes';
 import { database } from '@/test/support/clientDatabase';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
 
@@ -94,6 +96,20 @@ test('staff move a resident out', async () => {
   await tapControl('Move out');
 
   expect(await screen.findByText('Nobody has linked this apartment yet.')).toBeOnTheScreen();
+});
+
+test("moving a resident out archives the resident's passes", async () => {
+  const household = await createHousehold(database);
+  const pass = await database.putRecord(PASSES, buildPass(household.apartment, household.resident));
+  await openApartment(household);
+
+  await tapControl('Move out');
+  await screen.findByText('Move this resident out?');
+  await tapControl('Move out');
+
+  await waitFor(async () =>
+    expect(await database.findRecord(PASSES, pass.id)).toMatchObject({ isArchived: true }),
+  );
 });
 
 test('staff issue a single bill', async () => {

@@ -34,11 +34,15 @@ export function ComplexSettingsScreen(): ReactElement {
     },
   );
   const { control } = form;
-  const submission = useSubmission(form, async (settings) => {
-    await saveSettings.mutateAsync({ ...settings, complexId: complex.id });
-    showToast(t('common.saved'));
-    navigation.goBack();
-  });
+  const submission = useSubmission(
+    form,
+    async (settings) => {
+      await saveSettings.mutateAsync({ ...settings, complexId: complex.id });
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+    { complexNameTaken: 'name' },
+  );
   return (
     <FormScreen
       title={t('complex.settings.title')}

@@ -60,7 +60,7 @@ export function ReplaceMeterScreen({ route }: RouteProps<'ReplaceMeter'>): React
       showToast(t('meters.staff.replaced'));
       navigation.dispatch(StackActions.popTo('StaffMeter', { meterId }));
     },
-    { readingLowerThanPrevious: 'finalThousandths' },
+    { readingLowerThanPrevious: 'finalThousandths', meterExists: 'serial' },
   );
   return (
     <FormScreen

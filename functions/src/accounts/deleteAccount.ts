@@ -6,16 +6,17 @@ import { deleteAccountContract } from '@/domain/operations/accounts';
 import { ORDERS } from '@/domain/order';
 import { OPEN_PAYMENT_STATUSES, PAYMENTS } from '@/domain/payment';
 import { isOpenRequest, REQUESTS } from '@/domain/request';
-import { listContacts, type User, USERS } from '@/domain/user';
+import { listContacts, USERS } from '@/domain/user';
 import { allowAnyUser } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
-import { listUserMemberships } from '@/functions/src/memberships/listUserMemberships';
+import { getCollection, getRecord, getReference, listRecords } from '@/functions/src/core/records';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 import { applyStatusChange } from '@/functions/src/requests/events';
 import { applyOrderStatus } from '@/functions/src/shop/orderRecords';
 import { isLastStaffMember } from '@/functions/src/team/teamRecords';
+import { NO_ROLE, updateRole } from '@/functions/src/team/updateRole';
 
 import { getContactId, ignoreAuthError, VERIFIED_CONTACTS } from './contacts';
 import { assertCurrentPassword, CREDENTIALS } from './credentials';
@@ -28,7 +29,7 @@ export const deleteAccount = defineOperation(deleteAccountContract, {
     const { user } = caller;
     await assertCurrentPassword(dependencies, user, password);
     await dependencies.firestore.runTransaction((transaction) =>
-      endAccess(transaction, dependencies, user),
+      endAccess(transaction, dependencies, user.id),
     );
     await erasePersonalData(dependencies, user);
     await commitBatch(dependencies, caller, (batch) => {
@@ -46,8 +47,9 @@ export const deleteAccount = defineOperation(deleteAccountContract, {
 async function endAccess(
   transaction: Transaction,
   dependencies: ServerDependencies,
-  user: User,
+  userId: string,
 ): Promise<void> {
+  const user = await getRecord(dependencies, USERS, userId, transaction);
   const [openPayments, orders, newRequests, memberships, lastStaffFlags] = await Promise.all([
     listRecords(
       getCollection(dependencies, PAYMENTS)
@@ -63,10 +65,13 @@ async function endAccess(
         .where('status', '==', 'new'),
       transaction,
     ),
-    listUserMemberships(dependencies, user.id, transaction),
+    listRecords(
+      getCollection(dependencies, MEMBERSHIPS).where('userId', '==', user.id),
+      transaction,
+    ),
     Promise.all(
       user.roleComplexIds.map((complexId) =>
-        isLastStaffMember(dependencies, user, complexId, transaction),
+        isLastStaffMember(dependencies, user.id, complexId, transaction),
       ),
     ),
   ]);
@@ -92,11 +97,12 @@ async function endAccess(
     });
   for (const order of openOrders)
     applyOrderStatus(transaction, dependencies, order, { status: 'cancelled', refundReason: null });
-  for (const { id } of memberships) transaction.delete(getReference(dependencies, MEMBERSHIPS, id));
+  for (const membership of memberships) {
+    transaction.delete(getReference(dependencies, MEMBERSHIPS, membership.id));
+    updateLookups(transaction, dependencies, MEMBERSHIPS, { before: membership, after: null });
+  }
+  updateRole(transaction, dependencies, user, NO_ROLE);
   transaction.update(getReference(dependencies, USERS, user.id), {
-    role: 'resident',
-    roleComplexIds: [],
-    partnerId: null,
     residentComplexIds: [],
     approvedComplexIds: [],
   });

@@ -1,6 +1,7 @@
 import { APARTMENTS } from '@/domain/apartment';
 import { BILLS } from '@/domain/bill';
 import { MEMBERSHIPS } from '@/domain/membership';
+import { METERS } from '@/domain/meter';
 import {
   getApartmentGridContract,
   getMonthSummaryContract,
@@ -8,8 +9,10 @@ import {
   listBuildingsContract,
   saveApartmentContract,
 } from '@/domain/operations/apartments';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { buildBill } from '@/test/factories/bills';
 import { buildApartment, createHousehold } from '@/test/factories/core';
+import { createMeter } from '@/test/factories/meters';
 import { createTestServer } from '@/test/support/server';
 
 let server;
@@ -64,15 +67,49 @@ test.each([
   ).rejects.toMatchObject({ reason });
 });
 
-test("an edited address reaches the residents' memberships", async () => {
-  await callAsStaff(saveApartmentContract, {
-    apartmentId: household.apartment.id,
-    building: '2',
-    number: '48А',
-    accountNumber: '0020048',
+describe('an edited address', () => {
+  const OLD_DETAILS = { building: '2', number: '48', accountNumber: '0020048' };
+  const NEW_DETAILS = { building: '2', number: '48А', accountNumber: '777' };
+
+  async function editApartment() {
+    await callAsStaff(saveApartmentContract, {
+      apartmentId: household.apartment.id,
+      ...NEW_DETAILS,
+    });
+    await runPendingTasks(server.dependencies);
+  }
+
+  test("reaches the residents' memberships", async () => {
+    await editApartment();
+
+    expect(await server.database.listRecords(MEMBERSHIPS)).toMatchObject([NEW_DETAILS]);
   });
 
-  expect(await server.database.listRecords(MEMBERSHIPS)).toMatchObject([{ number: '48А' }]);
+  test('reaches the meters', async () => {
+    await createMeter(server.database, household.apartment);
+
+    await editApartment();
+
+    expect(await server.database.listRecords(METERS)).toMatchObject([
+      { address: { number: '48А' } },
+    ]);
+  });
+
+  test('frees the old address and account', async () => {
+    await editApartment();
+
+    await callAsStaff(saveApartmentContract, { apartmentId: null, ...OLD_DETAILS });
+
+    expect(await server.database.listRecords(APARTMENTS)).toHaveLength(2);
+  });
+});
+
+test('of two simultaneous additions of one apartment, one is stored', async () => {
+  const input = { apartmentId: null, building: '9', number: '9', accountNumber: '9' };
+
+  await Promise.allSettled([input, input].map(() => callAsStaff(saveApartmentContract, input)));
+
+  expect(await server.database.listRecords(APARTMENTS, { building: '9' })).toHaveLength(1);
 });
 
 test("another complex's apartment cannot be edited", async () => {

@@ -1,20 +1,17 @@
-import { Filter } from 'firebase-admin/firestore';
-
 import { APARTMENTS } from '@/domain/apartment';
 import { AppError } from '@/domain/errors';
 import { saveApartmentContract } from '@/domain/operations/apartments';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getComplexRecord, getReference, listRecords } from '@/functions/src/core/records';
+import { getComplexRecord, getReference } from '@/functions/src/core/records';
 import { assertNoImportLock } from '@/functions/src/imports/importLock';
+import { APARTMENTS_BY_ACCOUNT, APARTMENTS_BY_ADDRESS } from '@/functions/src/lookups/definitions';
+import { readLookup } from '@/functions/src/lookups/readLookup';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
+import { enqueueTask } from '@/functions/src/tasks/enqueueTask';
 
-import {
-  buildApartmentRecord,
-  listAddressCopies,
-  queryApartments,
-  updateAddressCopies,
-} from './apartmentRecords';
+import { buildApartmentRecord } from './apartmentRecords';
 
 export const saveApartment = defineOperation(saveApartmentContract, {
   access: requireStaff,
@@ -23,34 +20,25 @@ export const saveApartment = defineOperation(saveApartmentContract, {
       const reference = getReference(dependencies, APARTMENTS, apartmentId ?? undefined);
       const apartment = buildApartmentRecord(reference.id, complexId, details);
       const { addressKey, accountKey } = apartment;
-      const sameKeyQuery = queryApartments(dependencies, complexId).where(
-        Filter.or(
-          Filter.where('addressKey', '==', addressKey),
-          Filter.where('accountKey', '==', accountKey),
-        ),
-      );
-      const [matches, copies] = await Promise.all([
-        listRecords(sameKeyQuery, transaction),
-        listAddressCopies(dependencies, apartmentId ? [apartmentId] : [], transaction),
-
+      const [storedApartment, addressMatches, accountMatches] = await Promise.all([
+        apartmentId
+          ? getComplexRecord(dependencies, APARTMENTS, { id: apartmentId, complexId }, transaction)
+          : null,
+        readLookup(dependencies, APARTMENTS_BY_ADDRESS, [complexId, addressKey], transaction),
+        readLookup(dependencies, APARTMENTS_BY_ACCOUNT, [complexId, accountKey], transaction),
         assertNoImportLock(transaction, dependencies, complexId),
       ]);
-      // An edited apartment that keeps either key is among the matches, which saves this read.
-      if (apartmentId && !matches.some(({ id }) => id === apartmentId))
-        await getComplexRecord(
-          dependencies,
-          APARTMENTS,
-          { id: apartmentId, complexId },
-          transaction,
-        );
-      const others = matches.filter(({ id }) => id !== apartment.id);
-      if (others.some((other) => other.addressKey === addressKey))
+      if (addressMatches.some(({ id }) => id !== apartment.id))
         throw new AppError('apartmentExists', 'Another apartment has this addressKey.');
-      if (others.length > 0)
+      if (accountMatches.some(({ id }) => id !== apartment.id))
         throw new AppError('accountNumberTaken', 'Another apartment has this accountKey.');
 
       transaction.set(reference, apartment);
-      updateAddressCopies(transaction, dependencies, copies, details);
+      updateLookups(transaction, dependencies, APARTMENTS, {
+        before: storedApartment,
+        after: apartment,
+      });
+      if (apartmentId) enqueueTask(transaction, dependencies, { type: 'copyAddress', apartmentId });
       return { apartmentId: apartment.id };
     }),
 });

@@ -4,7 +4,9 @@ import { promisify } from 'node:util';
 import { COMPLEXES } from '@/domain/complex';
 import { INVITATIONS } from '@/domain/invitation';
 import { getSetupStatusContract, saveComplexSettingsContract } from '@/domain/operations/complex';
-import { createHousehold } from '@/test/factories/core';
+import { getReference } from '@/functions/src/core/records';
+import { CURRENT_FORMAT, STORED_FORMATS } from '@/functions/src/lookups/storedFormat';
+import { buildComplex, createHousehold } from '@/test/factories/core';
 import { createTestServer, WORKER_PROJECT_ID } from '@/test/support/server';
 
 import { createComplex } from './createComplex';
@@ -67,6 +69,14 @@ test('a complex that has staff is not created again', async () => {
   );
 });
 
+test('the first complex gives a new database its format version', async () => {
+  await getReference(server.dependencies, STORED_FORMATS, CURRENT_FORMAT.id).delete();
+
+  await createComplex(server.dependencies, NEW_COMPLEX);
+
+  expect(await server.database.listRecords(STORED_FORMATS)).toEqual([CURRENT_FORMAT]);
+});
+
 test('the checklist reports each step', async () => {
   const { complex, staff } = await createHousehold(server.database);
 
@@ -95,5 +105,29 @@ test.each([
   expect(await server.database.findRecord(COMPLEXES, complex.id)).toEqual({
     ...complex,
     ...storedFields,
+  });
+});
+
+describe('the name of another complex', () => {
+  async function saveSettings(storedName, fields) {
+    await server.database.putRecord(COMPLEXES, buildComplex({ name: 'Берёзовая роща' }));
+    const { complex, staff } = await createHousehold(server.database, { name: storedName });
+    return server.callOperation(staff, saveComplexSettingsContract, {
+      ...complex,
+      ...fields,
+      complexId: complex.id,
+    });
+  }
+
+  test.each(['Берёзовая роща', 'березовая  РОЩА'])('cannot be taken as "%s"', async (name) => {
+    await expect(saveSettings('Сосны', { name })).rejects.toMatchObject({
+      reason: 'complexNameTaken',
+    });
+  });
+
+  test('does not block the other settings of a complex that already has it', async () => {
+    await saveSettings('Берёзовая роща', { requestDueDays: 3 });
+
+    expect(await server.database.listRecords(COMPLEXES, { requestDueDays: 3 })).toHaveLength(1);
   });
 });

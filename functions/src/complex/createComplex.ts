@@ -1,12 +1,21 @@
 import Joi from 'joi';
 
-import { type Complex, COMPLEXES, DEFAULT_REQUEST_DUE_DAYS } from '@/domain/complex';
+import {
+  type Complex,
+  COMPLEXES,
+  DEFAULT_REQUEST_DUE_DAYS,
+  getComplexNameKey,
+} from '@/domain/complex';
 import { contactSchema } from '@/domain/contact';
 import { type Invitation, INVITATIONS } from '@/domain/invitation';
 import { complexNameSchema } from '@/domain/operations/complex';
 import { VALIDATION_OPTIONS } from '@/domain/schemas';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
-import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+import { getCollection, getReference } from '@/functions/src/core/records';
+import { COMPLEXES_BY_NAME } from '@/functions/src/lookups/definitions';
+import { migrateDatabase } from '@/functions/src/lookups/migrateDatabase';
+import { readLookup } from '@/functions/src/lookups/readLookup';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 import { buildInvitation, queryTeam } from '@/functions/src/team/teamRecords';
 
 interface NewComplex {
@@ -38,10 +47,15 @@ export async function createComplex(
   const { value, error } = newComplexSchema.validate(input, VALIDATION_OPTIONS);
   if (error) throw new Error(error.message);
   const { name, timezone, contact } = value;
+  // A new database has no format version yet.
+  if ((await getCollection(dependencies, COMPLEXES).limit(1).get()).empty)
+    await migrateDatabase(dependencies);
 
   return dependencies.firestore.runTransaction(async (transaction) => {
-    const [namesake] = await listRecords(
-      getCollection(dependencies, COMPLEXES).where('name', '==', name).limit(1),
+    const [namesake] = await readLookup(
+      dependencies,
+      COMPLEXES_BY_NAME,
+      [getComplexNameKey(name)],
       transaction,
     );
     const reference = getReference(dependencies, COMPLEXES, namesake?.id);
@@ -74,6 +88,7 @@ export async function createComplex(
     );
     for (const { ref } of earlierInvitations.docs) transaction.delete(ref);
     transaction.set(reference, complex);
+    updateLookups(transaction, dependencies, COMPLEXES, { before: null, after: complex });
     transaction.set(getReference(dependencies, INVITATIONS, invitation.id), invitation);
     return { complex, invitation };
   });

@@ -10,6 +10,7 @@ import {
 import { READINGS } from '@/domain/reading';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
 import { buildImportInput, buildTextFile, readSampleFile } from '@/test/factories/imports';
+import { readLookupEntries, rebuildLookupEntries } from '@/test/support/lookups';
 import { createTestServer } from '@/test/support/server';
 import { loadWorkbook } from '@/test/support/workbooks';
 
@@ -66,6 +67,12 @@ describe('apartments', () => {
     expect(summary.errors.map(({ reason }) => reason)).toEqual(reasons);
   });
 
+  test('added and changed apartments reach the lookups', async () => {
+    await importFile('apartments', buildFile('2;48;777', '2;49;778'));
+
+    expect(await readLookupEntries(server)).toEqual(await rebuildLookupEntries(server));
+  });
+
   test("a row cannot take another apartment's account", async () => {
     await importFile('apartments', buildFile('2;49;0020049'));
 
@@ -90,6 +97,12 @@ describe('meters', () => {
       created: 0,
       unchanged: 1,
     });
+  });
+
+  test('an added meter reaches the lookups', async () => {
+    await importFile('meters', buildFile('120'));
+
+    expect(await readLookupEntries(server)).toEqual(await rebuildLookupEntries(server));
   });
 
   test('a meter past the limit of an apartment is a row error', async () => {

@@ -8,15 +8,12 @@ import {
 } from '@/domain/apartment';
 import type { RowError } from '@/domain/import';
 import { groupItems } from '@/domain/lists';
-import {
-  buildApartmentRecord,
-  listAddressCopies,
-  queryApartments,
-  updateAddressCopies,
-} from '@/functions/src/apartments/apartmentRecords';
+import { listAddressCopies, updateAddressCopies } from '@/functions/src/apartments/addressCopies';
+import { buildApartmentRecord, queryApartments } from '@/functions/src/apartments/apartmentRecords';
 import { createStableId } from '@/functions/src/core/createStableId';
 import { getReference } from '@/functions/src/core/records';
 import { getTranslate } from '@/functions/src/core/translators';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 import { formatAddress } from '@/locales/formats';
 
 import { parseApartments } from './parsing/parseApartments';
@@ -27,6 +24,9 @@ import {
   type PlannedRecord,
   stripLeadingZeros,
 } from './plan';
+
+/** An apartment and its two lookups. */
+const DOCUMENTS_PER_APARTMENT = 3;
 
 type ApartmentRow = ApartmentDetails & { rowNumber: number };
 type Snapshot = QueryDocumentSnapshot<Apartment>;
@@ -100,12 +100,12 @@ function planCreation(
     apartmentId: id,
     outcome: 'created',
     write: {
-      documentCount: 1,
-      addToBatch: (batch) =>
-        batch.create(
-          getReference(dependencies, APARTMENTS, id),
-          buildApartmentRecord(id, complex.id, row),
-        ),
+      documentCount: DOCUMENTS_PER_APARTMENT,
+      addToBatch(batch) {
+        const apartment = buildApartmentRecord(id, complex.id, row);
+        batch.create(getReference(dependencies, APARTMENTS, id), apartment);
+        updateLookups(batch, dependencies, APARTMENTS, { before: null, after: apartment });
+      },
     },
   };
 }
@@ -147,13 +147,14 @@ async function planChanges(
         fileText: describeApartment(row),
       },
       write: {
-        documentCount: 1 + copies.memberships.length + copies.meters.length,
+        documentCount: DOCUMENTS_PER_APARTMENT + copies.memberships.length + copies.meters.length,
         addToBatch(batch) {
-          batch.update(
-            snapshot.ref,
-            { ...buildApartmentRecord(id, complex.id, row) },
-            { lastUpdateTime: updateTime },
-          );
+          const apartment = buildApartmentRecord(id, complex.id, row);
+          batch.update(snapshot.ref, { ...apartment }, { lastUpdateTime: updateTime });
+          updateLookups(batch, dependencies, APARTMENTS, {
+            before: snapshot.data(),
+            after: apartment,
+          });
           updateAddressCopies(batch, dependencies, copies, row);
         },
       },

@@ -10,6 +10,7 @@ import { formatReading, READINGS } from '@/domain/reading';
 import { listApartments } from '@/functions/src/apartments/apartmentRecords';
 import { createStableId } from '@/functions/src/core/createStableId';
 import { getCollection, getReference } from '@/functions/src/core/records';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 
 import { parseMeters } from './parsing/parseMeters';
 import {
@@ -20,8 +21,8 @@ import {
   type PlannedRecord,
 } from './plan';
 
-/** A meter and its opening reading. */
-const DOCUMENTS_PER_METER = 2;
+/** A meter, its lookup and its opening reading. */
+const DOCUMENTS_PER_METER = 3;
 
 /** The new meters that would take their apartment past MAXIMUM_METER_COUNT. */
 function listRecordsOverLimit(records: PlannedRecord[], activeMeters: Meter[]): PlannedRecord[] {
@@ -88,6 +89,7 @@ export async function planMeters({
         if (snapshot)
           batch.update(reference, { ...meter }, { lastUpdateTime: snapshot.updateTime });
         else batch.create(reference, meter);
+        updateLookups(batch, dependencies, METERS, { before: storedMeter ?? null, after: meter });
         batch.set(getReference(dependencies, READINGS, reading.id), reading);
       },
     };

@@ -8,6 +8,7 @@ import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getReference } from '@/functions/src/core/records';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 
 import { announceDecision } from './announceDecision';
 
@@ -31,6 +32,10 @@ export const approveMemberships = defineOperation(approveMembershipsContract, {
       for (const membership of memberships) {
         transaction.update(getReference(dependencies, MEMBERSHIPS, membership.id), {
           status: 'approved',
+        });
+        updateLookups(transaction, dependencies, MEMBERSHIPS, {
+          before: membership,
+          after: { ...membership, status: 'approved' },
         });
         transaction.update(getReference(dependencies, USERS, membership.userId), {
           approvedComplexIds: FieldValue.arrayUnion(complexId),

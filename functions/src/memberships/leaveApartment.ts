@@ -1,32 +1,30 @@
-import { isActiveMembership } from '@/domain/membership';
+import { getMembershipId, isActiveMembership, MEMBERSHIPS } from '@/domain/membership';
 import { leaveApartmentContract } from '@/domain/operations/memberships';
 import { allowAnyUser, assertAccess } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
-import { archivePasses, readPassesToArchive } from '@/functions/src/passes/archivePasses';
+import { findRecord } from '@/functions/src/core/records';
 
 import { recordMembershipChange } from './announceDecision';
 import { endMembership } from './endMembership';
-import { listUserMemberships } from './listUserMemberships';
+import { listActiveMemberships } from './listActiveMemberships';
 
 export const leaveApartment = defineOperation(leaveApartmentContract, {
   access: allowAnyUser,
   handle: (dependencies, caller, { apartmentId }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
       const userId = caller.user.id;
-      const [memberships, passes] = await Promise.all([
-        listUserMemberships(dependencies, userId, transaction),
-        readPassesToArchive(transaction, dependencies, { userId, apartmentId }),
+      const [membership, activeMemberships] = await Promise.all([
+        findRecord(dependencies, MEMBERSHIPS, getMembershipId(userId, apartmentId), transaction),
+        listActiveMemberships(dependencies, userId, transaction),
       ]);
-      const membership = memberships
-        .filter(isActiveMembership)
-        .find((candidate) => candidate.apartmentId === apartmentId);
       assertAccess(
-        membership !== undefined,
+        membership !== null && isActiveMembership(membership),
         `a pending or approved member of apartment ${apartmentId}`,
       );
-      endMembership(transaction, dependencies, membership, memberships, { status: 'revoked' });
-      archivePasses(transaction, dependencies, passes);
+      endMembership(transaction, dependencies, membership, activeMemberships, {
+        status: 'revoked',
+      });
       recordMembershipChange(transaction, dependencies, caller.user, membership, 'left');
       return null;
     }),

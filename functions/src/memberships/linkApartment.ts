@@ -1,11 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { APARTMENTS, getAccountKey, getAddressKey } from '@/domain/apartment';
+import { getAccountKey, getAddressKey } from '@/domain/apartment';
 import { AppError } from '@/domain/errors';
 import {
   getMembershipId,
   getResidentFields,
-  isActiveMembership,
+  type Membership,
   MEMBERSHIPS,
 } from '@/domain/membership';
 import { linkApartmentContract } from '@/domain/operations/memberships';
@@ -14,10 +14,13 @@ import { USERS } from '@/domain/user';
 import { allowAnyUser } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getCollection, getReference, listRecords } from '@/functions/src/core/records';
+import { getReference } from '@/functions/src/core/records';
+import { APARTMENTS_BY_ADDRESS } from '@/functions/src/lookups/definitions';
+import { readLookup } from '@/functions/src/lookups/readLookup';
+import { updateLookups } from '@/functions/src/lookups/updateLookups';
 import { enqueueBroadcast } from '@/functions/src/notifications/enqueue';
 
-import { listUserMemberships } from './listUserMemberships';
+import { listActiveMemberships } from './listActiveMemberships';
 
 const MAXIMUM_APARTMENT_COUNT = 20;
 
@@ -28,15 +31,18 @@ export const linkApartment = defineOperation(linkApartmentContract, {
     commitTransaction(dependencies, caller, async (transaction) => {
       const { user } = caller;
       const { complexId } = input;
-      const apartmentQuery = getCollection(dependencies, APARTMENTS)
-        .where('complexId', '==', complexId)
-        .where('addressKey', '==', getAddressKey(input))
-        .where('accountKey', '==', getAccountKey(input.accountNumber))
-        .limit(1);
-      const [[apartment], memberships] = await Promise.all([
-        listRecords(apartmentQuery),
-        listUserMemberships(dependencies, user.id, transaction),
+      const [apartments, activeMemberships] = await Promise.all([
+        readLookup(
+          dependencies,
+          APARTMENTS_BY_ADDRESS,
+          [complexId, getAddressKey(input)],
+          transaction,
+        ),
+        listActiveMemberships(dependencies, user.id, transaction),
       ]);
+      const apartment = apartments.find(
+        ({ accountNumber }) => getAccountKey(accountNumber) === getAccountKey(input.accountNumber),
+      );
       if (!apartment)
         throw new AppError(
           'apartmentMismatch',
@@ -44,8 +50,8 @@ export const linkApartment = defineOperation(linkApartmentContract, {
         );
 
       const { id: apartmentId, building, number, accountNumber } = apartment;
-      const activeMemberships = memberships.filter(isActiveMembership);
-      if (activeMemberships.some((membership) => membership.apartmentId === apartmentId)) {
+      const id = getMembershipId(user.id, apartmentId);
+      if (activeMemberships.some((other) => other.id === id)) {
         throw new AppError(
           'apartmentAlreadyLinked',
           `The caller is already a member of apartment ${apartmentId}.`,
@@ -59,8 +65,7 @@ export const linkApartment = defineOperation(linkApartmentContract, {
         );
       }
 
-      const id = getMembershipId(user.id, apartmentId);
-      transaction.set(getReference(dependencies, MEMBERSHIPS, id), {
+      const membership: Membership = {
         ...getResidentFields(user),
         id,
         userId: user.id,
@@ -72,7 +77,9 @@ export const linkApartment = defineOperation(linkApartmentContract, {
         status: 'pending',
         rejectionReason: null,
         createdAt: dependencies.clock.getTime(),
-      });
+      };
+      transaction.set(getReference(dependencies, MEMBERSHIPS, id), membership);
+      updateLookups(transaction, dependencies, MEMBERSHIPS, { before: null, after: membership });
       transaction.update(getReference(dependencies, USERS, user.id), {
         residentComplexIds: FieldValue.arrayUnion(complexId),
       });

@@ -10,6 +10,7 @@ import {
 } from '@/domain/operations/memberships';
 import { PASSES } from '@/domain/pass';
 import { USERS } from '@/domain/user';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import {
   buildApartment,
   buildMembership,
@@ -17,6 +18,7 @@ import {
   createHousehold,
   createResident,
 } from '@/test/factories/core';
+import { buildPass } from '@/test/factories/passes';
 import { createTestServer } from '@/test/support/server';
 
 let server;
@@ -203,23 +205,32 @@ describe('ending', () => {
     });
   });
 
+  function createPass(createdAt) {
+    return server.database.putRecord(
+      PASSES,
+      buildPass(household.apartment, household.resident, { createdAt }),
+    );
+  }
+
   test("leaving revokes and archives the resident's passes", async () => {
-    const pass = {
-      id: 'pass',
-      complexId,
-      userId: household.resident.id,
-      apartmentId: household.apartment.id,
-      status: 'active',
-      isArchived: false,
-      validTo: server.clock.time + 1000,
-    };
-    await server.database.putRecord(PASSES, pass);
+    await createPass(server.clock.time);
 
     await leaveApartment();
+    await runPendingTasks(server.dependencies);
 
-    expect(await server.database.findRecord(PASSES, 'pass')).toMatchObject({
-      status: 'revoked',
-      isArchived: true,
-    });
+    expect(await server.database.listRecords(PASSES)).toMatchObject([
+      { status: 'revoked', isArchived: true },
+    ]);
+  });
+
+  test('a pass that is made after moving back in is not archived by a late task', async () => {
+    await leaveApartment();
+    await createPass(server.clock.time + 1);
+
+    await runPendingTasks(server.dependencies);
+
+    expect(await server.database.listRecords(PASSES)).toMatchObject([
+      { status: 'active', isArchived: false },
+    ]);
   });
 });

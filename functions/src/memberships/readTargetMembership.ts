@@ -1,25 +1,21 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { AppError } from '@/domain/errors';
-import { getMembershipUserId, type Membership } from '@/domain/membership';
+import { getMembershipUserId, type Membership, MEMBERSHIPS } from '@/domain/membership';
 import type { MembershipTarget } from '@/domain/operations/memberships';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { getComplexRecord } from '@/functions/src/core/records';
 
-import { listUserMemberships } from './listUserMemberships';
+import { type ActiveMembership, listActiveMemberships } from './listActiveMemberships';
 
-/** The membership that staff act on and all of its user's, in one query. Throws `notFound` also for one of another complex. */
+/** The membership that staff act on, and its user's active ones. */
 export async function readTargetMembership(
   transaction: Transaction,
   dependencies: ServerDependencies,
   { complexId, membershipId }: MembershipTarget,
-): Promise<{ membership: Membership; userMemberships: Membership[] }> {
-  const userId = getMembershipUserId(membershipId);
-  const userMemberships = await listUserMemberships(dependencies, userId, transaction);
-  const membership = userMemberships.find(({ id }) => id === membershipId);
-  if (membership?.complexId !== complexId)
-    throw new AppError(
-      'notFound',
-      `Membership ${membershipId} does not exist in complex ${complexId}.`,
-    );
-  return { membership, userMemberships };
+): Promise<{ membership: Membership; activeMemberships: ActiveMembership[] }> {
+  const [membership, activeMemberships] = await Promise.all([
+    getComplexRecord(dependencies, MEMBERSHIPS, { id: membershipId, complexId }, transaction),
+    listActiveMemberships(dependencies, getMembershipUserId(membershipId), transaction),
+  ]);
+  return { membership, activeMemberships };
 }

@@ -12,7 +12,7 @@ export const rejectMembership = defineOperation(rejectMembershipContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, membershipId, reason }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const { membership, userMemberships } = await readTargetMembership(
+      const { membership, activeMemberships } = await readTargetMembership(
         transaction,
         dependencies,
         { complexId, membershipId },
@@ -23,7 +23,7 @@ export const rejectMembership = defineOperation(rejectMembershipContract, {
           `Membership ${membershipId} is ${membership.status}, not pending.`,
         );
 
-      endMembership(transaction, dependencies, membership, userMemberships, {
+      endMembership(transaction, dependencies, membership, activeMemberships, {
         status: 'rejected',
         rejectionReason: reason,
       });

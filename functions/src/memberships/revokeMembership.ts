@@ -4,7 +4,6 @@ import { revokeMembershipContract } from '@/domain/operations/memberships';
 import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
-import { archivePasses, readPassesToArchive } from '@/functions/src/passes/archivePasses';
 
 import { announceDecision } from './announceDecision';
 import { endMembership } from './endMembership';
@@ -15,7 +14,7 @@ export const revokeMembership = defineOperation(revokeMembershipContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, membershipId }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const { membership, userMemberships } = await readTargetMembership(
+      const { membership, activeMemberships } = await readTargetMembership(
         transaction,
         dependencies,
         { complexId, membershipId },
@@ -25,9 +24,9 @@ export const revokeMembership = defineOperation(revokeMembershipContract, {
           'membershipEnded',
           `Membership ${membershipId} is already ${membership.status}.`,
         );
-      const passes = await readPassesToArchive(transaction, dependencies, membership);
-      endMembership(transaction, dependencies, membership, userMemberships, { status: 'revoked' });
-      archivePasses(transaction, dependencies, passes);
+      endMembership(transaction, dependencies, membership, activeMemberships, {
+        status: 'revoked',
+      });
       announceDecision(transaction, dependencies, caller.user, membership, 'revoked');
       return null;
     }),

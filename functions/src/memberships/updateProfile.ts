@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getResidentFields, isActiveMembership, MEMBERSHIPS } from '@/domain/membership';
+import { getResidentFields, MEMBERSHIPS } from '@/domain/membership';
 import { type User, USERS } from '@/domain/user';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getReference } from '@/functions/src/core/records';
 
-import { listUserMemberships } from './listUserMemberships';
+import { listActiveMemberships } from './listActiveMemberships';
 
 /** Changes a name or contact, and its copies on the active memberships. It reads, then writes. */
 export async function updateProfile(
@@ -14,8 +14,8 @@ export async function updateProfile(
   user: User,
   fields: Partial<Pick<User, 'name' | 'email' | 'phone'>>,
 ): Promise<void> {
-  const memberships = await listUserMemberships(dependencies, user.id, transaction);
-  for (const { id } of memberships.filter(isActiveMembership)) {
+  const memberships = await listActiveMemberships(dependencies, user.id, transaction);
+  for (const { id } of memberships) {
     transaction.update(
       getReference(dependencies, MEMBERSHIPS, id),
       getResidentFields({ ...user, ...fields }),

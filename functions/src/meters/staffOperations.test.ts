@@ -224,12 +224,12 @@ describe('a meter replaced at 812 by one at 0', () => {
     oldMeter = await addMeter({ openingValue: 800_000, consumptions: [8000] });
   });
 
-  async function replaceMeter() {
+  async function replaceMeter(serial = '9001') {
     return (
       await callAsStaff(replaceMeterContract, {
         meterId: oldMeter.id,
         finalThousandths: 812_000,
-        serial: '9001',
+        serial,
         valueThousandths: 0,
       })
     ).meterId;
@@ -239,6 +239,18 @@ describe('a meter replaced at 812 by one at 0', () => {
     expect(await submitValue(await replaceMeter(), 3000)).toMatchObject({
       consumptionThousandths: 3000,
     });
+  });
+
+  test("cannot give the new one the serial number of another of the apartment's meters", async () => {
+    await addMeter({ kind: oldMeter.kind, serial: 'AB 77' });
+
+    await expect(replaceMeter('ab77')).rejects.toMatchObject({ reason: 'meterExists' });
+  });
+
+  test('may pass its serial number to the new one', async () => {
+    expect(
+      await server.database.findRecord(METERS, await replaceMeter(oldMeter.serial)),
+    ).toMatchObject({ serial: oldMeter.serial, isActive: true });
   });
 
   test('keeps its history in the series of the new one', async () => {

@@ -1,4 +1,5 @@
 import { NOTIFICATIONS } from '@/domain/notification';
+import { leaveApartmentContract } from '@/domain/operations/memberships';
 import { checkPassContract } from '@/domain/operations/passes';
 import { PASS_ENTRIES, PASSES } from '@/domain/pass';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
@@ -6,8 +7,6 @@ import { OPERATION_RESULTS } from '@/functions/src/core/commit';
 import { createHousehold, createRoleHolder } from '@/test/factories/core';
 import { buildPass, PASS_CONTENT } from '@/test/factories/passes';
 import { createTestServer } from '@/test/support/server';
-
-import { archivePasses, readPassesToArchive } from './archivePasses';
 
 const { validFrom, validTo } = PASS_CONTENT;
 
@@ -133,16 +132,12 @@ test("a guard does not learn the pass's author", async () => {
   expect(JSON.stringify(await checkPass(await createPass()))).not.toContain(household.resident.id);
 });
 
-test('the pass of a resident who left is revoked', async () => {
+test('the pass of a resident who left is revoked before its task has run', async () => {
   const pass = await createPass();
 
-  await server.dependencies.firestore.runTransaction(async (transaction) =>
-    archivePasses(
-      transaction,
-      server.dependencies,
-      await readPassesToArchive(transaction, server.dependencies, pass),
-    ),
-  );
+  await server.callOperation(household.resident, leaveApartmentContract, {
+    apartmentId: pass.apartmentId,
+  });
 
   expect(await getVerdict(pass)).toBe('revoked');
 });

@@ -1,9 +1,10 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 
+import { getMembershipId, MEMBERSHIPS } from '@/domain/membership';
 import { checkPassContract, type PassCheck } from '@/domain/operations/passes';
 import { getPassId, type Pass, PASS_ENTRIES, PASSES } from '@/domain/pass';
-import { createEntry, getVerdict } from '@/domain/passRules';
-import { MINUTE_MS } from '@/domain/time';
+import { createEntry, getVerdict, type Verdict } from '@/domain/passRules';
+import { type Instant, MINUTE_MS } from '@/domain/time';
 import { requireGuardOrStaff } from '@/functions/src/core/access';
 import { commitBatch } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
@@ -14,6 +15,7 @@ import {
   createRateLimitError,
   RATE_LIMIT_COUNTERS,
 } from '@/functions/src/core/rateLimit';
+import { readSnapshot } from '@/functions/src/core/readSnapshot';
 import { findRecord, getReference } from '@/functions/src/core/records';
 import { enqueueNotification } from '@/functions/src/notifications/enqueue';
 
@@ -47,7 +49,7 @@ async function runCheck(
 ): Promise<PassCheck> {
   const counterId = `passGuess_${caller.user.id}`;
   const [snapshot, guesses] = await Promise.all([
-    getReference(dependencies, PASSES, passId).get(),
+    readSnapshot(dependencies.firestore, getReference(dependencies, PASSES, passId)),
     findRecord(dependencies, RATE_LIMIT_COUNTERS, counterId),
   ]);
   const pass = snapshot.data();
@@ -64,7 +66,7 @@ async function runCheck(
         await consumeRateLimit(dependencies, counterId, GUESS_LIMIT);
         return { checkedPassId: null, verdict: 'unknown', usedAt: null };
       }
-      const verdict = getVerdict(pass, now);
+      const verdict = await decideVerdict(dependencies, pass, now);
       if (verdict === 'valid') {
         if (!pass.multiUse)
           batch.update(
@@ -79,6 +81,22 @@ async function runCheck(
   );
   // A key that is reused with another code gets no pass, or it could guess past GUESS_LIMIT.
   return { ...outcome, pass: pass?.id === checkedPassId ? convertToGuardPass(pass) : null };
+}
+
+/** A pass ends with its author's membership, also before `archivePasses` has run. */
+async function decideVerdict(
+  dependencies: ServerDependencies,
+  pass: Pass,
+  now: Instant,
+): Promise<Verdict> {
+  const verdict = getVerdict(pass, now);
+  if (verdict !== 'valid') return verdict;
+  const membership = await findRecord(
+    dependencies,
+    MEMBERSHIPS,
+    getMembershipId(pass.userId, pass.apartmentId),
+  );
+  return membership?.status === 'approved' ? 'valid' : 'revoked';
 }
 
 function recordEntry(

@@ -8,6 +8,9 @@ import { defineOperation } from '@/functions/src/core/operation';
 import { recordActivity } from '@/functions/src/core/recordActivity';
 import { findRecord, getRecord, getReference } from '@/functions/src/core/records';
 
+import { isValidInvitation } from './teamRecords';
+import { updateRole } from './updateRole';
+
 export const answerInvitation = defineOperation(answerInvitationContract, {
   access: allowAnyUser,
   handle: (dependencies, caller, { invitationId, isAccepted }) =>
@@ -17,7 +20,7 @@ export const answerInvitation = defineOperation(answerInvitationContract, {
         getRecord(dependencies, USERS, caller.user.id, transaction),
         findRecord(dependencies, INVITATIONS, invitationId, transaction),
       ]);
-      if (!invitation || invitation.expiresAt <= dependencies.clock.getTime())
+      if (!invitation || !(await isValidInvitation(dependencies, invitation, transaction)))
         throw new AppError(
           'invitationExpired',
           `Invitation ${invitationId} is cancelled, answered or expired.`,
@@ -35,7 +38,7 @@ export const answerInvitation = defineOperation(answerInvitationContract, {
           'roleConflict',
           `The caller has role ${user.role} and cannot take role ${role}.`,
         );
-      transaction.update(getReference(dependencies, USERS, user.id), {
+      updateRole(transaction, dependencies, user, {
         role,
         partnerId,
         roleComplexIds: [...new Set([...user.roleComplexIds, complexId])],

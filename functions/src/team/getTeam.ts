@@ -16,8 +16,8 @@ export const getTeam = defineOperation(getTeamContract, {
     const [users, invitations, partners] = await Promise.all([
       listRecords(queryTeam(dependencies, complexId).limit(MAXIMUM_RECORD_COUNT)),
       listValidInvitations(
+        dependencies,
         queryInvitations(dependencies, complexId).limit(MAXIMUM_RECORD_COUNT),
-        dependencies.clock.getTime(),
       ),
       listRecords(
         getCollection(dependencies, PARTNERS)

@@ -6,6 +6,7 @@ import type { Language } from '@/domain/language';
 import { inviteMemberContract } from '@/domain/operations/team';
 import { PARTNERS } from '@/domain/partner';
 import { DAY_MS } from '@/domain/time';
+import { findContactOwnerId } from '@/functions/src/accounts/contacts';
 import { requireStaff } from '@/functions/src/core/access';
 import { logFailure } from '@/functions/src/core/callable';
 import { commitBatch } from '@/functions/src/core/commit';
@@ -13,16 +14,13 @@ import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findStoredOutput } from '@/functions/src/core/findStoredOutput';
 import { defineOperation } from '@/functions/src/core/operation';
 import { recordActivity } from '@/functions/src/core/recordActivity';
-import {
-  getComplexRecord,
-  getRecord,
-  getReference,
-  listRecords,
-} from '@/functions/src/core/records';
+import { getComplexRecord, getRecord, getReference } from '@/functions/src/core/records';
 import { getTranslate } from '@/functions/src/core/translators';
+import { TEAM_BY_COMPLEX } from '@/functions/src/lookups/definitions';
+import { readLookup } from '@/functions/src/lookups/readLookup';
 import { sendToContact } from '@/functions/src/messaging/sendToContact';
 
-import { buildInvitation, queryTeam } from './teamRecords';
+import { buildInvitation } from './teamRecords';
 
 /** Staff learn only whether the contact is in their own team, not whether it has an account. */
 export const inviteMember = defineOperation(inviteMemberContract, {
@@ -30,20 +28,15 @@ export const inviteMember = defineOperation(inviteMemberContract, {
   rateLimit: { maximumCount: 100, windowMs: DAY_MS },
   async handle(dependencies, caller, { complexId, ...details }) {
     const { contact, role, partnerId } = details;
-    const [storedOutput, complex, partner, members] = await Promise.all([
+    const [storedOutput, complex, partner, contactOwnerId, team] = await Promise.all([
       findStoredOutput<{ invitationId: string }>(dependencies, caller),
       getRecord(dependencies, COMPLEXES, complexId),
       partnerId ? getComplexRecord(dependencies, PARTNERS, { id: partnerId, complexId }) : null,
-      listRecords(
-        queryTeam(dependencies, complexId).where(
-          isEmail(contact) ? 'email' : 'phone',
-          '==',
-          contact,
-        ),
-      ),
+      findContactOwnerId(dependencies, contact),
+      readLookup(dependencies, TEAM_BY_COMPLEX, [complexId]),
     ]);
     if (storedOutput) return storedOutput;
-    if (members.length > 0)
+    if (team.some(({ id }) => id === contactOwnerId))
       throw new AppError(
         'alreadyInTeam',
         `The contact already has a role in complex ${complexId}.`,

@@ -13,9 +13,9 @@ export const listOwnInvitations = defineOperation(listOwnInvitationsContract, {
   access: allowAnyUser,
   handle: (dependencies, { user }) =>
     listValidInvitations(
+      dependencies,
       getCollection(dependencies, INVITATIONS)
         .where('contact', 'in', listContacts(user))
         .limit(MAXIMUM_INVITATION_COUNT),
-      dependencies.clock.getTime(),
     ),
 });

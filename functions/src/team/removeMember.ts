@@ -1,5 +1,3 @@
-import { Filter } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import { INVITATIONS } from '@/domain/invitation';
 import { removeMemberContract } from '@/domain/operations/team';
@@ -8,28 +6,22 @@ import { requireStaff } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { recordActivity } from '@/functions/src/core/recordActivity';
-import { findRecord, getReference, listRecords } from '@/functions/src/core/records';
+import { findRecord, getReference } from '@/functions/src/core/records';
 
-import { isLastStaffMember, queryInvitations } from './teamRecords';
+import { getInvitationId } from './getInvitationId';
+import { isLastStaffMember } from './teamRecords';
+import { NO_ROLE, updateRole } from './updateRole';
 
 export const removeMember = defineOperation(removeMemberContract, {
   access: requireStaff,
   handle: (dependencies, caller, { complexId, userId }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
-      const member = await findRecord(dependencies, USERS, userId, transaction);
+      const [member, isLastStaff] = await Promise.all([
+        findRecord(dependencies, USERS, userId, transaction),
+        isLastStaffMember(dependencies, userId, complexId, transaction),
+      ]);
       if (!member?.roleComplexIds.includes(complexId))
         throw new AppError('notFound', `User ${userId} has no role in complex ${complexId}.`);
-      const [isLastStaff, invitations] = await Promise.all([
-        isLastStaffMember(dependencies, member, complexId, transaction),
-        listRecords(
-          queryInvitations(dependencies, complexId).where(
-            Filter.or(
-              Filter.where('invitedBy', '==', userId),
-              Filter.where('contact', 'in', listContacts(member)),
-            ),
-          ),
-        ),
-      ]);
       if (isLastStaff)
         throw new AppError(
           'cannotRemoveLastStaff',
@@ -37,15 +29,17 @@ export const removeMember = defineOperation(removeMemberContract, {
         );
 
       const roleComplexIds = member.roleComplexIds.filter((id) => id !== complexId);
-      transaction.update(
-        getReference(dependencies, USERS, userId),
-        roleComplexIds.length > 0
-          ? { roleComplexIds }
-          : { roleComplexIds, role: 'resident', partnerId: null },
+      updateRole(
+        transaction,
+        dependencies,
+        member,
+        roleComplexIds.length > 0 ? { roleComplexIds } : NO_ROLE,
       );
-      // An open invitation from or to the member could restore the role.
-      for (const { id } of invitations)
-        transaction.delete(getReference(dependencies, INVITATIONS, id));
+      // An open invitation to the member could restore the role.
+      for (const contact of listContacts(member))
+        transaction.delete(
+          getReference(dependencies, INVITATIONS, getInvitationId(complexId, contact)),
+        );
       recordActivity(transaction, dependencies, caller.user, {
         complexId,
         subject: 'role',

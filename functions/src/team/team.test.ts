@@ -10,6 +10,7 @@ import {
   removeMemberContract,
 } from '@/domain/operations/team';
 import { USERS } from '@/domain/user';
+import { getContactId, VERIFIED_CONTACTS } from '@/functions/src/accounts/contacts';
 import { buildComplex, buildUser, createHousehold, createRoleHolder } from '@/test/factories/core';
 import { buildInvitation } from '@/test/factories/team';
 import { createTestServer } from '@/test/support/server';
@@ -113,6 +114,11 @@ test('a declined invitation is deleted and gives no role', async () => {
 });
 
 test('a team member cannot be invited again', async () => {
+  await server.database.putRecord(VERIFIED_CONTACTS, {
+    id: getContactId(staff.phone),
+    userId: staff.id,
+  });
+
   await expect(inviteContact(staff.phone)).rejects.toMatchObject({ reason: 'alreadyInTeam' });
 });
 
@@ -172,13 +178,30 @@ test('a removed staff member loses access at once', async () => {
   });
 });
 
-test("a removed staff member's invitations are cancelled", async () => {
-  const colleague = await createRoleHolder(server.database, complex, 'staff');
-  await inviteContact('second-account@example.com', 'staff', colleague);
+describe("a removed staff member's invitation", () => {
+  let invitationId;
 
-  await removeMember(colleague);
+  beforeEach(async () => {
+    const colleague = await createRoleHolder(server.database, complex, 'staff');
+    ({ invitationId } = await inviteContact(resident.phone, 'staff', colleague));
+    await removeMember(colleague);
+  });
 
-  expect(await server.database.listRecords(INVITATIONS)).toEqual([]);
+  test('cannot be accepted', async () => {
+    await expect(acceptInvitation(resident, invitationId)).rejects.toMatchObject({
+      reason: 'invitationExpired',
+    });
+  });
+
+  test('is not shown to its recipient', async () => {
+    expect(await server.callOperation(resident, listOwnInvitationsContract, {})).toEqual([]);
+  });
+
+  test('is not shown to the team', async () => {
+    expect(
+      await server.callOperation(staff, getTeamContract, { complexId: complex.id }),
+    ).toMatchObject({ invitations: [] });
+  });
 });
 
 test('an open invitation to a removed member is cancelled', async () => {

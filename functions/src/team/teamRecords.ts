@@ -4,9 +4,18 @@ import type { Complex } from '@/domain/complex';
 import { type Invitation, INVITATION_LIFETIME_MS, INVITATIONS } from '@/domain/invitation';
 import type { InvitationDetails, ListedInvitation } from '@/domain/operations/team';
 import type { Instant } from '@/domain/time';
-import { type User, USERS } from '@/domain/user';
-import { createStableId } from '@/functions/src/core/createStableId';
-import { type Database, getCollection, listRecords } from '@/functions/src/core/records';
+import { hasRoleIn, type User, USERS } from '@/domain/user';
+import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import {
+  type Database,
+  findRecord,
+  getCollection,
+  listRecords,
+} from '@/functions/src/core/records';
+import { TEAM_BY_COMPLEX } from '@/functions/src/lookups/definitions';
+import { readLookup } from '@/functions/src/lookups/readLookup';
+
+import { getInvitationId } from './getInvitationId';
 
 export function queryTeam(database: Database, complexId: string): Query<User> {
   return getCollection(database, USERS).where('roleComplexIds', 'array-contains', complexId);
@@ -18,19 +27,15 @@ export function queryInvitations(database: Database, complexId: string): Query<I
 
 export async function isLastStaffMember(
   database: Database,
-  user: User,
+  userId: string,
   complexId: string,
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<boolean> {
-  if (user.role !== 'staff') return false;
-  const staff = await listRecords(
-    queryTeam(database, complexId).where('role', '==', 'staff').limit(2),
-    transaction,
-  );
-  return staff.every(({ id }) => id === user.id);
+  const team = await readLookup(database, TEAM_BY_COMPLEX, [complexId], transaction);
+  const staff = team.filter(({ role }) => role === 'staff');
+  return staff.length === 1 && staff[0]?.id === userId;
 }
 
-/** A contact has one invitation in a complex, so inviting it again replaces the earlier one. */
 export function buildInvitation(
   complex: Complex,
   details: InvitationDetails & Pick<Invitation, 'partnerName' | 'invitedBy'>,
@@ -39,7 +44,7 @@ export function buildInvitation(
   const expiresAt = now + INVITATION_LIFETIME_MS;
   return {
     ...details,
-    id: createStableId(complex.id, details.contact),
+    id: getInvitationId(complex.id, details.contact),
     complexId: complex.id,
     complexName: complex.name,
     isDelivered: false,
@@ -48,13 +53,28 @@ export function buildInvitation(
   };
 }
 
-/** TTL deletion lags, so expired invitations are filtered out here. */
+/** An invitation ends when it expires, which precedes its TTL deletion, or when its sender leaves the staff. */
+export async function isValidInvitation(
+  dependencies: ServerDependencies,
+  { complexId, invitedBy, expiresAt }: Invitation,
+  transaction?: Transaction,
+): Promise<boolean> {
+  if (expiresAt <= dependencies.clock.getTime()) return false;
+  if (invitedBy === null) return true;
+  const sender = await findRecord(dependencies, USERS, invitedBy, transaction);
+  return sender !== null && hasRoleIn(sender, 'staff', complexId);
+}
+
 export async function listValidInvitations(
+  dependencies: ServerDependencies,
   query: Query<Invitation>,
-  now: Instant,
 ): Promise<ListedInvitation[]> {
-  return (await listRecords(query))
-    .filter(({ expiresAt }) => expiresAt > now)
+  const invitations = await listRecords(query);
+  const validityFlags = await Promise.all(
+    invitations.map((invitation) => isValidInvitation(dependencies, invitation)),
+  );
+  return invitations
+    .filter((_, index) => validityFlags[index])
     .sort((left, right) => right.expiresAt - left.expiresAt)
     .map(({ deleteAt, invitedBy, ...invitation }) => invitation);
 }
