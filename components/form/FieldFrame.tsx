@@ -1,9 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { type TextInput, View } from 'react-native';
 
-import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { usePalette } from '@/styles/theme';
+
+import { InvalidFieldsContext } from './useFirstErrorScroll';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -16,14 +25,32 @@ interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;
+  /** Takes the focus when this field has the form's first error. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
 /** The label above a field, and its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  inputRef,
+  children,
+}: FieldFrameProps): ReactElement {
   const palette = usePalette();
+  const invalidFields = useContext(InvalidFieldsContext);
+  const frameRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!error || !frameRef.current) return undefined;
+    const field = { frame: frameRef.current, input: inputRef?.current };
+    invalidFields?.add(field);
+    return () => void invalidFields?.delete(field);
+  }, [error, inputRef, invalidFields]);
+
   return (
-    <Column gap={6}>
+    <View ref={frameRef} collapsable={false} style={{ gap: 6 }}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (
@@ -36,6 +63,6 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { AppBarProps } from '@/components/AppBar';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
+import { InvalidFieldsContext, useFirstErrorScroll } from './useFirstErrorScroll';
 import type { Submission } from './useSubmission';
 
 interface FormScreenProps extends AppBarProps {
@@ -23,7 +25,7 @@ interface FormScreenProps extends AppBarProps {
   children: ReactNode;
 }
 
-/** A form that stays clear of the keyboard, with its one action in the footer. Leaving with input asks first. */
+/** A form that stays clear of the keyboard, with its one action in the footer. A refusal scrolls to the first error, and leaving with input asks first. */
 export function FormScreen({
   submission,
   submitLabel,
@@ -38,6 +40,7 @@ export function FormScreen({
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { invalidFields, scrollViewRef, contentRef } = useFirstErrorScroll(submission.refusalCount);
 
   usePreventRemove(confirmsDiscard && submission.hasUnsavedInput, async ({ data }) => {
     const isConfirmed = await askConfirmation({
@@ -67,16 +70,20 @@ export function FormScreen({
       }
     >
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.large}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.scrollContent}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
 
 const useStyles = createStyles(() => ({
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.page, padding: spacing.page },
 }));

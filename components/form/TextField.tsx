@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput as NativeTextInput } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
+import { InvalidFieldsContext } from './useFirstErrorScroll';
 
 type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<TextInputProps, 'ref' | 'value' | 'hasError'> & {
@@ -26,10 +28,18 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useRef<NativeTextInput>(null);
+  // react-hook-form would focus this input even below an invalid picker, so `FormScreen` decides instead.
+  const isInFormScreen = useContext(InvalidFieldsContext) !== null;
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error?.message}>
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      error={error?.message}
+      inputRef={inputRef}
+    >
       <TextInput
-        ref={ref}
+        ref={isInFormScreen ? inputRef : ref}
         label={label}
         value={value}
         onChangeText={(text) => {

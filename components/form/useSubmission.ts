@@ -14,6 +14,8 @@ export interface Submission {
   hasUnsavedInput: boolean;
   /** The last failure that belongs to no field. */
   error: unknown;
+  /** How many attempts ended with an error under a field. */
+  refusalCount: number;
 }
 
 /** Validates and sends a form, never twice at once. A refusal listed in `fieldsByReason` appears under that field. */
@@ -24,6 +26,7 @@ export function useSubmission<Values extends FieldValues, Output>(
 ): Submission {
   const { t } = useTranslation();
   const [error, setError] = useState<unknown>(null);
+  const [refusalCount, setRefusalCount] = useState(0);
   const isSendingRef = useRef(false);
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
@@ -31,16 +34,20 @@ export function useSubmission<Values extends FieldValues, Output>(
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     setError(null);
+    let isRefused = false;
     try {
-      await form.handleSubmit(sendValues)();
+      await form.handleSubmit(sendValues, () => (isRefused = true))();
     } catch (failure) {
       const field = failure instanceof AppError && fieldsByReason[failure.reason];
-      if (field)
+      if (field) {
         form.setError(field, { message: describeError(failure, t) }, { shouldFocus: true });
-      else setError(failure);
+        isRefused = true;
+      } else setError(failure);
     } finally {
       isSendingRef.current = false;
     }
+    // `handleSubmit` publishes the errors after its callback, so the count changes only now.
+    if (isRefused) setRefusalCount((count) => count + 1);
   }
 
   return {
@@ -48,5 +55,6 @@ export function useSubmission<Values extends FieldValues, Output>(
     isSubmitting,
     hasUnsavedInput: isDirty && !isSubmitting && !isSubmitSuccessful,
     error,
+    refusalCount,
   };
 }
