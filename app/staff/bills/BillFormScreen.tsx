@@ -16,8 +16,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { useFormats } from '@/components/formats';
 import { BILL_CATEGORIES } from '@/domain/bill';
-import { getDefaultDueDate } from '@/domain/billIssuing';
-import { type Period, shiftPeriod } from '@/domain/time';
+import { getDay, type Period, shiftPeriod } from '@/domain/time';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex } from '@/lib/session';
 
@@ -27,6 +26,7 @@ import {
   type BillFormValues,
   getNewBillValues,
   getStoredBillValues,
+  getUpcomingDueDate,
 } from './billForm';
 import { BillLinesField } from './BillLinesField';
 import { DueDatePicker } from './DueDatePicker';
@@ -36,7 +36,7 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   const { bill } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { playHaptic } = useDependencies();
+  const { clock, playHaptic } = useDependencies();
   const { showToast } = useDialogs();
   const { language, formatAddress, formatPeriod } = useFormats();
   const complex = useComplex();
@@ -44,11 +44,12 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   const [apartment, setApartment] = useState(route.params.apartment);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const lastPeriod = shiftPeriod(useCurrentPeriod(), -1);
+  const today = getDay(clock.getTime(), complex.timezone);
   const form = useSchemaForm<BillFormValues, BillFormOutput>(
     billFormSchema,
     bill
       ? getStoredBillValues(bill, language, t)
-      : getNewBillValues(apartment?.id ?? '', lastPeriod),
+      : getNewBillValues(apartment?.id ?? '', lastPeriod, today),
   );
   const [period, dueDate] = useWatch({ control: form.control, name: ['period', 'dueDate'] });
   const apartmentError = form.formState.errors.apartmentId?.message;
@@ -60,8 +61,8 @@ export function BillFormScreen({ route }: RouteProps<'BillForm'>): ReactElement 
   });
 
   function changePeriod(nextPeriod: Period): void {
-    if (dueDate === getDefaultDueDate(period))
-      form.setValue('dueDate', getDefaultDueDate(nextPeriod));
+    if (dueDate === getUpcomingDueDate(period, today))
+      form.setValue('dueDate', getUpcomingDueDate(nextPeriod, today));
     form.setValue('period', nextPeriod, { shouldDirty: true });
   }
 

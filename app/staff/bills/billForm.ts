@@ -6,7 +6,7 @@ import type { Language } from '@/domain/language';
 import { formatMoney, parseMoney } from '@/domain/money';
 import { createBillSchema, type SaveBillInput } from '@/domain/operations/bills';
 import { createParsedSchema } from '@/domain/schemas';
-import type { Day, Period } from '@/domain/time';
+import { type Day, type Period, shiftPeriod } from '@/domain/time';
 
 export interface BillFormValues {
   apartmentId: string;
@@ -22,12 +22,18 @@ export const billFormSchema = createBillSchema(createParsedSchema(parseMoney, 'i
 
 export const EMPTY_LINE = { service: '', amount: '' };
 
-export function getNewBillValues(apartmentId: string, period: Period): BillFormValues {
+/** The period's default due date, or the first later one that is not before `today`. */
+export function getUpcomingDueDate(period: Period, today: Day): Day {
+  const dueDate = getDefaultDueDate(period);
+  return dueDate >= today ? dueDate : getUpcomingDueDate(shiftPeriod(period, 1), today);
+}
+
+export function getNewBillValues(apartmentId: string, period: Period, today: Day): BillFormValues {
   return {
     apartmentId,
     period,
     category: 'utilities',
-    dueDate: getDefaultDueDate(period),
+    dueDate: getUpcomingDueDate(period, today),
     lines: [EMPTY_LINE],
   };
 }
