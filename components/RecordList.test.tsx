@@ -1,12 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { createTranslator } from '@/locales/createTranslator';
 import { createTheme } from '@/styles/theme';
 import { createHousehold } from '@/test/factories/core';
 import { database } from '@/test/support/clientDatabase';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
 
+import { FabDock } from './Fab';
 import { RecordList } from './RecordList';
 import { Text } from './Text';
 
@@ -25,6 +28,31 @@ test('of 1,000 rows, only the first screenful is mounted', () => {
 
   expect(screen.getAllByText(/^Row/)).toHaveLength(10);
 });
+
+test.each([
+  ['an error', { error: new Error('The query failed.') }, undefined, 1],
+  ['an empty state with an action', { data: [] }, { label: 'Add' }, 1],
+  ['an empty state without an action', { data: [] }, undefined, 0],
+  ['rows', { data: [{ id: '1' }] }, { label: 'Add' }, 0],
+])(
+  'a list with %s ends above the floating button only if it must',
+  (_name, state, action, expectedDockCount) => {
+    render(
+      <I18nextProvider i18n={createTranslator('en')}>
+        <PaperProvider theme={createTheme('resident', 'light')}>
+          <RecordList
+            hasFab
+            list={{ error: null, updatedAt: 0, refresh: jest.fn(), ...state }}
+            renderItem={({ id }) => <Text>Row {id}</Text>}
+            empty={{ icon: 'inbox', action }}
+          />
+        </PaperProvider>
+      </I18nextProvider>,
+    );
+
+    expect(screen.UNSAFE_queryAllByType(FabDock)).toHaveLength(expectedDockCount);
+  },
+);
 
 test('typing in a form does not render the list below it again', async () => {
   const { resident } = await createHousehold(database);

@@ -7,6 +7,7 @@ import { createStyles, usePalette } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FabDock } from './Fab';
 import { useMotion } from './motion';
 import { MissingData, StaleDataNote, useRefreshControl } from './RemoteStates';
 import { useContentStyle } from './ScrollContent';
@@ -24,7 +25,7 @@ interface RecordListProps<T> {
   header?: ReactNode;
   /** A heading is drawn above each row whose title differs from the previous row's. */
   getSectionTitle?(item: T): string;
-  /** Leaves room below the last row for a floating button. */
+  /** Leaves room for a floating button: below the last row, and clear of an empty or error state's action. */
   hasFab?: boolean;
 }
 
@@ -41,7 +42,11 @@ export function RecordList<T extends { id: string }>({
   const styles = useStyles();
   const palette = usePalette();
   const { layoutTransition } = useMotion();
-  const contentStyle = useContentStyle({ hasFab });
+  const hasStateAction = list.data
+    ? list.data.length === 0 && Boolean(empty?.action)
+    : list.error !== null;
+  const isFabDocked = hasFab && hasStateAction;
+  const contentStyle = useContentStyle({ hasFab: hasFab && !isFabDocked });
   const refreshControl = useRefreshControl(list.refresh);
   const isStale = list.error !== null && list.data !== undefined;
 
@@ -62,32 +67,35 @@ export function RecordList<T extends { id: string }>({
   }
 
   return (
-    <Animated.FlatList
-      data={list.data}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderRow(item, index)}
-      ListHeaderComponent={
-        band || header || isStale ? (
-          <Column>
-            {band ? <Column style={styles.band}>{band}</Column> : null}
-            <StaleDataNote remote={list} />
-            {header}
-          </Column>
-        ) : null
-      }
-      ListEmptyComponent={
-        list.data ? empty && <EmptyState {...empty} /> : <MissingData remote={list} />
-      }
-      ListFooterComponent={
-        list.isLoadingMore ? <ActivityIndicator color={palette.primary} /> : null
-      }
-      itemLayoutAnimation={layoutTransition}
-      onEndReached={() => list.loadMore?.()}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
-    />
+    <>
+      <Animated.FlatList
+        data={list.data}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ListHeaderComponent={
+          band || header || isStale ? (
+            <Column>
+              {band ? <Column style={styles.band}>{band}</Column> : null}
+              <StaleDataNote remote={list} />
+              {header}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={
+          list.data ? empty && <EmptyState {...empty} /> : <MissingData remote={list} />
+        }
+        ListFooterComponent={
+          list.isLoadingMore ? <ActivityIndicator color={palette.primary} /> : null
+        }
+        itemLayoutAnimation={layoutTransition}
+        onEndReached={() => list.loadMore?.()}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+      />
+      {isFabDocked && <FabDock />}
+    </>
   );
 }
 
