@@ -5,6 +5,7 @@ import { Dimensions, TextInput } from 'react-native';
 import { ROUTE_NAMES } from '@/dev/app/routeNames';
 import type { Language } from '@/domain/language';
 import type { AppDependencies, FileContent } from '@/lib/dependencies';
+import packageJson from '@/package.json';
 import { loadFonts } from '@/platform/fonts';
 
 import { addNetworkFaults, type NetworkState } from './networkFaults';
@@ -110,6 +111,7 @@ export function createDevDependencies(): AppDependencies {
     ...standIns,
     ...services,
     backend: faultyBackend,
+    device: { ...standIns.device, appVersion: packageJson.version },
     documents: {
       ...standIns.documents,
       pickFile: (maximumBytes) =>
