@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type FormPhoto, usePhotoContent } from '@/api/photos';
 import { IconButton } from '@/components/IconButton';
 import { JpegImage } from '@/components/JpegImage';
+import { useMotion } from '@/components/motion';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -58,8 +59,13 @@ function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps): React
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const { isReduced } = useMotion();
   return (
-    <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose}>
+    <Modal
+      animationType={isReduced ? 'none' : 'fade'}
+      statusBarTranslucent
+      onRequestClose={onClose}
+    >
       <View style={styles.viewer}>
         <FlatList
           horizontal

@@ -37,6 +37,15 @@ test('consumption is shown while typing', async () => {
   expect(screen.getByText('Used 4.310 m³')).toBeOnTheScreen();
 });
 
+test('sending readings gives haptic feedback', async () => {
+  const { phone } = await openMeters();
+  await typeText(COLD_WATER, '128,31');
+
+  await tapControl('Submit');
+
+  await waitFor(() => expect(phone.haptics).toEqual(['success']));
+});
+
 test('a fourth decimal is an error', async () => {
   await openMeters();
 

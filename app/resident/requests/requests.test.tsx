@@ -195,6 +195,16 @@ describe('a stored request', () => {
     expect(await screen.findByRole('tab', { name: 'Shop 1' })).toBeOnTheScreen();
   });
 
+  test('gives haptic feedback when a comment is sent', async () => {
+    const { phone } = await openRegister();
+    await tapControl(/dripping/);
+    await typeText('Write a comment', 'The valve is closed');
+
+    await tapControl('Send');
+
+    await waitFor(() => expect(phone.haptics).toEqual(['success']));
+  });
+
   test('takes a comment', async () => {
     const { request } = await openRegister();
     await tapControl(/dripping/);
