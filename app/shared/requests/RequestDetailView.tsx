@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useRequest, useRequestEvents } from '@/api/requests';
 import { PhotoStrip } from '@/app/shared/Photos';
 import { formatResidence } from '@/app/shared/useResidenceLabel';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Screen } from '@/components/Screen';
 import { RemoteContent } from '@/components/ScrollContent';
 import { Skeleton } from '@/components/Skeleton';
@@ -112,7 +111,7 @@ function RequestBody({
         {preferredTime !== null && (
           <DetailRow label={t('requests.detail.visit')} value={formatDateTime(preferredTime)} />
         )}
-        {isOpenRequest(request) && request.register === 'management' && (
+        {isOpenRequest(request) && request.isPaid && request.register === 'management' && (
           <DetailRow label={t('requests.detail.dueDate')} value={formatDate(request.dueAt)} />
         )}
         {rating !== null && <RatingStars rating={rating} />}
@@ -120,16 +119,7 @@ function RequestBody({
       {children}
       <StatusTimeline request={request} />
       {!remoteEvents.data && !remoteEvents.error && <Skeleton cardCount={1} />}
-      {!remoteEvents.data && remoteEvents.error && (
-        <Notice tone="neutral" message={t('requests.detail.eventsMissing')}>
-          <Button
-            isCompact
-            variant="text"
-            label={t('common.retry')}
-            onPress={remoteEvents.refresh}
-          />
-        </Notice>
-      )}
+      <RetryNotice remote={remoteEvents} message={t('requests.detail.eventsMissing')} />
       {comments.map((comment) => (
         <CommentBubble
           key={comment.id}

@@ -78,15 +78,20 @@ export const scenarios: Scenario[] = [
     name: 'requests-staff',
     user: 'staff',
     async runSteps({ t, tapControl, typeText, captureScreen }) {
-      await tapControl('С потолка в ванной');
-      await captureScreen('requests-staff-detail');
-      await tapControl(t('common.back'));
       await tapControl(t('common.search'));
       await captureScreen('requests-search-prompt');
       await typeText(t('requests.queue.searchLabel'), '17');
       await tapControl(t('common.reject'));
       await captureScreen('requests-reject');
     },
+  },
+  {
+    name: 'requests-staff-detail-states',
+    user: 'staff',
+    runSteps: ({ tapControl, captureStates }) =>
+      captureStates('requests-staff-detail', () => tapControl('С потолка в ванной'), {
+        canBeEmpty: false,
+      }),
   },
   {
     name: 'requests-caller',
