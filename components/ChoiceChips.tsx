@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, size, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { OverflowRow } from './OverflowRow';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -58,18 +58,7 @@ export function ChoiceChips<Value>({
         {chips}
       </Row>
     );
-  return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return <OverflowRow role="radiogroup">{chips}</OverflowRow>;
 }
 
 const useStyles = createStyles((palette) => ({
@@ -92,6 +81,4 @@ const useStyles = createStyles((palette) => ({
   outlined: { borderColor: palette.inputBorder },
   selected: { backgroundColor: palette.container, borderColor: palette.primary },
   label: { fontSize: 14 },
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.page },
-  scrollerContent: { gap: spacing.small, paddingHorizontal: spacing.page },
 }));

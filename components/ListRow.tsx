@@ -2,11 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/styles/palette';
-import { spacing } from '@/styles/tokens';
+import { size, spacing, typography } from '@/styles/tokens';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { estimateLongestWordWidth } from './lineBreaks';
 import { Column, Row } from './Stack';
+import { ChipSlotContext } from './StatusChip';
 import { Text } from './Text';
 import { useIsTextLarge } from './useIsTextLarge';
 
@@ -21,11 +23,20 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A chip or a value. It moves below the title when the row is too narrow. */
   trailing?: ReactNode;
+  /** The width that the parent takes from a card's line, as for a chevron. */
+  reservedWidth?: number;
 }
 
-const MINIMUM_TITLE_WIDTH = 136;
+/** The page's padding, and a card's border and padding, on both sides. */
+const CARD_INSET = 2 * (spacing.page + 1 + spacing.page);
+const PICTURE_WIDTH = size.iconTile + spacing.gap;
+const MINIMUM_TITLE_WIDTH = 124;
+const MINIMUM_CHIP_SLOT_WIDTH = 120;
 
-/** The head of a card: icon tile, title, subtitle and a trailing chip. */
+/**
+ * The head of a card: icon tile, title, subtitle and a trailing chip. The screen's width decides
+ * where the chip goes, not its label, so the rows of a list agree.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -34,19 +45,28 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  reservedWidth = 0,
 }: ListRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const isTextLarge = useIsTextLarge();
-  const picture = leading ?? (icon && !isTextLarge && <IconTile icon={icon} tone={tone} />);
-  const Container = isTextLarge ? Column : Row;
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = width - CARD_INSET - reservedWidth;
+  const titleWidth =
+    fontScale *
+    Math.max(
+      MINIMUM_TITLE_WIDTH,
+      estimateLongestWordWidth(title, typography.title.fontSize),
+      estimateLongestWordWidth(subtitle ?? '', typography.caption.fontSize),
+    );
+  const isStacked = useIsTextLarge() || titleWidth > lineWidth - PICTURE_WIDTH;
+  const picture = leading ?? (icon && !isStacked && <IconTile icon={icon} tone={tone} />);
+  const textWidth = picture && !isStacked ? lineWidth - PICTURE_WIDTH : lineWidth;
+  const chipSlotWidth = textWidth - MINIMUM_TITLE_WIDTH * fontScale - spacing.small;
+  const isChipBeside = chipSlotWidth >= MINIMUM_CHIP_SLOT_WIDTH * fontScale;
+  const Container = isStacked ? Column : Row;
   return (
     <Container>
       {picture && <View style={{ alignSelf: 'flex-start' }}>{picture}</View>}
-      <Row isExpanded={!isTextLarge} isWrapping gap={spacing.small}>
-        <Column
-          gap={2}
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MINIMUM_TITLE_WIDTH * fontScale }}
-        >
+      <Row isExpanded={!isStacked} isWrapping gap={spacing.small}>
+        <Column gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: titleWidth }}>
           <Text variant="title">{title}</Text>
           {subtitle ? (
             <Text variant="caption" isSecondary numberOfLines={subtitleLineCount}>
@@ -54,7 +74,9 @@ export function ListRow({
             </Text>
           ) : null}
         </Column>
-        {trailing}
+        <ChipSlotContext value={isChipBeside ? { maxWidth: chipSlotWidth } : { width: '100%' }}>
+          {trailing}
+        </ChipSlotContext>
       </Row>
     </Container>
   );

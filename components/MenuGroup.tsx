@@ -16,6 +16,9 @@ export interface MenuItem extends ListRowProps {
   isSelected?: boolean;
 }
 
+/** The chevron or check mark, with its gap. */
+const INDICATOR_WIDTH = 34;
+
 /** A card of tappable rows: a settings menu, or the options of a sheet. */
 export function MenuGroup({ items }: { items: MenuItem[] }): ReactElement {
   const styles = useStyles();
@@ -33,7 +36,7 @@ export function MenuGroup({ items }: { items: MenuItem[] }): ReactElement {
             style={styles.item}
           >
             <Column isExpanded>
-              <ListRow {...row} />
+              <ListRow reservedWidth={INDICATOR_WIDTH} {...row} />
             </Column>
             {isSelected === undefined ? (
               <Icon name="chevron-right" />

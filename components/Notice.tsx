@@ -21,13 +21,22 @@ const TONE_ICONS: Record<Tone, IconName> = {
 interface NoticeProps {
   tone: Tone;
   message: string;
+  /** Follows the message after a dot, or moves to the next line as a whole. */
+  detail?: string;
   title?: string;
   icon?: IconName;
   /** A button below the text. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, message, title, icon, children }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  message,
+  detail,
+  title,
+  icon,
+  children,
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   const colors = usePalette().tones[tone];
   return (
@@ -44,13 +53,20 @@ export function Notice({ tone, message, title, icon, children }: NoticeProps): R
               {title}
             </Text>
           ) : null}
-          <Text
-            role={tone === 'error' ? 'alert' : undefined}
-            color={colors.text}
-            style={styles.message}
-          >
-            {message}
-          </Text>
+          <Row isWrapping gap={0} style={styles.messageRow}>
+            <Text
+              role={tone === 'error' ? 'alert' : undefined}
+              color={colors.text}
+              style={styles.message}
+            >
+              {detail ? `${message}\u00A0·` : message}
+            </Text>
+            {detail ? (
+              <Text color={colors.text} style={styles.message}>
+                {detail}
+              </Text>
+            ) : null}
+          </Row>
         </Column>
       </Row>
       {children}
@@ -67,5 +83,6 @@ export function ErrorNotice({ error }: { error: unknown }): ReactElement | null 
 const useStyles = createStyles(() => ({
   notice: { paddingHorizontal: spacing.gap, paddingVertical: 10, borderRadius: radius.card },
   texts: { alignItems: 'flex-start' },
+  messageRow: { columnGap: spacing.tiny },
   message: { fontSize: 14, lineHeight: 20 },
 }));

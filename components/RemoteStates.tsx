@@ -37,8 +37,8 @@ export function StaleDataNote({ remote }: { remote: RemoteData<unknown> }): Reac
   const time =
     formatDate(updatedAt) === t('common.today') ? formatTime(updatedAt) : formatDateTime(updatedAt);
   // `updatedAt` is 0 for a tapped row whose own query has never been answered.
-  const message = updatedAt === 0 ? cause : t('common.lastUpdated', { cause, time });
-  return <Notice tone="neutral" icon="cloud-off-outline" message={message} />;
+  const detail = updatedAt === 0 ? undefined : t('common.lastUpdated', { time });
+  return <Notice tone="neutral" icon="cloud-off-outline" message={cause} detail={detail} />;
 }
 
 export function useRefreshControl(

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { createContext, type ReactElement, useContext, useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { Tone } from '@/styles/palette';
@@ -8,6 +9,9 @@ import { radius, spacing } from '@/styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { useMotion } from './motion';
 import { Text } from './Text';
+
+/** The room that the surrounding `ListRow` gives its chip: a limited width beside the title, or a line below it. */
+export const ChipSlotContext = createContext<ViewStyle | null>(null);
 
 interface StatusChipProps {
   label: string;
@@ -21,7 +25,8 @@ export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement
   const colors = usePalette().tones[tone];
   const { fadeIn } = useMotion();
   const [initialLabel] = useState(label);
-  return (
+  const slotStyle = useContext(ChipSlotContext);
+  const chip = (
     <Animated.View
       key={label}
       entering={label === initialLabel ? undefined : fadeIn}
@@ -33,9 +38,11 @@ export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement
       </Text>
     </Animated.View>
   );
+  return slotStyle ? <View style={[styles.slot, slotStyle]}>{chip}</View> : chip;
 }
 
 const useStyles = createStyles(() => ({
+  slot: { alignItems: 'flex-start' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.5;
+export const LARGE_FONT_SCALE = 1.5;
 
 /** True when long words need the room of an icon or a picture beside them. */
 export function useIsTextLarge(): boolean {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { markLineBreaks } from '@/components/lineBreaks';
 import { createRandomId, createRandomPhone } from '@/test/factories/core';
 import { enterSentCode, PASSWORD, registerUser, signOut } from '@/test/support/journeys';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
@@ -109,7 +110,7 @@ test('a second contact is added with the password and a code', async () => {
   await tapControl('Get a code');
   await enterSentCode(email);
 
-  expect(await screen.findByText(email)).toBeOnTheScreen();
+  expect(await screen.findByText(markLineBreaks(email))).toBeOnTheScreen();
 });
 
 test('deleting the account leaves nothing of it on the phone', async () => {

@@ -1,5 +1,6 @@
 import type { Browser, BrowserContext, Page } from 'playwright-core';
 
+import { markLineBreaks } from '@/components/lineBreaks';
 import type { PreviewSettings } from '@/dev/app/browser';
 import type { NetworkState } from '@/dev/app/networkFaults';
 import { readClockOffset } from '@/dev/services/environment';
@@ -121,7 +122,8 @@ export async function runScenario(
       const exactMatches = controls.and(
         page.getByLabel(typeof name === 'string' ? createLabelPattern(name) : name),
       );
-      const matches = controls.filter({ hasText: name }).or(controls.and(page.getByLabel(name)));
+      const hasText = typeof name === 'string' ? markLineBreaks(name) : name;
+      const matches = controls.filter({ hasText }).or(controls.and(page.getByLabel(name)));
       await matches.first().waitFor();
       tapCount += 1;
       if (scheduledFault?.tapIndex === tapCount) await driver.setNetwork(scheduledFault.state);

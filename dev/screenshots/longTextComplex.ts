@@ -104,7 +104,8 @@ export async function createLongTextComplex(dependencies: ServerDependencies): P
     database.putRecord(
       POSTS,
       buildPost(complex, {
-        title: 'Профилактическая промывка внутридомовых систем теплоснабжения в корпусах 2, 3 и 4',
+        title:
+          'Гидропневматическая промывка внутридомовых систем теплоснабжения в корпусах 2, 3 и 4',
         body: 'С понедельника по четверг возможны кратковременные отключения отопления и горячей воды.',
         isAlert: true,
       }),

@@ -54,7 +54,7 @@ export function findInaccessibleControls(): string[] {
 export function findClippedTexts(): string[] {
   const TOLERANCE = 2;
   const UNBREAKABLE_PATTERN =
-    /(?<![\p{L}\d@._/-])\p{L}{2,20}(?![\p{L}\d@_/-])|\d[\d\u00A0.,]*\u00A0₽/gu;
+    /(?<![\p{L}\d_/-])\p{L}{2,20}(?![\p{L}\d_/-])|\d[\d\u00A0.,]*\u00A0₽/gu;
 
   function isCutOff(element: Element, text: DOMRect): boolean {
     const { overflowX, overflowY, textOverflow, webkitLineClamp } = getComputedStyle(element);

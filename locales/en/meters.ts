@@ -10,7 +10,7 @@ export const meters = {
   },
   units: { m3: 'm³', kwh: 'kWh', gcal: 'Gcal' },
   serial: '№\u00A0{{serial}}',
-  lastValue: '№\u00A0{{serial}} · last {{value}}',
+  lastValue: '№\u00A0{{serial}} · last\u00A0{{value}}',
   used: 'Used {{amount}}',
   empty: 'No meters registered, ask management',
   emptyHint: 'Once they are added, you can send readings from here.',

@@ -10,7 +10,7 @@ export const meters = {
   },
   units: { m3: 'м³', kwh: 'кВт·ч', gcal: 'Гкал' },
   serial: '№\u00A0{{serial}}',
-  lastValue: '№\u00A0{{serial}} · было {{value}}',
+  lastValue: '№\u00A0{{serial}} · было\u00A0{{value}}',
   used: 'Расход {{amount}}',
   empty: 'Счётчиков нет — обратитесь в управляющую компанию',
   emptyHint: 'Когда их добавят, показания можно будет передавать отсюда.',

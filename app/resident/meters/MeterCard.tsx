@@ -10,12 +10,13 @@ import { ListRow } from '@/components/ListRow';
 import { Column, Row } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { getBaseline } from '@/domain/consumption';
 import type { Meter, ReadingSummary } from '@/domain/meter';
 import type { Thousandths } from '@/domain/reading';
 import type { Period } from '@/domain/time';
 import { useIsOnline } from '@/lib/useIsOnline';
-import { spacing } from '@/styles/tokens';
+import { size, spacing } from '@/styles/tokens';
 
 export function MeterCard({
   meter,
@@ -29,25 +30,29 @@ export function MeterCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, formatAmount } = useMeterFormats(meter.kind);
+  const isTextLarge = useIsTextLarge();
+  const openHistory = (): void =>
+    navigation.navigate('MeterHistory', { meterId: meter.id, listedMeter: meter });
   return (
     <Card>
-      <ListRow
-        icon={METER_ICONS[meter.kind]}
-        title={name}
-        subtitle={t('meters.lastValue', {
-          serial: meter.serial,
-          value: formatAmount(getBaseline(meter, period)),
-        })}
-        trailing={
-          <IconButton
-            icon="chart-bar"
-            label={t('meters.form.openHistory', { meter: name })}
-            onPress={() =>
-              navigation.navigate('MeterHistory', { meterId: meter.id, listedMeter: meter })
-            }
+      <Row isWrapping={isTextLarge} gap={0}>
+        <Column style={isTextLarge ? { width: '100%' } : { flex: 1 }}>
+          <ListRow
+            icon={METER_ICONS[meter.kind]}
+            title={name}
+            subtitle={t('meters.lastValue', {
+              serial: meter.serial,
+              value: formatAmount(getBaseline(meter, period)),
+            })}
+            reservedWidth={isTextLarge ? 0 : size.touchTarget}
           />
-        }
-      />
+        </Column>
+        <IconButton
+          icon="chart-bar"
+          label={t('meters.form.openHistory', { meter: name })}
+          onPress={openHistory}
+        />
+      </Row>
       {children}
     </Card>
   );
@@ -108,7 +113,7 @@ export function SubmittedValue({ meter, summary, onCorrect }: SubmittedValueProp
       chip={<StatusChip tone="success" label={t('meters.form.submitted')} />}
     >
       {onCorrect && !summary.isLocked && (
-        <Button isCompact variant="text" label={t('meters.form.correct')} onPress={onCorrect} />
+        <Button isCompact variant="tonal" label={t('meters.form.correct')} onPress={onCorrect} />
       )}
     </SentValue>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { PhotoStrip } from '@/app/shared/Photos';
 import { Card } from '@/components/Card';
@@ -10,9 +11,12 @@ import { Text } from '@/components/Text';
 import { getEffectiveValue, getReadingPhotos, type Reading } from '@/domain/reading';
 import { getDay } from '@/domain/time';
 import { createStyles } from '@/styles/theme';
-import { spacing } from '@/styles/tokens';
+import { size, spacing } from '@/styles/tokens';
 
 import { useMeterFormats } from './appearance';
+
+/** The window width at which a date and a seven-digit value fit side by side. */
+const MINIMUM_LINE_WIDTH = 300;
 
 /** `action` is a control at the end of the row. */
 export function ReadingRow({
@@ -26,6 +30,8 @@ export function ReadingRow({
   const styles = useStyles();
   const { formatDay, timezone } = useFormats();
   const { formatAmount, formatValue } = useMeterFormats(reading.kind);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width - (action ? size.touchTarget : 0) < MINIMUM_LINE_WIDTH * fontScale;
   const { type, serial, adjustment } = reading;
   const notes = [
     type === 'opening' && t('meters.history.opening', { serial }),
@@ -39,14 +45,11 @@ export function ReadingRow({
   return (
     <Card>
       <Row gap={spacing.small}>
-        <Row accessible isExpanded isWrapping gap={spacing.small}>
-          <Column gap={spacing.tiny} style={styles.date}>
-            <Text>{formatDay(getDay(reading.submittedAt, timezone))}</Text>
-            {reading.needsReview && (
-              <StatusChip tone="warning" label={t('meters.history.needsReview')} />
-            )}
-          </Column>
-          <Column gap={0} style={styles.values}>
+        <Column accessible isExpanded gap={spacing.tiny} style={!isStacked && styles.line}>
+          <Text style={!isStacked && styles.date}>
+            {formatDay(getDay(reading.submittedAt, timezone))}
+          </Text>
+          <Column gap={0} style={!isStacked && styles.values}>
             <Text variant="title">{formatValue(getEffectiveValue(reading))}</Text>
             {type === 'monthly' && (
               <Text variant="caption" isSecondary>
@@ -54,9 +57,14 @@ export function ReadingRow({
               </Text>
             )}
           </Column>
-        </Row>
+        </Column>
         {action}
       </Row>
+      {reading.needsReview && (
+        <Row>
+          <StatusChip tone="warning" label={t('meters.history.needsReview')} />
+        </Row>
+      )}
       {notes.length > 0 && (
         <Text variant="caption" isSecondary>
           {notes.join('\n')}
@@ -68,6 +76,7 @@ export function ReadingRow({
 }
 
 const useStyles = createStyles(() => ({
-  date: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
-  values: { marginLeft: 'auto', alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  date: { flex: 1 },
+  values: { alignItems: 'flex-end' },
 }));

@@ -3,7 +3,7 @@ import type { Scenario } from '@/dev/screenshots/types';
 import { LONG_VALUES } from '@/dev/seed/features/otherComplexes';
 import { buildTextFile } from '@/test/factories/imports';
 
-const SERVICE = 'Содержание и текущий ремонт общего имущества жилого дома';
+const SERVICE = 'Содержание и текущий ремонт общего имущества многоквартирного дома';
 
 export const scenarios: Scenario[] = [
   {

@@ -30,7 +30,7 @@ export const LONG_VALUES = {
   complexName: 'Резиденции на Петроградской набережной',
   building: '14 корп. 3 стр. 1',
   commercialUnit: 'пом. 12-Н',
-  guestName: 'Бригада по монтажу панорамного остекления «Северный фасад»',
+  guestName: 'Бригада по монтажу панорамного остекления «Балтстройконструкция»',
   passCode: '20481536',
 };
 
@@ -125,9 +125,9 @@ async function seedLongValues(context: SeedContext, complex: Complex): Promise<v
       buildMembership(users.neighbour, commercialUnit, { createdAt: now - 900 * DAY_MS }),
     ),
     createResident(database, commercialUnit, {
-      name: 'Аполлинария Вениаминовна Крестовская-Оболенская',
+      name: 'Аполлинария Вениаминовна Константинопольская',
       phone: null,
-      email: 'apollinaria.krestovskaya@kalitka.example',
+      email: 'apollinaria.konstantinopolskaya@kalitka.example',
       language: 'ru',
       status: 'pending',
     }),
