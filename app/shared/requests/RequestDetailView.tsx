@@ -17,6 +17,7 @@ import { Text } from '@/components/Text';
 import { isOpenRequest, isOverdueRequest, type Request, type RequestParty } from '@/domain/request';
 import { useDependencies } from '@/lib/dependencies';
 import { useComplex, useSession } from '@/lib/session';
+import { spacing } from '@/styles/tokens';
 
 import { CATEGORY_ICONS } from './appearance';
 import { CommentBubble, CommentComposer } from './Comments';
@@ -91,6 +92,7 @@ function RequestBody({
   const comments = events.filter(({ type }) => type === 'comment').reverse();
   const { category, description, preferredTime, rating } = request;
   const isOverdue = mode === 'staff' && isOverdueRequest(request, clock.getTime());
+  const hasWarningChips = request.isEmergency || isOverdue;
   return (
     <>
       <Card>
@@ -98,10 +100,11 @@ function RequestBody({
           icon={CATEGORY_ICONS[category]}
           title={request.orderSummary?.sellerName ?? t(`requests.categories.${category}`)}
           subtitle={formatDateTime(request.createdAt)}
-          trailing={<RequestStatusChip request={request} />}
+          trailing={!hasWarningChips && <RequestStatusChip request={request} />}
         />
-        {(request.isEmergency || isOverdue) && (
-          <Row isWrapping>
+        {hasWarningChips && (
+          <Row isWrapping gap={spacing.small}>
+            <RequestStatusChip request={request} />
             {request.isEmergency && <EmergencyChip />}
             {isOverdue && <OverdueChip />}
           </Row>

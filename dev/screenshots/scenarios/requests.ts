@@ -88,9 +88,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'requests-staff-detail-states',
     user: 'staff',
-    runSteps: ({ tapControl, captureStates }) =>
-      captureStates('requests-staff-detail', () => tapControl('С потолка в ванной'), {
+    runSteps: (driver) =>
+      driver.captureStates('requests-staff-detail', () => driver.tapControl('С потолка в ванной'), {
         canBeEmpty: false,
+        async scrollToState() {
+          await driver.page.getByText(driver.t('common.call')).hover();
+          await driver.page.mouse.wheel(0, 2000);
+        },
       }),
   },
   {
