@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/components/describeError';
 import { AppError, type ErrorReason } from '@/domain/errors';
 
+import { SubmissionCancelledError } from './useRequiredConfirmation';
 import type { SchemaForm } from './useSchemaForm';
 
 export interface Submission {
@@ -38,6 +39,7 @@ export function useSubmission<Values extends FieldValues, Output>(
     try {
       await form.handleSubmit(sendValues, () => (isRefused = true))();
     } catch (failure) {
+      if (failure instanceof SubmissionCancelledError) return;
       const field = failure instanceof AppError && fieldsByReason[failure.reason];
       if (field) {
         form.setError(field, { message: describeError(failure, t) }, { shouldFocus: true });

@@ -61,6 +61,9 @@ export const votes = {
     fixedHint:
       'Check the wording: the question and the options cannot be changed once the vote opens.',
     open: 'Open the vote',
+    openTitle: 'Open the vote now?',
+    openMessage: 'All residents are notified. After that, the vote cannot be changed or deleted.',
+    openConfirm: 'Open now',
     schedule: 'Schedule',
     opened: 'The vote is open',
     deleted: 'The vote is deleted',

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '@/api/accounts';
 import { useSignOut } from '@/api/sessionLifecycle';
-import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField } from '@/components/form/TextField';
+import { useRequiredConfirmation } from '@/components/form/useRequiredConfirmation';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { Notice } from '@/components/Notice';
@@ -14,20 +14,19 @@ import { deleteAccountContract } from '@/domain/operations/accounts';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { askConfirmation } = useDialogs();
   const deleteAccount = useDeleteAccount();
   const signOut = useSignOut();
+  const requireConfirmation = useRequiredConfirmation();
   const form = useSchemaForm(deleteAccountContract.schema, { password: '' });
   const submission = useSubmission(
     form,
     async (input) => {
-      const isConfirmed = await askConfirmation({
+      await requireConfirmation({
         title: t('accounts.deletion.confirmTitle'),
         message: t('accounts.deletion.confirmMessage'),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });
-      if (!isConfirmed) return;
       await deleteAccount.mutateAsync(input);
       await signOut();
     },

@@ -101,3 +101,37 @@ test('staff publish a post with an image', async () => {
     { imageUrl: expect.stringMatching(/^photos\//) },
   ]);
 });
+
+describe('a new alert', () => {
+  let household;
+
+  beforeEach(async () => {
+    household = await createHousehold(database);
+    await renderApp({ user: household.staff });
+    await tapControl('Manage');
+    await tapControl('News');
+    await tapControl('New post');
+    await typeText('Title', 'No hot water');
+    await typeText('Text', 'Until 16:00.');
+    await tapControl('Alert');
+    await tapControl('Publish');
+  });
+
+  test('is published after a question', async () => {
+    await tapControl('Notify');
+
+    await screen.findByText('Post published');
+    expect(await database.listRecords(POSTS, { complexId: household.complex.id })).toMatchObject([
+      { isAlert: true },
+    ]);
+  });
+
+  test('stays unsaved input when the question is declined', async () => {
+    await tapControl('Cancel');
+    await screen.findByRole('button', { name: 'Publish', disabled: false });
+
+    await tapControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+});

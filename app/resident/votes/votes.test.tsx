@@ -56,6 +56,7 @@ test('staff open a vote with edited options and see its turnout', async () => {
   await typeText('Option 3', 'Green');
   await tapControl('Remove option 1');
   await tapControl('Open the vote');
+  await tapControl('Open now');
   await tapControl(/Which colour/);
 
   expect(await screen.findByText('0 of 1 apartment')).toBeOnTheScreen();

@@ -9,6 +9,7 @@ import { useMeterFormats } from '@/app/shared/meters/appearance';
 import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { useRequiredConfirmation } from '@/components/form/useRequiredConfirmation';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { useFormats } from '@/components/formats';
@@ -33,10 +34,11 @@ export function ReplaceMeterScreen({ route }: RouteProps<'ReplaceMeter'>): React
   const { meter } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { askConfirmation, showToast } = useDialogs();
+  const { showToast } = useDialogs();
   const { formatAddress } = useFormats();
   const { name, formatAmount } = useMeterFormats(meter.kind);
   const replaceMeter = useReplaceMeter();
+  const requireConfirmation = useRequiredConfirmation();
   const form = useSchemaForm<Record<keyof Output, string>, Output>(formSchema, {
     finalThousandths: '',
     serial: '',
@@ -46,12 +48,11 @@ export function ReplaceMeterScreen({ route }: RouteProps<'ReplaceMeter'>): React
   const submission = useSubmission(
     form,
     async (output) => {
-      const isConfirmed = await askConfirmation({
+      await requireConfirmation({
         title: t('meters.staff.replaceQuestion', { serial: meter.serial }),
         message: t('meters.staff.replaceMessage'),
         confirmLabel: t('meters.staff.replace'),
       });
-      if (!isConfirmed) return;
       const { meterId } = await replaceMeter.mutateAsync({
         ...output,
         complexId: meter.complexId,

@@ -12,6 +12,7 @@ import { useDialogs } from '@/components/Dialogs';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import { useRequiredConfirmation } from '@/components/form/useRequiredConfirmation';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useSubmission } from '@/components/form/useSubmission';
 import { postContentSchema } from '@/domain/operations/news';
@@ -36,6 +37,7 @@ export function PostFormScreen({ route }: RouteProps<'PostForm'>): ReactElement 
   const { playHaptic } = useDependencies();
   const savePost = useSavePost(post?.id ?? null);
   const deletePost = useDeletePost();
+  const requireConfirmation = useRequiredConfirmation();
   const form = useSchemaForm(formSchema, getDefaultValues(post));
   const isAlert = useWatch({ control: form.control, name: 'isAlert' });
 
@@ -47,6 +49,12 @@ export function PostFormScreen({ route }: RouteProps<'PostForm'>): ReactElement 
   const submission = useSubmission(
     form,
     async (draft) => {
+      if (draft.isAlert && !post?.isAlert)
+        await requireConfirmation({
+          title: t('news.form.alertTitle'),
+          message: t('news.form.alertMessage'),
+          confirmLabel: t('news.form.alertConfirm'),
+        });
       await savePost.mutateAsync(draft);
       playHaptic('success');
       closeForm(t(post ? 'common.saved' : 'news.form.published'));

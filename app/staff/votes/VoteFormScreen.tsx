@@ -13,6 +13,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { type SchemaForm, useSchemaForm } from '@/components/form/useSchemaForm';
+import { useRequiredConfirmation } from '@/components/form/useRequiredConfirmation';
 import { useSubmission } from '@/components/form/useSubmission';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -35,6 +36,7 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
   const now = useCurrentTime();
   const saveVote = useSaveVote();
   const deleteVote = useDeleteVote();
+  const requireConfirmation = useRequiredConfirmation();
   const form = useSchemaForm<VoteContent>(
     voteContentSchema,
     vote ?? {
@@ -58,6 +60,12 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
   const submission = useSubmission(
     form,
     async (content) => {
+      if (content.opensAt === null)
+        await requireConfirmation({
+          title: t('votes.form.openTitle'),
+          message: t('votes.form.openMessage'),
+          confirmLabel: t('votes.form.openConfirm'),
+        });
       await saveVote.mutateAsync({ ...content, complexId, voteId: vote?.id ?? null });
       playHaptic('success');
       closeForm(t(content.opensAt === null ? 'votes.form.opened' : 'common.saved'));

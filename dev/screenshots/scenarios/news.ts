@@ -55,6 +55,10 @@ export const scenarios: Scenario[] = [
       await captureScreen('news-form');
       await tapControl(t('common.delete'));
       await captureScreen('news-form-delete');
+      await tapControl(t('common.cancel'));
+      await tapControl(t('news.form.isAlert'));
+      await tapControl(t('common.save'));
+      await captureScreen('news-form-alert-confirmation');
     },
   },
 ];

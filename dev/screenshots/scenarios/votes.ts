@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'votes-staff',
     user: 'staff',
-    async runSteps({ t, tapControl, captureScreen, captureStates }) {
+    async runSteps({ t, tapControl, typeText, captureScreen, captureStates }) {
       async function openVotes(): Promise<void> {
         await tapControl(t('common.tabs.manage'));
         await tapControl(t('home.manage.votes'));
@@ -53,6 +53,10 @@ export const scenarios: Scenario[] = [
       await tapControl(t('votes.form.createTitle'));
       await tapControl(t('votes.form.addOption'));
       await captureScreen('votes-form');
+      await tapControl(t('votes.form.removeOption', { position: 3 }));
+      await typeText(t('votes.form.question'), 'Нужна ли велопарковка у дома 2?');
+      await tapControl(t('votes.form.open'));
+      await captureScreen('votes-form-confirmation');
     },
   },
 ];
