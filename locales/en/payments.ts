@@ -29,6 +29,7 @@ export const payments = {
     provider_refund: 'The payment was refunded through the payment service.',
   },
   amountDue: 'Amount due',
+  otherApartmentDue: 'Your other apartment has {{amount, money}} due',
   nothingToPay: 'Nothing to pay',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',

@@ -28,6 +28,7 @@ export const payments = {
     provider_refund: 'Платёж возвращён через платёжный сервис.',
   },
   amountDue: 'К оплате',
+  otherApartmentDue: 'По другой вашей квартире к оплате {{amount, money}}',
   nothingToPay: 'Платить не нужно',
   pay: 'Оплатить',
   payAmount: 'Оплатить {{amount}}',

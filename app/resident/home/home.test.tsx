@@ -31,15 +31,26 @@ describe('with a bill in a second apartment', () => {
     );
     await database.putRecord(BILLS, buildBill(secondApartment));
     await renderApp({ user: household.resident });
-    await tapControl(/Building 2, apt 48/);
   });
 
   test('the switcher shows its amount due', async () => {
+    await tapControl(/Building 2, apt 48/);
+
     expect(await screen.findByText('6,712.16 ₽ due')).toBeOnTheScreen();
   });
 
   test('the switcher opens its Home', async () => {
+    await tapControl(/Building 2, apt 48/);
+
     await tapControl(/Building 1, apt 5/);
+
+    expect(await screen.findByText('6,712.16 ₽')).toBeOnTheScreen();
+  });
+
+  test('Payments leads to it', async () => {
+    await tapControl('Payments');
+
+    await tapControl(/Your other apartment has 6,712.16/);
 
     expect(await screen.findByText('6,712.16 ₽')).toBeOnTheScreen();
   });

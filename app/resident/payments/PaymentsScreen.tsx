@@ -12,8 +12,10 @@ import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { type Bill, type BillLine, isOutstanding } from '@/domain/bill';
 import { sumAmounts } from '@/domain/money';
+import { useMembership, useSession } from '@/lib/session';
 
 import { AmountDueFigure } from './AmountDue';
+import { OtherApartmentDue } from './OtherApartmentDue';
 import { PaymentSheet } from './PaymentSheet';
 import { getBillTarget, type PaymentTarget } from './paymentTarget';
 
@@ -23,6 +25,10 @@ export function PaymentsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPeriod } = useFormats();
+  const currentMembership = useMembership();
+  const otherMemberships = useSession().memberships.filter(
+    ({ id, status }) => status === 'approved' && id !== currentMembership.id,
+  );
   const [target, setTarget] = useState<PaymentTarget | null>(null);
   return (
     <Screen
@@ -39,6 +45,12 @@ export function PaymentsScreen(): ReactElement {
     >
       <RecordList
         list={useBills()}
+        header={
+          otherMemberships.length > 0 &&
+          otherMemberships.map((membership) => (
+            <OtherApartmentDue key={membership.id} membership={membership} />
+          ))
+        }
         getSectionTitle={(bill) => formatPeriod(bill.period)}
         renderItem={(bill) => <BillCard bill={bill} onPay={() => setTarget(getBillTarget(bill))} />}
         empty={{

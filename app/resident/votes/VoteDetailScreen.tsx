@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCastBallot, useVote, useVoterState } from '@/api/votes';
 import type { RouteProps } from '@/app/navigation/types';
+import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { ResultBars, TurnoutCard } from '@/app/shared/votes/VoteResults';
 import { useVotePhase, VoteSummary } from '@/app/shared/votes/VoteSummary';
 import { Button } from '@/components/Button';
@@ -17,16 +18,16 @@ import { hasReason } from '@/domain/errors';
 import type { RemoteData } from '@/domain/remoteData';
 import type { Vote } from '@/domain/vote';
 import { useDependencies } from '@/lib/dependencies';
-import { useComplex, useMembership } from '@/lib/session';
+import { useMembership } from '@/lib/session';
 
 export function VoteDetailScreen({ route }: RouteProps<'VoteDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { name } = useComplex();
+  const residenceLabel = useResidenceLabel();
   const remote = useVote(route.params.voteId, route.params.listedVote);
   return remote.data ? (
     <LoadedVote vote={remote.data} remote={remote} />
   ) : (
-    <Screen title={t('votes.kinds.vote')} subtitle={name}>
+    <Screen title={t('votes.kinds.vote')} subtitle={residenceLabel}>
       <ScrollContent>
         <MissingData remote={remote} />
       </ScrollContent>
@@ -66,7 +67,7 @@ function LoadedVote({ vote, remote }: { vote: Vote; remote: RemoteData<Vote> }):
   return (
     <Screen
       title={t(`votes.kinds.${vote.kind}`)}
-      subtitle={useComplex().name}
+      subtitle={useResidenceLabel()}
       footer={
         canVote && (
           <>

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentVotes, useVotedVoteIds } from '@/api/votes';
+import { useResidenceLabel } from '@/app/shared/useResidenceLabel';
 import { VoteTabs } from '@/app/shared/votes/VoteTabs';
 import { Screen } from '@/components/Screen';
-import { useComplex } from '@/lib/session';
 
 export function VotesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen title={t('home.votes')} subtitle={useComplex().name}>
+    <Screen title={t('home.votes')} subtitle={useResidenceLabel()}>
       <VoteTabs
         currentVotes={useCurrentVotes('open')}
         votedVoteIds={useVotedVoteIds()}

@@ -50,11 +50,21 @@ export const scenarios: Scenario[] = [
         'payments-receipt',
         async () => {
           await openPaidBill();
-          await tapControl(new RegExp(`^${t('payments.receipt.title')}`));
+          await tapControl(t('payments.receipt.title'));
         },
         // The bill's screen loads its payment.
         { faultyTapCount: 2, canBeEmpty: false },
       );
+    },
+  },
+  {
+    name: 'payments-other-apartment',
+    user: 'resident',
+    async runSteps({ t, tapControl, captureScreen }) {
+      await tapControl('Берёзовая роща');
+      await tapControl(t('common.apartmentAddress', { building: '1', number: '5' }));
+      await tapControl(t('common.tabs.payments'));
+      await captureScreen('payments-other-apartment');
     },
   },
   {
