@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRevokeMembership } from '@/api/memberships';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useDialogs } from '@/components/Dialogs';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatContact } from '@/domain/contact';
+import { formatContact, isEmail } from '@/domain/contact';
 import type { Membership } from '@/domain/membership';
 import type { RemoteData } from '@/domain/remoteData';
+import { useDependencies } from '@/lib/dependencies';
 
 export function ApartmentResidents({
   residents,
@@ -20,6 +22,7 @@ export function ApartmentResidents({
 }): ReactElement {
   const { t } = useTranslation();
   const { askConfirmation, showError, showToast } = useDialogs();
+  const { links } = useDependencies();
   const revokeMembership = useRevokeMembership();
 
   async function confirmMoveOut({
@@ -46,23 +49,24 @@ export function ApartmentResidents({
       {!residents.data && <ErrorNotice error={residents.error} />}
       {residents.data?.length === 0 && <Text isSecondary>{t('apartments.residents.empty')}</Text>}
       {residents.data?.map((membership) => (
-        <ListRow
-          key={membership.id}
-          title={membership.userName}
-          subtitle={formatContact(membership.userContact)}
-          trailing={
-            <Button
-              isCompact
-              variant="tonal"
-              label={t('apartments.residents.moveOut')}
-              isLoading={
-                revokeMembership.isPending &&
-                revokeMembership.variables.membershipId === membership.id
-              }
-              onPress={() => confirmMoveOut(membership)}
+        <Row key={membership.id} gap={0}>
+          <Column isExpanded>
+            <ListRow title={membership.userName} subtitle={formatContact(membership.userContact)} />
+          </Column>
+          {!isEmail(membership.userContact) && (
+            <IconButton
+              icon="phone-outline"
+              label={`${t('common.call')}: ${membership.userName}`}
+              onPress={() => links.callPhone(membership.userContact).catch(showError)}
             />
-          }
-        />
+          )}
+          <IconButton
+            icon="account-remove-outline"
+            label={`${t('apartments.residents.moveOut')}: ${membership.userName}`}
+            isDisabled={revokeMembership.isPending}
+            onPress={() => confirmMoveOut(membership)}
+          />
+        </Row>
       ))}
     </Card>
   );

@@ -12,9 +12,10 @@ import { database } from '@/test/support/clientDatabase';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
 
 async function openApartment({ staff }) {
-  await renderApp({ user: staff });
+  const app = await renderApp({ user: staff });
   await tapControl('Apartments');
   await tapControl(/^Building 2, apt 48/);
+  return app;
 }
 
 test('an apartment is found by number, address, account or resident', async () => {
@@ -88,10 +89,19 @@ test("the grid shows what share of the month's bills is collected", async () => 
   expect(screen.getByLabelText('75% Collected')).toBeOnTheScreen();
 });
 
+test('staff call a resident from the apartment page', async () => {
+  const household = await createHousehold(database);
+  const { phone } = await openApartment(household);
+
+  await tapControl(`Call: ${household.resident.name}`);
+
+  expect(phone.openedLinks).toEqual([`tel:${household.resident.phone}`]);
+});
+
 test('staff move a resident out', async () => {
   await openApartment(await createHousehold(database));
 
-  await tapControl('Move out');
+  await tapControl(/^Move out:/);
   await screen.findByText('Move this resident out?');
   await tapControl('Move out');
 

@@ -36,6 +36,13 @@ export function StaffBillsScreen(): ReactElement {
     <Screen
       title={t('bills.title')}
       subtitle={useComplex().name}
+      actions={[
+        {
+          icon: 'magnify',
+          label: t('apartments.search.title'),
+          onPress: () => navigate('ApartmentSearch'),
+        },
+      ]}
       footer={
         <ButtonRow
           buttons={[
