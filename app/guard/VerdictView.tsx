@@ -55,7 +55,13 @@ export function VerdictView({
           title={t('passes.check.failed')}
           message={describeError(error, t)}
         >
-          <Button variant="onBand" icon="refresh" label={t('common.retry')} onPress={retryCheck} />
+          <Button
+            variant="onBand"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={retryCheck}
+            style={styles.retryButton}
+          />
         </Banner>
       </ScrollView>
     );
@@ -158,5 +164,6 @@ const useStyles = createStyles((palette) => ({
   banner: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.page },
   title: { fontSize: 34, lineHeight: 42 },
   message: { fontSize: 17, lineHeight: 23 },
+  retryButton: { marginTop: spacing.gap },
   details: { gap: 10, padding: spacing.page, backgroundColor: palette.card },
 }));

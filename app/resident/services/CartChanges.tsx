@@ -5,6 +5,7 @@ import { useCart } from '@/api/cart';
 import { useCartCatalogItems } from '@/api/catalog';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { StaleDataNote } from '@/components/RemoteStates';
 import { RetryNotice } from '@/components/RetryNotice';
 import { applyCartChanges, type Cart, type CartChange, findCartChanges } from '@/domain/cart';
 
@@ -26,7 +27,12 @@ export function CartChangesNotice({
   const { saveCart } = useCart();
   const catalogItems = useCartCatalogItems(cart);
   if (changes.length === 0)
-    return <RetryNotice remote={catalogItems} message={t('shop.cart.pricesUnchecked')} />;
+    return (
+      <>
+        <StaleDataNote remote={catalogItems} />
+        <RetryNotice remote={catalogItems} message={t('shop.cart.pricesUnchecked')} />
+      </>
+    );
   const descriptions = changes.map(({ item: { title, price }, currentPrice }) =>
     currentPrice === null
       ? t('shop.cart.withdrawn', { title })

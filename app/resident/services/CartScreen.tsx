@@ -12,7 +12,6 @@ import { useDialogs } from '@/components/Dialogs';
 import { EmptyState } from '@/components/EmptyState';
 import { useFormats } from '@/components/formats';
 import { ListRow } from '@/components/ListRow';
-import { StaleDataNote } from '@/components/RemoteStates';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Row } from '@/components/Stack';
@@ -90,7 +89,6 @@ function FilledCart({ cart }: { cart: Cart }): ReactElement {
       }
     >
       <ScrollContent>
-        <StaleDataNote remote={catalogItems} />
         <CartChangesNotice cart={cart} changes={changes} />
         {cart.items.map((item) => (
           <Card key={item.itemId}>

@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
       // A team always has its caller, so it has no empty state.
       await switchComplex(driver, EMPTY_COMPLEX_NAME);
       await openSection(driver, 'team');
-      await captureScreen('complex-team-one-member');
+      await captureScreen('complex-team-new-complex');
       await openPartnerInvitation(driver);
       await captureScreen('complex-invite-empty');
       await tapControl(t('team.form.send'));

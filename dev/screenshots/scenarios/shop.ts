@@ -4,7 +4,7 @@ import { getReference } from '@/functions/src/core/records';
 
 async function openFilledCart({ t, tapControl }: Driver): Promise<void> {
   await tapControl(t('common.tabs.services'));
-  await tapControl('Родник');
+  await tapControl('Пекарня на углу');
   await tapControl(t('shop.cart.add'));
   await tapControl(`${t('shop.cart.title')} ·`);
 }
