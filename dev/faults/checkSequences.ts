@@ -12,6 +12,7 @@ import { DAY_MS } from '@/domain/time';
 import { getRecord } from '@/functions/src/core/records';
 import { confirmPayment } from '@/functions/src/payments/confirmPayment';
 import { reconcilePayments } from '@/functions/src/payments/reconcilePayments';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 
 import { runStep } from './runStep';
 import { createSimulation, type Simulation } from './simulation';
@@ -51,7 +52,7 @@ export async function checkSequences(
   return counts;
 }
 
-/** The faults end: delayed and owed webhooks arrive, and reconciliation runs a day later. */
+/** The faults end: delayed and owed webhooks arrive, and the jobs run a day later. */
 async function recoverFromFaults({
   dependencies,
   clock,
@@ -62,6 +63,7 @@ async function recoverFromFaults({
   for (const paymentId of owedWebhookIds) await confirmPayment(dependencies, { paymentId });
   clock.time += DAY_MS;
   await reconcilePayments(dependencies);
+  await runPendingTasks(dependencies);
 }
 
 interface SubjectState {

@@ -12,6 +12,7 @@ import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { createRouter } from '@/functions/src/core/router';
 import { confirmPayment } from '@/functions/src/payments/confirmPayment';
 import { reconcilePayments } from '@/functions/src/payments/reconcilePayments';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { operations } from '@/functions/src/topics';
 
 import { CrashError, injectFault } from './injectFault';
@@ -119,6 +120,8 @@ async function runServerAction(
       if (!(error instanceof CrashError)) throw error;
     });
     simulation.isRefundExpected = true;
+    // In place of the trigger, which meets this step's fault too.
+    await runPendingTasks(dependencies);
   }
 
   switch (action.type) {

@@ -12,6 +12,7 @@ import { getPhotoUrl, type PhotoReference, PHOTOS } from '@/domain/photo';
 import type { RequestStatus } from '@/domain/request';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { User } from '@/domain/user';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { buildCatalogItem, buildPartner } from '@/test/factories/shop';
 
 interface SeedOrder {
@@ -116,6 +117,7 @@ async function seedOrder(
     );
     fromStatus = toStatus;
   }
+  await runPendingTasks({ ...dependencies, clock: { getTime: () => time } });
   if (rating) await callOperation(user, rateRequestContract, { requestId: orderId, rating }, time);
 }
 

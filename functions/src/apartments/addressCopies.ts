@@ -47,14 +47,12 @@ export function updateAddressCopies(
 }
 
 /** Gives every copy the address that the apartment has now. */
-export async function copyAddress(
-  transaction: Transaction,
-  dependencies: ServerDependencies,
-  apartmentId: string,
-): Promise<void> {
-  const [apartment, copies] = await Promise.all([
-    getRecord(dependencies, APARTMENTS, apartmentId, transaction),
-    listAddressCopies(dependencies, [apartmentId], transaction),
-  ]);
-  updateAddressCopies(transaction, dependencies, copies, apartment);
+export function copyAddress(dependencies: ServerDependencies, apartmentId: string): Promise<void> {
+  return dependencies.firestore.runTransaction(async (transaction) => {
+    const [apartment, copies] = await Promise.all([
+      getRecord(dependencies, APARTMENTS, apartmentId, transaction),
+      listAddressCopies(dependencies, [apartmentId], transaction),
+    ]);
+    updateAddressCopies(transaction, dependencies, copies, apartment);
+  });
 }

@@ -37,10 +37,10 @@ export function requireGuardOrStaff(
   return {};
 }
 
-/** A requirement that reads one record, in the same round trip as the caller's profile. */
+/** A requirement whose `readRecord` starts in the same round trip as the read of the caller's profile. */
 export function createRecordRequirement<Input, T, Grant>(
   readRecord: (dependencies: ServerDependencies, userId: string, input: Input) => Promise<T>,
-  grantAccess: (user: User, record: T) => Grant,
+  grantAccess: (user: User, record: T, input: Input) => Grant,
 ): AccessRequirement<Input, Grant> {
   async function checkEarly(
     dependencies: ServerDependencies,
@@ -48,9 +48,11 @@ export function createRecordRequirement<Input, T, Grant>(
     userPromise: Promise<User>,
     input: Input,
   ): Promise<Grant> {
-    return grantAccess(
-      ...(await Promise.all([userPromise, readRecord(dependencies, userId, input)])),
-    );
+    const [user, record] = await Promise.all([
+      userPromise,
+      readRecord(dependencies, userId, input),
+    ]);
+    return grantAccess(user, record, input);
   }
   return Object.assign(
     (dependencies: ServerDependencies, user: User, input: Input) =>

@@ -29,10 +29,10 @@ const requireStaffOfMeter = createRecordRequirement(
       findRecord(dependencies, COMPLEXES, complexId),
       findRecord(dependencies, METERS, meterId),
     ]),
-  (user, [complex, meter]) => {
+  (user, [complex, meter], { complexId, meterId }) => {
     assertAccess(
-      complex !== null && meter !== null && hasRoleIn(user, 'staff', complex.id),
-      "staff of the meter's complex",
+      complex !== null && meter?.complexId === complexId && hasRoleIn(user, 'staff', complexId),
+      `staff of the complex of meter ${meterId}`,
     );
     return { timezone: complex.timezone, apartmentId: meter.apartmentId };
   },

@@ -1,7 +1,8 @@
+import { getMembershipId, MEMBERSHIPS } from '@/domain/membership';
 import type { RequestAction } from '@/domain/operations/requests';
 import { type Request, REQUESTS } from '@/domain/request';
 import { hasRoleIn, type User } from '@/domain/user';
-import { assertAccess, requireMember } from '@/functions/src/core/access';
+import { assertAccess, createRecordRequirement } from '@/functions/src/core/access';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findRecord } from '@/functions/src/core/records';
 
@@ -12,18 +13,31 @@ function isAssignee(user: User, { complexId, partnerId, register, isPaid }: Requ
     : hasRoleIn(user, 'partner', complexId) && user.partnerId === partnerId;
 }
 
-/** The caller is the request's author and still lives in its apartment, or is its assignee. */
-export async function requireParty(
+async function isResidentAuthor(
   dependencies: ServerDependencies,
-  user: User,
-  { requestId, party }: RequestAction,
-): Promise<{ request: Request }> {
-  const request = await findRecord(dependencies, REQUESTS, requestId);
-  assertAccess(
-    request !== null &&
-      (party === 'author' ? request.userId === user.id : isAssignee(user, request)),
-    `the ${party} of request ${requestId}`,
+  userId: string,
+  request: Request | null,
+): Promise<boolean> {
+  if (request?.userId !== userId) return false;
+  const membership = await findRecord(
+    dependencies,
+    MEMBERSHIPS,
+    getMembershipId(userId, request.apartmentId),
   );
-  if (party === 'author') await requireMember(dependencies, user, request);
-  return { request };
+  return membership?.status === 'approved';
 }
+
+/** The caller is the request's author and still lives in its apartment, or is its assignee. */
+export const requireParty = createRecordRequirement(
+  async (dependencies, userId, { requestId }: RequestAction) => {
+    const request = await findRecord(dependencies, REQUESTS, requestId);
+    return { request, isAuthor: await isResidentAuthor(dependencies, userId, request) };
+  },
+  (user, { request, isAuthor }, { requestId, party }): { request: Request } => {
+    assertAccess(
+      request !== null && (party === 'author' ? isAuthor : isAssignee(user, request)),
+      `the ${party} of request ${requestId}`,
+    );
+    return { request };
+  },
+);

@@ -5,7 +5,6 @@ import { canChangeStatus, REQUESTS } from '@/domain/request';
 import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getRecord } from '@/functions/src/core/records';
-import { sendRefund } from '@/functions/src/payments/refunds';
 import { advanceOrder, applyOrderStatus } from '@/functions/src/shop/orderRecords';
 
 import { requireParty } from './access';
@@ -14,26 +13,26 @@ import { notifyAssignee } from './notify';
 
 export const changeRequestStatus = defineOperation(changeRequestStatusContract, {
   access: requireParty,
-  async handle(dependencies, caller, { requestId, party, fromStatus, toStatus, reason }) {
-    const refundPaymentId = await commitTransaction(dependencies, caller, async (transaction) => {
+  handle: (dependencies, caller, { requestId, party, fromStatus, toStatus, reason }) =>
+    commitTransaction(dependencies, caller, async (transaction) => {
       if (toStatus === 'new' || !canChangeStatus(fromStatus, toStatus, party)) {
         throw new AppError(
           'requestTransitionRefused',
           `The ${party} cannot change status ${fromStatus} to ${toStatus}.`,
         );
       }
-      const request = await getRecord(dependencies, REQUESTS, requestId, transaction);
+      const { orderId } = caller.request;
+      const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
+      const [request, abortedOrder] = await Promise.all([
+        getRecord(dependencies, REQUESTS, requestId, transaction),
+        isAborted && orderId ? getRecord(dependencies, ORDERS, orderId, transaction) : null,
+      ]);
       if (request.status !== fromStatus) {
         throw new AppError(
           'requestAlreadyChanged',
           `Request ${requestId} has status ${request.status}, not fromStatus ${fromStatus}.`,
         );
       }
-      const isAborted = toStatus === 'cancelled' || toStatus === 'rejected';
-      const abortedOrder =
-        isAborted &&
-        request.orderId &&
-        (await getRecord(dependencies, ORDERS, request.orderId, transaction));
       applyStatusChange(transaction, dependencies, request, {
         actorId: caller.user.id,
         party,
@@ -41,7 +40,7 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
         reason,
       });
       if (!abortedOrder) {
-        if (request.orderId) advanceOrder(transaction, dependencies, request.orderId, toStatus);
+        if (orderId) advanceOrder(transaction, dependencies, orderId, toStatus);
         return null;
       }
 
@@ -54,12 +53,10 @@ export const changeRequestStatus = defineOperation(changeRequestStatusContract, 
           {},
         );
       }
-      return applyOrderStatus(transaction, dependencies, abortedOrder, {
+      applyOrderStatus(transaction, dependencies, abortedOrder, {
         status: toStatus,
         refundReason: 'order_cancelled',
       });
-    });
-    if (refundPaymentId) await sendRefund(dependencies, refundPaymentId);
-    return null;
-  },
+      return null;
+    }),
 });

@@ -1,7 +1,9 @@
 import type { CatalogOwner } from '@/domain/operations/shop';
+import { type Order, ORDERS } from '@/domain/order';
 import { hasRoleIn, type User } from '@/domain/user';
-import { assertAccess, requireStaff } from '@/functions/src/core/access';
+import { assertAccess, createRecordRequirement, requireStaff } from '@/functions/src/core/access';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
+import { findRecord } from '@/functions/src/core/records';
 
 function isOperator(user: User, { complexId, partnerId }: CatalogOwner): boolean {
   return (
@@ -27,3 +29,17 @@ export function requireOperatorOrStaff(
 ): object {
   return isOperator(user, owner) ? {} : requireStaff(dependencies, user, owner);
 }
+
+/** The partner that sold a paid order, or staff of its complex. */
+export const requireSellerOrStaff = createRecordRequirement(
+  (dependencies, _userId, { orderId }: { orderId: string }) =>
+    findRecord(dependencies, ORDERS, orderId),
+  (user, order, { orderId }): { order: Order } => {
+    assertAccess(
+      order?.isPaid === true &&
+        (isOperator(user, order) || hasRoleIn(user, 'staff', order.complexId)),
+      `staff or the partner of paid order ${orderId}`,
+    );
+    return { order };
+  },
+);

@@ -6,6 +6,7 @@ import { REQUESTS, type RequestStatus } from '@/domain/request';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { getReference } from '@/functions/src/core/records';
 import { getRefundRequestFields } from '@/functions/src/payments/refundRequest';
+import { enqueueTask } from '@/functions/src/tasks/enqueueTask';
 
 export function getOrderSummary({ sellerName, total, paymentStatus }: Order): OrderSummary {
   return { sellerName, total, paymentStatus };
@@ -44,14 +45,14 @@ export function advanceOrder(
 
 /**
  * Closes an order that will not be fulfilled. With a `refundReason`, a paid order's payment
- * becomes `refunding` and its id is returned, for `sendRefund` after the commit.
+ * becomes `refunding`, and a task sends the refund to the gateway.
  */
 export function applyOrderStatus(
   transaction: Transaction,
   dependencies: ServerDependencies,
   order: Order,
   { status, refundReason }: { status: RequestStatus; refundReason: RefundReason | null },
-): string | null {
+): void {
   const { paymentId, paymentStatus, isPaid } = order;
   if (refundReason && paymentId && paymentStatus === 'paid') {
     transaction.update(
@@ -59,12 +60,12 @@ export function applyOrderStatus(
       getRefundRequestFields(refundReason, dependencies.clock.getTime()),
     );
     updateOrder(transaction, dependencies, order, { status, paymentStatus: 'refunding' });
-    return paymentId;
+    enqueueTask(transaction, dependencies, { type: 'sendRefund', paymentId });
+    return;
   }
   // A pending attempt no longer locks a cancelled order. If it succeeds, `settlePayment` refunds it.
   updateOrder(transaction, dependencies, order, {
     status,
     paymentStatus: isPaid ? paymentStatus : 'unpaid',
   });
-  return null;
 }

@@ -1,3 +1,4 @@
+import { NOTIFICATIONS } from '@/domain/notification';
 import { startPaymentContract } from '@/domain/operations/payments';
 import { changeRequestStatusContract } from '@/domain/operations/requests';
 import { refundOrderContract } from '@/domain/operations/shop';
@@ -6,6 +7,7 @@ import { PARTNERS } from '@/domain/partner';
 import { PAYMENTS } from '@/domain/payment';
 import { REQUESTS } from '@/domain/request';
 import { reconcilePayments } from '@/functions/src/payments/reconcilePayments';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { createHousehold } from '@/test/factories/core';
 import { buildOrder, createShop, storeOrder } from '@/test/factories/shop';
 import { completePayment, failGatewayMethod } from '@/test/support/paymentServer';
@@ -27,9 +29,9 @@ async function createOrder(fields = {}) {
   orderId = (await storeOrder(server.database, records)).order.id;
 }
 
-function changeStatus(toStatus, fromStatus = 'new') {
+async function changeStatus(toStatus, fromStatus = 'new') {
   const isAuthor = toStatus === 'cancelled';
-  return server.callOperation(
+  await server.callOperation(
     isAuthor ? household.resident : shop.operator,
     changeRequestStatusContract,
     {
@@ -40,13 +42,15 @@ function changeStatus(toStatus, fromStatus = 'new') {
       reason: toStatus === 'rejected' ? 'Out of stock' : null,
     },
   );
+  await runPendingTasks(server.dependencies);
 }
 
-function refundOrder() {
-  return server.callOperation(shop.operator, refundOrderContract, {
+async function refundOrder() {
+  await server.callOperation(shop.operator, refundOrderContract, {
     orderId,
     reason: 'Out of stock',
   });
+  await runPendingTasks(server.dependencies);
 }
 
 function startPayment() {
@@ -76,6 +80,23 @@ test.each(['cancelled', 'rejected'])('a paid order that is %s is refunded once',
 
   expect(await readStatuses()).toEqual([status, 'refunded']);
   expect(refundPayment).toHaveBeenCalledTimes(1);
+});
+
+test('a refund whose task runs after reconciliation is announced once', async () => {
+  await createOrder({ status: 'accepted' });
+  await server.callOperation(shop.operator, refundOrderContract, {
+    orderId,
+    reason: 'Out of stock',
+  });
+  await reconcilePayments(server.dependencies);
+
+  await runPendingTasks(server.dependencies);
+
+  expect(
+    await server.database.listRecords(NOTIFICATIONS, {
+      template: 'payments.notifications.refunded',
+    }),
+  ).toHaveLength(1);
 });
 
 test('a cancellation succeeds while the gateway is down, and its refund follows', async () => {

@@ -5,9 +5,11 @@ import { getReference, type Writer } from '@/functions/src/core/records';
 
 type TaskContent =
   | { type: 'archivePasses'; apartmentId: string; userId: string }
-  | { type: 'copyAddress'; apartmentId: string };
+  | { type: 'copyAddress'; apartmentId: string }
+  | { type: 'deleteSentInvitations'; complexId: string; userId: string }
+  | { type: 'sendRefund'; paymentId: string };
 
-/** The part of a change that rewrites any number of records. It is deleted in the commit that does it. */
+/** The part of a change that rewrites any number of records or waits for a gateway. It is deleted once it is done. */
 export type Task = TaskContent & { id: string; createdAt: Instant };
 
 export const TASKS = defineCollection<Task>('tasks');

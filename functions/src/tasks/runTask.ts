@@ -1,33 +1,32 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { copyAddress } from '@/functions/src/apartments/addressCopies';
 import { logFailure } from '@/functions/src/core/callable';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { findRecord, getCollection, getReference, listRecords } from '@/functions/src/core/records';
 import { archivePasses } from '@/functions/src/passes/archivePasses';
+import { sendRefund } from '@/functions/src/payments/refunds';
+import { deleteSentInvitations } from '@/functions/src/team/deleteSentInvitations';
 
 import { type Task, TASKS } from './enqueueTask';
 
-function applyTask(
-  transaction: Transaction,
-  dependencies: ServerDependencies,
-  task: Task,
-): Promise<void> {
+/** Each of these is safe to run twice, and late. */
+function applyTask(dependencies: ServerDependencies, task: Task): Promise<unknown> {
   switch (task.type) {
     case 'archivePasses':
-      return archivePasses(transaction, dependencies, task, task.createdAt);
+      return archivePasses(dependencies, task, task.createdAt);
     case 'copyAddress':
-      return copyAddress(transaction, dependencies, task.apartmentId);
+      return copyAddress(dependencies, task.apartmentId);
+    case 'deleteSentInvitations':
+      return deleteSentInvitations(dependencies, task, task.createdAt);
+    case 'sendRefund':
+      return sendRefund(dependencies, task.paymentId);
   }
 }
 
-export function runTask(dependencies: ServerDependencies, taskId: string): Promise<void> {
-  return dependencies.firestore.runTransaction(async (transaction) => {
-    const task = await findRecord(dependencies, TASKS, taskId, transaction);
-    if (!task) return;
-    await applyTask(transaction, dependencies, task);
-    transaction.delete(getReference(dependencies, TASKS, taskId));
-  });
+export async function runTask(dependencies: ServerDependencies, taskId: string): Promise<void> {
+  const task = await findRecord(dependencies, TASKS, taskId);
+  if (!task) return;
+  await applyTask(dependencies, task);
+  await getReference(dependencies, TASKS, taskId).delete();
 }
 
 /** Runs the tasks whose trigger failed. One that fails again does not stop the others. */

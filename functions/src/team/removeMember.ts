@@ -7,6 +7,7 @@ import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { recordActivity } from '@/functions/src/core/recordActivity';
 import { findRecord, getReference } from '@/functions/src/core/records';
+import { enqueueTask } from '@/functions/src/tasks/enqueueTask';
 
 import { getInvitationId } from './getInvitationId';
 import { isLastStaffMember } from './teamRecords';
@@ -40,6 +41,12 @@ export const removeMember = defineOperation(removeMemberContract, {
         transaction.delete(
           getReference(dependencies, INVITATIONS, getInvitationId(complexId, contact)),
         );
+      if (member.role === 'staff')
+        enqueueTask(transaction, dependencies, {
+          type: 'deleteSentInvitations',
+          complexId,
+          userId,
+        });
       recordActivity(transaction, dependencies, caller.user, {
         complexId,
         subject: 'role',

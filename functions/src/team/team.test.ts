@@ -11,6 +11,7 @@ import {
 } from '@/domain/operations/team';
 import { USERS } from '@/domain/user';
 import { getContactId, VERIFIED_CONTACTS } from '@/functions/src/accounts/contacts';
+import { runPendingTasks } from '@/functions/src/tasks/runTask';
 import { buildComplex, buildUser, createHousehold, createRoleHolder } from '@/test/factories/core';
 import { buildInvitation } from '@/test/factories/team';
 import { createTestServer } from '@/test/support/server';
@@ -193,6 +194,12 @@ describe("a removed staff member's invitation", () => {
     });
   });
 
+  test('is deleted by a task', async () => {
+    await runPendingTasks(server.dependencies);
+
+    expect(await server.database.listRecords(INVITATIONS)).toEqual([]);
+  });
+
   test('is not shown to its recipient', async () => {
     expect(await server.callOperation(resident, listOwnInvitationsContract, {})).toEqual([]);
   });
@@ -202,6 +209,19 @@ describe("a removed staff member's invitation", () => {
       await server.callOperation(staff, getTeamContract, { complexId: complex.id }),
     ).toMatchObject({ invitations: [] });
   });
+});
+
+test("a late task keeps other senders' invitations and those sent after rejoining", async () => {
+  const colleague = await createRoleHolder(server.database, complex, 'staff');
+  await inviteContact('+79160001122');
+  await removeMember(colleague);
+  server.clock.time += 1;
+  await server.database.putRecord(USERS, colleague);
+  await inviteContact('+79160001133', 'guard', colleague);
+
+  await runPendingTasks(server.dependencies);
+
+  expect(await server.database.listRecords(INVITATIONS)).toHaveLength(2);
 });
 
 test('an open invitation to a removed member is cancelled', async () => {
