@@ -3,13 +3,14 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { applySummary, canAdjustReading, getConsumption } from '@/domain/consumption';
 import { AppError } from '@/domain/errors';
 import { getReadingId, type Meter } from '@/domain/meter';
-import { adjustReadingContract } from '@/domain/operations/meters';
+import { adjustReadingContract, type AdjustReadingInput } from '@/domain/operations/meters';
 import { getEffectiveValue, type Reading, READINGS, type Thousandths } from '@/domain/reading';
-import { requireStaff } from '@/functions/src/core/access';
+import { hasRoleIn } from '@/domain/user';
+import { assertAccess, createRecordRequirement } from '@/functions/src/core/access';
 import { commitTransaction } from '@/functions/src/core/commit';
 import type { ServerDependencies } from '@/functions/src/core/dependencies';
 import { defineOperation } from '@/functions/src/core/operation';
-import { getComplexRecord, getReference } from '@/functions/src/core/records';
+import { findRecord, getRecord, getReference } from '@/functions/src/core/records';
 import { enqueueBroadcast } from '@/functions/src/notifications/enqueue';
 
 import {
@@ -19,18 +20,28 @@ import {
   writeReading,
 } from './readings';
 
+/** Also gives the meter's id, so that the transaction's reads take one round trip. */
+const requireStaffOfReading = createRecordRequirement(
+  (dependencies, _userId, { readingId }: AdjustReadingInput) =>
+    findRecord(dependencies, READINGS, readingId),
+  (user, reading, { complexId, readingId }) => {
+    assertAccess(
+      reading?.complexId === complexId && hasRoleIn(user, 'staff', complexId),
+      `staff of the complex of reading ${readingId}`,
+    );
+    return { meterId: reading.meterId };
+  },
+);
+
 export const adjustReading = defineOperation(adjustReadingContract, {
-  access: requireStaff,
+  access: requireStaffOfReading,
   handle: (dependencies, caller, input) =>
     commitTransaction(dependencies, caller, async (transaction) => {
       const { complexId, readingId, reason } = input;
-      const reading = await getComplexRecord(
-        dependencies,
-        READINGS,
-        { id: readingId, complexId },
-        transaction,
-      );
-      const meter = await getActiveMeter(transaction, dependencies, reading);
+      const [reading, meter] = await Promise.all([
+        getRecord(dependencies, READINGS, readingId, transaction),
+        getActiveMeter(transaction, dependencies, { complexId, meterId: caller.meterId }),
+      ]);
       if (!canAdjustReading(meter, reading)) {
         throw new AppError(
           'readingTooOld',

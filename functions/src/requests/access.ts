@@ -13,27 +13,33 @@ function isAssignee(user: User, { complexId, partnerId, register, isPaid }: Requ
     : hasRoleIn(user, 'partner', complexId) && user.partnerId === partnerId;
 }
 
-async function isResidentAuthor(
+/** `isAuthor` holds while the request's author still lives in its apartment. */
+async function readRequest(
   dependencies: ServerDependencies,
   userId: string,
-  request: Request | null,
-): Promise<boolean> {
-  if (request?.userId !== userId) return false;
+  { requestId }: { requestId: string },
+): Promise<{ request: Request | null; isAuthor: boolean }> {
+  const request = await findRecord(dependencies, REQUESTS, requestId);
+  if (request?.userId !== userId) return { request, isAuthor: false };
   const membership = await findRecord(
     dependencies,
     MEMBERSHIPS,
     getMembershipId(userId, request.apartmentId),
   );
-  return membership?.status === 'approved';
+  return { request, isAuthor: membership?.status === 'approved' };
 }
 
-/** The caller is the request's author and still lives in its apartment, or is its assignee. */
-export const requireParty = createRecordRequirement(
-  async (dependencies, userId, { requestId }: RequestAction) => {
-    const request = await findRecord(dependencies, REQUESTS, requestId);
-    return { request, isAuthor: await isResidentAuthor(dependencies, userId, request) };
+export const requireAuthor = createRecordRequirement(
+  readRequest,
+  (_user, { isAuthor }, { requestId }) => {
+    assertAccess(isAuthor, `the author of request ${requestId}`);
+    return {};
   },
-  (user, { request, isAuthor }, { requestId, party }): { request: Request } => {
+);
+
+export const requireParty = createRecordRequirement(
+  readRequest,
+  (user, { request, isAuthor }, { requestId, party }: RequestAction): { request: Request } => {
     assertAccess(
       request !== null && (party === 'author' ? isAuthor : isAssignee(user, request)),
       `the ${party} of request ${requestId}`,

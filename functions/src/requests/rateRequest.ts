@@ -5,11 +5,10 @@ import { commitTransaction } from '@/functions/src/core/commit';
 import { defineOperation } from '@/functions/src/core/operation';
 import { getRecord, getReference } from '@/functions/src/core/records';
 
-import { requireParty } from './access';
+import { requireAuthor } from './access';
 
 export const rateRequest = defineOperation(rateRequestContract, {
-  access: (dependencies, user, { requestId }) =>
-    requireParty(dependencies, user, { requestId, party: 'author' }),
+  access: requireAuthor,
   handle: (dependencies, caller, { requestId, rating }) =>
     commitTransaction(dependencies, caller, async (transaction) => {
       const request = await getRecord(dependencies, REQUESTS, requestId, transaction);
