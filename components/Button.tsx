@@ -14,6 +14,8 @@ export type ButtonVariant = 'primary' | 'tonal' | 'text' | 'danger' | 'onBand';
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says, when `label` needs its card to make sense. */
+  accessibleName?: string;
   onPress(): void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -39,6 +41,7 @@ function getButtonColors(palette: Palette, variant: ButtonVariant): { fill: stri
 /** Unlike Paper's button, it wraps a long label, which 200% text needs. */
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -59,7 +62,7 @@ export function Button({
     : getButtonColors(palette, variant);
   return (
     <Touchable
-      label={label}
+      label={accessibleName}
       onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}

@@ -53,7 +53,7 @@ export function Notice({
               {title}
             </Text>
           ) : null}
-          <Row isWrapping gap={0} style={styles.messageRow}>
+          <Row isWrapping gap={spacing.tiny}>
             <Text
               role={tone === 'error' ? 'alert' : undefined}
               color={colors.text}
@@ -83,6 +83,5 @@ export function ErrorNotice({ error }: { error: unknown }): ReactElement | null 
 const useStyles = createStyles(() => ({
   notice: { paddingHorizontal: spacing.gap, paddingVertical: 10, borderRadius: radius.card },
   texts: { alignItems: 'flex-start' },
-  messageRow: { columnGap: spacing.tiny },
   message: { fontSize: 14, lineHeight: 20 },
 }));

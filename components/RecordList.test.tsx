@@ -30,29 +30,25 @@ test('of 1,000 rows, only the first screenful is mounted', () => {
 });
 
 test.each([
-  ['an error', { error: new Error('The query failed.') }, undefined, 1],
-  ['an empty state with an action', { data: [] }, { label: 'Add' }, 1],
-  ['an empty state without an action', { data: [] }, undefined, 0],
-  ['rows', { data: [{ id: '1' }] }, { label: 'Add' }, 0],
-])(
-  'a list with %s ends above the floating button only if it must',
-  (_name, state, action, expectedDockCount) => {
-    render(
-      <I18nextProvider i18n={createTranslator('en')}>
-        <PaperProvider theme={createTheme('resident', 'light')}>
-          <RecordList
-            hasFab
-            list={{ error: null, updatedAt: 0, refresh: jest.fn(), ...state }}
-            renderItem={({ id }) => <Text>Row {id}</Text>}
-            empty={{ icon: 'inbox', action }}
-          />
-        </PaperProvider>
-      </I18nextProvider>,
-    );
+  ['failed', 1, { error: new Error('The query failed.') }],
+  ['is empty', 1, { data: [] }],
+  ['has rows', 0, { data: [{ id: '1' }] }],
+])('a list that %s has %d dock for the floating button', (_name, expectedDockCount, state) => {
+  render(
+    <I18nextProvider i18n={createTranslator('en')}>
+      <PaperProvider theme={createTheme('resident', 'light')}>
+        <RecordList
+          hasFab
+          list={{ error: null, updatedAt: 0, refresh: jest.fn(), ...state }}
+          renderItem={({ id }) => <Text>Row {id}</Text>}
+          empty={{ icon: 'inbox' }}
+        />
+      </PaperProvider>
+    </I18nextProvider>,
+  );
 
-    expect(screen.UNSAFE_queryAllByType(FabDock)).toHaveLength(expectedDockCount);
-  },
-);
+  expect(screen.UNSAFE_queryAllByType(FabDock)).toHaveLength(expectedDockCount);
+});
 
 test('typing in a form does not render the list below it again', async () => {
   const { resident } = await createHousehold(database);

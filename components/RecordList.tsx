@@ -25,7 +25,7 @@ interface RecordListProps<T> {
   header?: ReactNode;
   /** A heading is drawn above each row whose title differs from the previous row's. */
   getSectionTitle?(item: T): string;
-  /** Leaves room for a floating button: below the last row, and clear of an empty or error state's action. */
+  /** Leaves room for a floating button: below the last row, and clear of an empty or error state. */
   hasFab?: boolean;
 }
 
@@ -42,10 +42,10 @@ export function RecordList<T extends { id: string }>({
   const styles = useStyles();
   const palette = usePalette();
   const { layoutTransition } = useMotion();
-  const hasStateAction = list.data
-    ? list.data.length === 0 && Boolean(empty?.action)
+  const isEmptyOrFailed = list.data
+    ? list.data.length === 0 && empty !== null
     : list.error !== null;
-  const isFabDocked = hasFab && hasStateAction;
+  const isFabDocked = hasFab && isEmptyOrFailed;
   const contentStyle = useContentStyle({ hasFab: hasFab && !isFabDocked });
   const refreshControl = useRefreshControl(list.refresh);
   const isStale = list.error !== null && list.data !== undefined;

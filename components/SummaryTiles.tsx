@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, usePalette } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
@@ -18,10 +18,14 @@ interface SummaryTile {
 /** A longer value, such as a six-digit sum, gets a wider tile. */
 const MAXIMUM_NARROW_VALUE_LENGTH = 11;
 
+/** On a narrower window the tiles have no room for larger text. */
+const MINIMUM_SCALING_WIDTH = 360;
+
 /** Figures in the app bar's band. */
 export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement {
   const styles = useStyles();
   const { onBand } = usePalette();
+  const maximumFontScale = useWindowDimensions().width < MINIMUM_SCALING_WIDTH ? 1 : 1.3;
   return (
     <Row gap={spacing.small} style={styles.row}>
       {tiles.map(({ value = '–', label, onPress }, index) => {
@@ -37,11 +41,16 @@ export function SummaryTiles({ tiles }: { tiles: SummaryTile[] }): ReactElement 
               color={onBand}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maximumFontScale}
             >
               {value}
             </Text>
-            <Text variant="caption" color={onBand} maxFontSizeMultiplier={1.3} style={styles.label}>
+            <Text
+              variant="caption"
+              color={onBand}
+              maxFontSizeMultiplier={maximumFontScale}
+              style={styles.label}
+            >
               {label}
             </Text>
           </>

@@ -18,16 +18,16 @@ export interface TextProps extends NativeTextProps {
 export const MAXIMUM_FONT_SCALE = 2;
 /** A heading is large already, and beyond this its long words break. */
 const MAXIMUM_HEADING_SCALE = 1.5;
-/** The margins of the page and of a card, and a chevron. */
-const LINE_INSET = 92;
+/** The margins of the page and of a card, a chevron, and room for wider than average letters. */
+const LINE_INSET = 108;
 /** Longer text is a paragraph, which is not made smaller for the sake of one word. */
 const MAXIMUM_FITTED_LENGTH = 120;
 
 /** The font scale up to which the longest word of `text` fits a line. Infinity when no scale helps. */
 function getFittingScale(text: string, fontSize: number, windowWidth: number): number {
   if (text.length > MAXIMUM_FITTED_LENGTH) return Infinity;
-  const scale = (windowWidth - LINE_INSET) / estimateLongestWordWidth(text, fontSize);
-  return scale >= 1 ? scale : Infinity;
+  const wordWidth = estimateLongestWordWidth(text, fontSize);
+  return wordWidth > windowWidth ? Infinity : Math.max(1, (windowWidth - LINE_INSET) / wordWidth);
 }
 
 /** A title or a label with a long word grows less than the system asks, so that the word stays whole. */

@@ -31,12 +31,16 @@ export function MeterCard({
   const navigation = useNavigation();
   const { name, formatAmount } = useMeterFormats(meter.kind);
   const isTextLarge = useIsTextLarge();
-  const openHistory = (): void =>
+  const historyLabel = t('meters.form.openHistory', { meter: name });
+
+  function openHistory(): void {
     navigation.navigate('MeterHistory', { meterId: meter.id, listedMeter: meter });
+  }
+
   return (
     <Card>
-      <Row isWrapping={isTextLarge} gap={0}>
-        <Column style={isTextLarge ? { width: '100%' } : { flex: 1 }}>
+      <Row gap={0}>
+        <Column isExpanded>
           <ListRow
             icon={METER_ICONS[meter.kind]}
             title={name}
@@ -44,16 +48,21 @@ export function MeterCard({
               serial: meter.serial,
               value: formatAmount(getBaseline(meter, period)),
             })}
-            reservedWidth={isTextLarge ? 0 : size.touchTarget}
+            reservedWidth={size.touchTarget}
           />
         </Column>
-        <IconButton
-          icon="chart-bar"
-          label={t('meters.form.openHistory', { meter: name })}
-          onPress={openHistory}
-        />
+        {!isTextLarge && <IconButton icon="chart-bar" label={historyLabel} onPress={openHistory} />}
       </Row>
       {children}
+      {isTextLarge && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('meters.history.title')}
+          accessibleName={historyLabel}
+          onPress={openHistory}
+        />
+      )}
     </Card>
   );
 }

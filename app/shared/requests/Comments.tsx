@@ -41,6 +41,9 @@ export function CommentBubble({ comment, register, isOwn }: CommentBubbleProps):
   );
 }
 
+/** The composer does not scroll away, so its text grows less than the page's. */
+const COMPOSER_FONT_SCALE = 1.5;
+
 /** The text stays in the field until the server has accepted it. */
 export function CommentComposer(action: RequestAction): ReactElement {
   const { t } = useTranslation();
@@ -69,6 +72,7 @@ export function CommentComposer(action: RequestAction): ReactElement {
             multiline
             label={t('requests.detail.comment')}
             placeholder={t('requests.detail.comment')}
+            maxFontSizeMultiplier={COMPOSER_FONT_SCALE}
             maxLength={MAXIMUM_COMMENT_LENGTH}
             value={text}
             onChangeText={setText}
