@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useIsTextLarge } from './useIsTextLarge';
 import { useIsViewportShort } from './useIsViewportShort';
 
 export interface EmptyStateProps {
@@ -22,13 +23,15 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const isShort = useIsViewportShort();
+  // Large text needs the icon's room to keep the action in view.
+  const hasIcon = !useIsTextLarge() || !action;
   return (
     <Column
       gap={isShort ? spacing.tiny : spacing.gap}
       style={[styles.container, isShort && styles.short]}
     >
-      <IconTile icon={icon} tone={tone} size={isShort ? 56 : 104} isRound />
-      <Text variant="section" isCentered style={styles.title}>
+      {hasIcon && <IconTile icon={icon} tone={tone} size={isShort ? 56 : 104} isRound />}
+      <Text variant="section" isCentered maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </Text>
       <Text isSecondary isCentered>
