@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatContact, isEmail } from '@/domain/contact';
 import type { Membership } from '@/domain/membership';
@@ -49,24 +49,28 @@ export function ApartmentResidents({
       {!residents.data && <ErrorNotice error={residents.error} />}
       {residents.data?.length === 0 && <Text isSecondary>{t('apartments.residents.empty')}</Text>}
       {residents.data?.map((membership) => (
-        <Row key={membership.id} gap={0}>
-          <Column isExpanded>
-            <ListRow title={membership.userName} subtitle={formatContact(membership.userContact)} />
-          </Column>
-          {!isEmail(membership.userContact) && (
-            <IconButton
-              icon="phone-outline"
-              label={`${t('common.call')}: ${membership.userName}`}
-              onPress={() => links.callPhone(membership.userContact).catch(showError)}
-            />
-          )}
-          <IconButton
-            icon="account-remove-outline"
-            label={`${t('apartments.residents.moveOut')}: ${membership.userName}`}
-            isDisabled={revokeMembership.isPending}
-            onPress={() => confirmMoveOut(membership)}
-          />
-        </Row>
+        <ListRow
+          key={membership.id}
+          title={membership.userName}
+          subtitle={formatContact(membership.userContact)}
+          trailing={
+            <Row gap={0}>
+              {!isEmail(membership.userContact) && (
+                <IconButton
+                  icon="phone-outline"
+                  label={`${t('common.call')}: ${membership.userName}`}
+                  onPress={() => links.callPhone(membership.userContact).catch(showError)}
+                />
+              )}
+              <IconButton
+                icon="account-remove-outline"
+                label={`${t('apartments.residents.moveOut')}: ${membership.userName}`}
+                isDisabled={revokeMembership.isPending}
+                onPress={() => confirmMoveOut(membership)}
+              />
+            </Row>
+          }
+        />
       ))}
     </Card>
   );

@@ -112,7 +112,13 @@ export function VoteFormScreen({ route }: RouteProps<'VoteForm'>): ReactElement 
         label={t('votes.form.kind')}
         choices={VOTE_KINDS.map((value) => ({ value, label: t(`votes.kinds.${value}`) }))}
       />
-      <TextField control={control} name="question" label={t('votes.form.question')} />
+      <TextField
+        control={control}
+        name="question"
+        label={t('votes.form.question')}
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       <TextField
         control={control}
         name="description"
