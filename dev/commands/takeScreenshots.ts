@@ -98,10 +98,11 @@ runCommand(async () => {
         for (const scenario of remainingScenarios) await runScenario(run, scenario, variant);
       }),
     );
+    if (isCompleteRun && run.coverage)
+      findCoverageGaps(run.coverage).forEach((gap) => run.problems.add(`${variant.name}: ${gap}`));
+    run.coverage = undefined;
   }
 
-  if (isCompleteRun && run.coverage)
-    findCoverageGaps(run.coverage).forEach((gap) => run.problems.add(gap));
   run.problems.forEach((problem) => console.error(problem));
   console.log(`${run.screenshotCount} screenshots in screenshots/, ${run.problems.size} problems.`);
   return run.problems.size === 0 ? 0 : 1;

@@ -144,12 +144,13 @@ export async function runScenario(
       networkState = state;
       await page.evaluate((value) => window.preview.setNetwork(value), state);
     },
-    async captureScreen(name) {
+    async captureScreen(name, scrollIntoPosition) {
       await waitUntilLoaded();
       if (variant.fontScale !== 1) {
         await page.evaluate(scaleTexts, variant.fontScale);
         await page.waitForTimeout(ANIMATION_MS);
       }
+      await scrollIntoPosition?.();
       await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
       run.screenshotCount += 1;
       for (const routeName of await page.evaluate(getVisibleRouteNames))
@@ -174,11 +175,7 @@ export async function runScenario(
         scheduledFault = { tapIndex: faultTapIndex, state };
         await openScreen();
         scheduledFault = null;
-        if (scrollToState) {
-          await waitUntilLoaded();
-          await scrollToState();
-        }
-        await driver.captureScreen(`${name}-${suffix}`);
+        await driver.captureScreen(`${name}-${suffix}`, scrollToState);
       }
       await startApp();
     },

@@ -38,8 +38,8 @@ export interface Driver {
   ): Promise<void>;
   scanCode(text: string): Promise<void>;
   setNetwork(state: NetworkState): Promise<void>;
-  /** Waits until nothing is loading, unless the network is stalled, and saves a screenshot. */
-  captureScreen(name: string): Promise<void>;
+  /** Waits until nothing is loading, unless the network is stalled, and saves a screenshot. `scrollIntoPosition` runs once the layout is final. */
+  captureScreen(name: string, scrollIntoPosition?: () => Promise<void>): Promise<void>;
   /** Restarts the app for each of the full, offline, loading, error and empty states, runs `openScreen` and saves a screenshot. */
   captureStates(
     name: string,

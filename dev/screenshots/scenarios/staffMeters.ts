@@ -12,7 +12,7 @@ export const scenarios: Scenario[] = [
     runSteps: (driver) =>
       driver.captureStates('meters-staff-flagged', async () => {
         await openReadingQueue(driver);
-        await driver.tapControl(driver.t('meters.staff.submittedValue'));
+        await driver.tapControl(driver.t('meters.staff.earlierConsumption'));
       }),
   },
   {
