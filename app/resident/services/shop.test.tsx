@@ -127,6 +127,24 @@ test('an unpaid order of a partner that was switched off says why it cannot be p
   expect(await screen.findByText('This partner is not taking orders now')).toBeOnTheScreen();
 });
 
+test.each([
+  [false, 0],
+  [true, 1],
+])('a paid service with isPaid %s shows %i due dates', async (isPaid, expectedCount) => {
+  const service = buildCatalogItem(household.complex, null);
+  const { request } = await storeOrder(
+    database,
+    buildOrder(household.apartment, household.resident, service, { isPaid }),
+  );
+  await renderApp({ user: household.resident });
+  await tapControl('Requests', 'tab');
+
+  await tapControl(new RegExp(String(request.number)));
+
+  await screen.findByText('Items');
+  expect(screen.queryAllByText('Due by')).toHaveLength(expectedCount);
+});
+
 test('an unpaid order is marked in the list', async () => {
   await openOrder({ isPaid: false });
 
