@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { markLineBreaks } from '@/components/lineBreaks';
+import { DEV_OPERATOR } from '@/dev/app/standIns';
 import { createRandomId, createRandomPhone } from '@/test/factories/core';
 import { enterSentCode, PASSWORD, registerUser, signOut } from '@/test/support/journeys';
 import { renderApp, tapControl, typeText } from '@/test/support/renderApp';
@@ -128,4 +129,13 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   await waitFor(async () =>
     expect((await phone.storages.values.getAllKeys()).join()).not.toContain(user.id),
   );
+});
+
+test('the privacy policy opens an e-mail to the operator', async () => {
+  const { phone } = await renderApp();
+  await tapControl('Privacy policy');
+
+  await tapControl('Write an e-mail');
+
+  expect(phone.openedLinks).toEqual([`mailto:${DEV_OPERATOR.email}`]);
 });

@@ -1,5 +1,6 @@
 export const privacy = {
   title: 'Privacy policy',
+  sendEmail: 'Write an e-mail',
   operator: {
     title: 'Who holds your data',
     body: '{{name}}, {{address}}. Write to {{email}} with any question about it.',

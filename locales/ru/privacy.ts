@@ -1,5 +1,6 @@
 export const privacy = {
   title: 'Персональные данные',
+  sendEmail: 'Написать письмо',
   operator: {
     title: 'Кто хранит ваши данные',
     body: '{{name}}, {{address}}. С любыми вопросами о данных пишите на {{email}}.',
