@@ -113,7 +113,7 @@ test("moving a resident out archives the resident's passes", async () => {
   const pass = await database.putRecord(PASSES, buildPass(household.apartment, household.resident));
   await openApartment(household);
 
-  await tapControl('Move out');
+  await tapControl(/^Move out:/);
   await screen.findByText('Move this resident out?');
   await tapControl('Move out');
 
