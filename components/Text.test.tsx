@@ -20,6 +20,12 @@ function renderText(text, props) {
 
 test.each([
   ['an e-mail address may wrap', 'a.b@c.example', 'a.\u200Bb@\u200Bc.\u200Bexample'],
+  ['a short address in a sentence stays whole', 'Sent to a@b.example', 'Sent to a@b.example'],
+  [
+    'a long address in a sentence may wrap',
+    'Sent to anna@birch.example',
+    'Sent to anna@\u200Bbirch.\u200Bexample',
+  ],
   ['a file name may wrap', 'bills_may.csv', 'bills_\u200Bmay.csv'],
   ['an apartment stays with its number', 'Building 2, apt 17', 'Building 2, apt\u00A017'],
   ['a unit stays with its letter', 'Дом 1, пом. 12-Н', 'Дом 1, пом.\u00A012-\u2060Н'],

@@ -63,7 +63,7 @@ export function Text({
       {...props}
     >
       {/* Selectable text can be copied, so it gets no invisible characters. */}
-      {isString && !props.selectable ? markLineBreaks(children) : children}
+      {isString && !props.selectable ? markLineBreaks(children, fontScale) : children}
     </NativeText>
   );
 }
