@@ -8,7 +8,7 @@ import {
 import { useMotion } from '@/components/motion';
 import { spacing } from '@/styles/tokens';
 
-export interface InvalidField {
+interface InvalidField {
   frame: View;
   input?: TextInput | null;
 }
